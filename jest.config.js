@@ -1,0 +1,25 @@
+const moduleNameMapper = {
+    '^@src/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+};
+
+module.exports = {
+    watchman: false,
+    testTimeout: 60_000,
+    projects: [
+        {
+            // Logic that needs no React Native runs without its slow set-up.
+            displayName: 'logic',
+            testEnvironment: 'node',
+            testMatch: ['<rootDir>/tests/{unit,integration}/**/*.test.ts'],
+            testPathIgnorePatterns: ['\\.native\\.test\\.'],
+            moduleNameMapper,
+        },
+        {
+            displayName: 'native',
+            preset: 'jest-expo',
+            testMatch: ['<rootDir>/tests/{unit,integration}/**/*.native.test.{ts,tsx}'],
+            moduleNameMapper,
+        },
+    ],
+};

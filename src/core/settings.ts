@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const CLIMB_LENGTHS = [25, 40, 50] as const;
+export const REST_LENGTHS = [3, 5, 10] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_CHOICES = ['system', 'en', 'ja'] as const;
+
+export const settingsSchema = z.object({
+    climbMinutes: z.literal(CLIMB_LENGTHS).catch(25),
+    restMinutes: z.literal(REST_LENGTHS).catch(5),
+    theme: z.enum(THEME_CHOICES).catch('system'),
+    language: z.enum(LANGUAGE_CHOICES).catch('system'),
+    shouldKeepAwake: z.boolean().catch(true),
+    hasOnboarded: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

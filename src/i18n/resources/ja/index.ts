@@ -1,0 +1,4 @@
+import type { english } from '../en';
+import { common } from './common';
+
+export const japanese: typeof english = { common };
