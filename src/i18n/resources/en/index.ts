@@ -1,3 +1,4 @@
+import { alertChannels } from './alertChannels';
 import { common } from './common';
 
-export const english = { common };
+export const english = { alertChannels, common };

@@ -1,0 +1,3 @@
+import type * as phone from './haptics';
+
+export const cuePhaseChange: typeof phone.cuePhaseChange = () => undefined;
