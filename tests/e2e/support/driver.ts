@@ -1,0 +1,165 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { BackupFile } from '../../helpers/backupFiles';
+
+interface Readout {
+    altitude?: string;
+    phase?: string;
+    countdown?: string;
+}
+
+const ONBOARDING_PANELS = 3;
+
+/** One tab of the app, driven as a user would. All tabs of a test share one clock. */
+export class AppDriver {
+    constructor(public page: Page) {}
+
+    get(testId: string) {
+        return this.page.getByTestId(testId);
+    }
+
+    async tap(...testIds: string[]) {
+        for (const testId of testIds) {
+            await this.get(testId).click();
+            await this.settle();
+        }
+    }
+
+    /** A first launch, through onboarding to Climb. */
+    async open() {
+        await this.page.goto('/');
+        await this.tap(...Array<string>(ONBOARDING_PANELS).fill('onboarding-next'));
+        await expect(this.get('start')).toBeVisible();
+    }
+
+    async openAnotherTab() {
+        const other = new AppDriver(await this.page.context().newPage());
+        await other.page.goto('/');
+        await expect(other.get('altitude')).toBeVisible();
+        return other;
+    }
+
+    async expectReadout(readout: Readout) {
+        for (const [testId, text] of Object.entries(readout)) {
+            await expect(this.get(testId)).toHaveText(text);
+        }
+    }
+
+    /** Lets the work that is already queued finish, without moving the clock. */
+    async settle() {
+        await this.page.evaluate(async () => {
+            for (let turn = 0; turn < 10; turn += 1) {
+                const { port1, port2 } = new MessageChannel();
+                await new Promise((resolve) => {
+                    port1.onmessage = resolve;
+                    port2.postMessage(null);
+                });
+            }
+        });
+    }
+
+    /** Time passes and every timer fires at its moment. */
+    async watch(duration: number) {
+        await this.page.clock.runFor(duration);
+        await this.settle();
+    }
+
+    /** Time passes at a stroke and due timers fire once, at the end. Much quicker than `watch`. */
+    async skip(duration: number) {
+        await this.page.clock.fastForward(duration);
+        await this.settle();
+    }
+
+    /** The date changes and no timer fires: a clock being set, or a phone asleep. */
+    async shiftClock(offset: number) {
+        const now = await this.page.evaluate(() => Date.now());
+        await this.page.clock.setSystemTime(now + offset);
+    }
+
+    hide() {
+        return this.setVisibility('hidden');
+    }
+
+    show() {
+        return this.setVisibility('visible');
+    }
+
+    /** The phone is locked, runs no code for `duration`, and is unlocked. */
+    async lockFor(duration: number) {
+        await this.hide();
+        await this.shiftClock(duration);
+        await this.show();
+    }
+
+    async reload() {
+        await this.page.reload();
+    }
+
+    /** Ends the app with no chance to save, and launches it when the clock has moved by `offset`. */
+    async killAndReopen(offset = 0) {
+        const context = this.page.context();
+        const now = await this.page.evaluate(() => {
+            Storage.prototype.setItem = () => {};
+            Storage.prototype.removeItem = () => {};
+            return Date.now();
+        });
+        await this.page.close();
+        await context.clock.setSystemTime(now + offset);
+        this.page = await context.newPage();
+        await this.page.goto('/');
+    }
+
+    async chooseSettings(...testIds: string[]) {
+        await this.tap('open-settings', ...testIds, 'back');
+    }
+
+    /** Offers a file to the import button in Settings, which must be open. */
+    async offerFile(content: string | BackupFile) {
+        const text = typeof content === 'string' ? content : JSON.stringify(content);
+        await this.pickFile({
+            name: 'backup.json',
+            mimeType: 'application/json',
+            buffer: Buffer.from(text),
+        });
+    }
+
+    async pickFile(file: Parameters<Page['setInputFiles']>[1]) {
+        const chooser = this.page.waitForEvent('filechooser');
+        await this.tap('backup-import');
+        await (await chooser).setFiles(file);
+    }
+
+    /** From Climb, and back to it. */
+    async importBackup(content: string | BackupFile) {
+        await this.tap('open-settings');
+        await this.offerFile(content);
+        await expect(this.get('import-done')).toBeVisible({ timeout: 60_000 });
+        await this.tap('back');
+    }
+
+    /** From Climb, and back to it. */
+    async exportBackup(): Promise<BackupFile> {
+        const download = this.page.waitForEvent('download');
+        await this.tap('open-settings', 'backup-export');
+        const text = await readFile(await (await download).path(), 'utf8');
+        await this.tap('back');
+        return JSON.parse(text);
+    }
+
+    readStorage() {
+        return this.page.evaluate(() => ({ ...localStorage }) as Record<string, string>);
+    }
+
+    private async setVisibility(state: DocumentVisibilityState) {
+        await this.page.evaluate((value) => {
+            Object.defineProperties(document, {
+                visibilityState: { value, configurable: true },
+                hidden: { value: value === 'hidden', configurable: true },
+            });
+            document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+        }, state);
+        await this.settle();
+    }
+}

@@ -1,0 +1,10 @@
+import { serveWebApp } from '../../helpers/webApp';
+
+/** Playwright's global set-up; what it returns is the tear-down. */
+const serve = async () => {
+    const { url, stop } = await serveWebApp();
+    process.env.E2E_URL = url;
+    return stop;
+};
+
+export default serve;
