@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import type { NotificationPermissionsStatus, NotificationResponse } from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 
@@ -54,9 +55,9 @@ Notifications.setNotificationHandler({
 });
 
 const toPermission = (answer: NotificationPermissionsStatus): AlertPermission => {
+    if (answer.status === PermissionStatus.GRANTED) return 'granted';
     // Android 13 can hold the permission while alerts are switched off; asking then does nothing.
-    if (answer.granted) return String(answer.status) === 'denied' ? 'blocked' : 'granted';
-    return answer.canAskAgain ? 'askable' : 'blocked';
+    return answer.canAskAgain && !answer.granted ? 'askable' : 'blocked';
 };
 
 export const notifier: Notifier = {
