@@ -1,0 +1,126 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const root = path.resolve(__dirname, '../../..');
+
+const runNode = (args: string[], settings: Record<string, string>) => {
+    const inherited = { ...process.env, APP_VARIANT: undefined, TEST_STORE: undefined };
+    const env = { ...inherited, EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', ...settings };
+    return execFileSync(process.execPath, args, { cwd: root, env, stdio: 'pipe' }).toString();
+};
+
+const readConfig = (type: string, settings = {}) =>
+    JSON.parse(
+        runNode([require.resolve('expo/bin/cli'), 'config', '--type', type, '--json'], settings),
+    );
+
+/** Runs the script with which Gradle and Xcode embed the config in the app. */
+const readEmbeddedConfig = (settings: Record<string, string>) => {
+    const folder = mkdtempSync(path.join(tmpdir(), 'app-config-'));
+    try {
+        const script = path.join(root, 'node_modules/expo-constants/scripts/getAppConfig.js');
+        runNode([script, root, folder], settings);
+        return JSON.parse(readFileSync(path.join(folder, 'app.config'), 'utf8'));
+    } finally {
+        rmSync(folder, { recursive: true });
+    }
+};
+
+describe('the native projects', () => {
+    let android: any;
+    let ios: any;
+    beforeAll(() => {
+        ({ android, ios } = readConfig('introspect')._internal.modResults);
+    });
+
+    const permissions = ({ isRemoved }: { isRemoved: boolean }) =>
+        android.manifest.manifest['uses-permission']
+            .filter(({ $ }) => ($['tools:node'] === 'remove') === isRemoved)
+            .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+            .sort();
+
+    it('ask Android for exact alarms and little else', () => {
+        expect(permissions({ isRemoved: false })).toEqual([
+            'INTERNET',
+            'SCHEDULE_EXACT_ALARM',
+            'USE_EXACT_ALARM',
+            'VIBRATE',
+        ]);
+    });
+
+    it('strip the microphone, overlay, external storage and push that libraries add', () => {
+        expect(permissions({ isRemoved: true })).toEqual([
+            'READ_EXTERNAL_STORAGE',
+            'RECORD_AUDIO',
+            'SYSTEM_ALERT_WINDOW',
+            'WRITE_EXTERNAL_STORAGE',
+            'com.google.android.c2dm.permission.RECEIVE',
+        ]);
+        expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
+    });
+
+    it('hold the time-sensitive entitlement and none for push', () => {
+        expect(ios.entitlements).toEqual({
+            'com.apple.developer.usernotifications.time-sensitive': true,
+        });
+    });
+
+    it('give the Android database 64 MB', () => {
+        const sizes = android.gradleProperties.filter(
+            ({ key }) => key === 'AsyncStorage_db_size_in_MB',
+        );
+        expect(sizes.map(({ value }) => value)).toEqual(['64']);
+    });
+
+    it('keep the data in the iOS backup', () => {
+        expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+    });
+
+    it.each([
+        ['android:fullBackupContent', 'full-backup-content'],
+        ['android:dataExtractionRules', 'cloud-backup'],
+        ['android:dataExtractionRules', 'device-transfer'],
+    ])('keep the database in the Android backup: %s, %s', (attribute, section) => {
+        const application = android.manifest.manifest.application[0].$;
+        const file = `${application[attribute].replace('@xml', 'plugins/backupRules')}.xml`;
+
+        expect(application['android:allowBackup']).toBe('true');
+        expect(readFileSync(path.join(root, file), 'utf8')).toMatch(
+            new RegExp(`<${section}>\\s*<include domain="database" path="\\." />\\s*</${section}>`),
+        );
+    });
+
+    it('declare English and Japanese', () => {
+        expect(ios.infoPlist.CFBundleLocalizations).toEqual(['en', 'ja']);
+    });
+});
+
+describe('variants', () => {
+    it.each([
+        ['development', 'app.studytimerclimbing.dev', true],
+        ['preview', 'app.studytimerclimbing.preview', true],
+        ['production', 'app.studytimerclimbing', false],
+    ])('a %s phone build with TEST_STORE=1 is %s, test store %s', (variant, id, isTestStore) => {
+        expect(readEmbeddedConfig({ APP_VARIANT: variant, TEST_STORE: '1' })).toMatchObject({
+            ios: { bundleIdentifier: id },
+            android: { package: id },
+            extra: { isTestStore },
+        });
+    });
+
+    it('builds for production unless told otherwise', () => {
+        expect(readEmbeddedConfig({ TEST_STORE: '1' }).extra.isTestStore).toBe(false);
+    });
+
+    it('has the test store only with TEST_STORE=1', () => {
+        expect(readConfig('public', { TEST_STORE: '1' }).extra.isTestStore).toBe(true);
+        expect(readConfig('public', { TEST_STORE: '0' }).extra.isTestStore).toBe(false);
+        expect(readEmbeddedConfig({ APP_VARIANT: 'development' }).extra.isTestStore).toBe(false);
+    });
+
+    it('refuses an unknown variant by name', () => {
+        expect(() => readEmbeddedConfig({ APP_VARIANT: 'prod' })).toThrow(/APP_VARIANT is "prod"/);
+    });
+});
