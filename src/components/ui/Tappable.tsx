@@ -1,0 +1,39 @@
+import {
+    Pressable,
+    type PressableProps,
+    type StyleProp,
+    StyleSheet,
+    type ViewStyle,
+} from 'react-native';
+
+import { TOUCH_TARGET } from '@src/theme/metrics';
+
+interface TappableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
+    /** What a screen reader calls it. */
+    label: string;
+    onPress: () => void;
+    isDisabled?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a name, a role, a thumb-sized target and pressed feedback. */
+export const Tappable = ({ label, isDisabled = false, style, ...rest }: TappableProps) => (
+    <Pressable
+        role="button"
+        aria-label={label}
+        disabled={isDisabled}
+        style={({ pressed }) => [
+            styles.target,
+            style,
+            pressed && styles.pressed,
+            isDisabled && styles.disabled,
+        ]}
+        {...rest}
+    />
+);
+
+const styles = StyleSheet.create({
+    target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+    pressed: { opacity: 0.7 },
+    disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,1 @@
+export const ui = { back: 'Back', cancel: 'Cancel', dismiss: 'Dismiss', tryAgain: 'Try again' };

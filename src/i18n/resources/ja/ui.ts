@@ -1,0 +1,6 @@
+export const ui = {
+    back: '戻る',
+    cancel: 'キャンセル',
+    dismiss: '閉じる',
+    tryAgain: 'もう一度試す',
+};

@@ -1,0 +1,15 @@
+import { Component, type PropsWithChildren } from 'react';
+
+import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
+
+/** The timer lives outside React, so drawing the screens afresh loses nothing. */
+export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+    state = { hasCrashed: false };
+
+    static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+    render() {
+        if (!this.state.hasCrashed) return this.props.children;
+        return <FaultScreen fault="crash" onRetry={() => this.setState({ hasCrashed: false })} />;
+    }
+}

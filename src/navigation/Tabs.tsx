@@ -1,0 +1,52 @@
+import {
+    type BottomTabNavigationOptions,
+    createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
+import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
+import { usePalette } from '@src/theme/PaletteProvider';
+
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 56;
+
+const tabOptions = (
+    testID: string,
+    title: string,
+    glyph: GlyphName,
+): BottomTabNavigationOptions => ({
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarButtonTestID: testID,
+    tabBarIcon: ({ color }) => <Glyph name={glyph} colour={color} />,
+});
+
+export const Tabs = () => {
+    const { t } = useTranslation();
+    const { text } = usePalette();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <Tab.Navigator
+            screenOptions={{
+                headerShown: false,
+                tabBarActiveTintColor: text.accent,
+                tabBarInactiveTintColor: text.muted,
+                tabBarAllowFontScaling: false,
+                tabBarLabelPosition: 'below-icon',
+                tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+                tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopWidth: 0 },
+            }}
+        >
+            <Tab.Screen
+                name="Climb"
+                component={ClimbScreen}
+                options={tabOptions('tab-climb', t('climb.tab'), 'trail-sign')}
+            />
+        </Tab.Navigator>
+    );
+};

@@ -1,0 +1,103 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAlertStanding } from '@src/components/hooks/useAlertStanding';
+import { StorageProblem } from '@src/components/layout/StorageProblem';
+import { Landscape } from '@src/components/scenery/Landscape';
+import { Sky } from '@src/components/scenery/Sky';
+import { Notice } from '@src/components/ui/Notice';
+import { altitudeOf, isRunning, phaseOf } from '@src/core/timer/readout';
+import { useScreenAwake } from '@src/platform/keepAwake';
+import { askForAlerts } from '@src/state/useAlertPermission';
+import { usePreferences } from '@src/state/usePreferences';
+import { centredColumn, space } from '@src/theme/metrics';
+import { vistaAt } from '@src/theme/vista';
+
+import { AlertsLink } from './components/AlertsLink';
+import { AltitudeHeader } from './components/AltitudeHeader';
+import { AwayNotice } from './components/AwayNotice';
+import { Controls } from './components/Controls';
+import { Dial } from './components/Dial';
+import { NoticeSlot } from './components/NoticeSlot';
+import { TodayLine } from './components/TodayLine';
+import { useClimbSizes } from './hooks/useClimbSizes';
+import { useClimbValue } from './hooks/useClimbValue';
+
+// A single metre changes nothing that an eye can see.
+const SCENERY_STEP_METERS = 10;
+
+/**
+ * Three bands: sky, scenery and ground. Text sits only on the first and last, which are dark at
+ * every height, and notices only in the middle one, so they cover no control.
+ */
+export const ClimbScreen = () => {
+    const { t } = useTranslation();
+    const isFocused = useIsFocused();
+    const { top } = useSafeAreaInsets();
+    const { gap } = useClimbSizes();
+    const phase = useClimbValue(({ timer }) => phaseOf(timer));
+    const meters = useClimbValue(({ timer }) => altitudeOf(timer));
+    const isTicking = useClimbValue(({ timer }) => isRunning(timer));
+    const shouldKeepAwake = usePreferences((state) => state.settings.shouldKeepAwake);
+    const alerts = useAlertStanding();
+    const [hasAskedForHelp, setHasAskedForHelp] = useState(false);
+
+    useScreenAwake(isTicking && isFocused && shouldKeepAwake);
+
+    const sceneryMeters = meters - (meters % SCENERY_STEP_METERS);
+    const { tints } = vistaAt(sceneryMeters);
+
+    return (
+        <View style={[styles.screen, { backgroundColor: tints.ground, paddingBottom: gap + 4 }]}>
+            {isFocused && <StatusBar style="light" />}
+            <View style={[styles.sky, { paddingTop: top, backgroundColor: tints.sky }]}>
+                <Sky meters={sceneryMeters} />
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    contentContainerStyle={[styles.readings, { paddingTop: gap + space.xs }]}
+                >
+                    <AltitudeHeader meters={meters} />
+                    <View style={[styles.timer, { paddingTop: gap }]}>
+                        <Dial phase={phase} />
+                        <TodayLine />
+                        {(alerts === 'askable' || alerts === 'blocked') && (
+                            <AlertsLink onPress={() => void askForAlerts()} />
+                        )}
+                        {alerts === 'blockedInBrowser' && (
+                            <AlertsLink onPress={() => setHasAskedForHelp(true)} />
+                        )}
+                    </View>
+                </ScrollView>
+            </View>
+            <View style={styles.scenery}>
+                <Landscape meters={sceneryMeters} />
+                <NoticeSlot>
+                    <StorageProblem />
+                    {hasAskedForHelp && alerts === 'blockedInBrowser' && (
+                        <Notice
+                            testID="alerts-help"
+                            glyph="notifications-off-outline"
+                            message={t('permission.blockedInBrowser')}
+                            onDismiss={() => setHasAskedForHelp(false)}
+                        />
+                    )}
+                    <AwayNotice />
+                </NoticeSlot>
+            </View>
+            <Controls phase={phase} />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    sky: { flexGrow: 1, flexShrink: 1 },
+    readings: { ...centredColumn, flexGrow: 1 },
+    timer: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.l },
+    // The overlap hides a seam where the bands meet between two pixels.
+    scenery: { flexGrow: 3, marginTop: -1, justifyContent: 'flex-end' },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { GlyphButton } from '@src/components/ui/GlyphButton';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { formatAltitude } from '@src/core/format';
+import { centredColumn, space, TOUCH_TARGET } from '@src/theme/metrics';
+
+import { useClimbSizes } from '../hooks/useClimbSizes';
+
+// Manrope's figures, separators and unit average a little under this share of the font size.
+const CHARACTER_WIDTH = 0.58;
+const CORNERS_WIDTH = 2 * (space.m + TOUCH_TARGET + space.xs);
+
+/** The headline, between two corners that each hold one button. */
+export const AltitudeHeader = ({ meters }: { meters: number }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const sizes = useClimbSizes();
+    const room = Math.min(useWindowDimensions().width, centredColumn.maxWidth) - CORNERS_WIDTH;
+    const altitude = formatAltitude(meters);
+    const fontSize = Math.min(sizes.altitude, room / (altitude.length * CHARACTER_WIDTH));
+
+    return (
+        <View style={styles.row}>
+            <View style={styles.corner} />
+            <ThemedText
+                testID="altitude"
+                kind="figure"
+                ink="onSky"
+                role="heading"
+                aria-label={t('climb.altitude', { altitude })}
+                allowFontScaling={false}
+                isCentred
+                style={[styles.altitude, { fontSize, lineHeight: sizes.altitude * 1.25 }]}
+            >
+                {altitude}
+            </ThemedText>
+            <View style={styles.corner}>
+                <GlyphButton
+                    testID="open-settings"
+                    glyph="settings-outline"
+                    ink="onSky"
+                    label={t('settings.title')}
+                    onPress={() => navigation.navigate('Settings')}
+                />
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.m },
+    corner: { width: TOUCH_TARGET },
+    altitude: { flex: 1, letterSpacing: -0.5 },
+});

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { formatCountdown } from '@src/core/format';
+import { secondsLeft } from '@src/core/timer/readout';
+import { usePreferences } from '@src/state/usePreferences';
+import { skyPalette } from '@src/theme/palette';
+import { typeScale } from '@src/theme/typeScale';
+
+import { useClimbValue } from '../hooks/useClimbValue';
+
+/** All that renders each second: a bare string, so no style is worked out again. */
+const Digits = () => {
+    const climbMinutes = usePreferences((state) => state.settings.climbMinutes);
+    return formatCountdown(
+        useClimbValue(({ timer }) => (timer.run ? secondsLeft(timer) : climbMinutes * 60)),
+    );
+};
+
+export const Countdown = ({ width }: { width: number }) => {
+    // A fixed box keeps a new second from moving anything around it.
+    const box = useMemo(() => {
+        const height = Math.round(width * 0.3);
+        return { width, height, lineHeight: height, fontSize: Math.round(width * 0.245) };
+    }, [width]);
+    return (
+        <Text testID="countdown" role="timer" allowFontScaling={false} style={[styles.digits, box]}>
+            <Digits />
+        </Text>
+    );
+};
+
+const styles = StyleSheet.create({
+    digits: {
+        ...typeScale.figure,
+        color: skyPalette.text,
+        textAlign: 'center',
+        overflow: 'hidden',
+    },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { phaseProgress } from '@src/core/timer/readout';
+import { skyPalette } from '@src/theme/palette';
+
+import { useClimbValue } from '../hooks/useClimbValue';
+
+const SWEEP_DEGREES = 240;
+const RADIUS = 47.5;
+const STROKE = 4.4;
+
+const pointAt = (degrees: number): string => {
+    const angle = ((degrees - SWEEP_DEGREES / 2) * Math.PI) / 180;
+    return `${(RADIUS * Math.sin(angle)).toFixed(2)} ${(-RADIUS * Math.cos(angle)).toFixed(2)}`;
+};
+
+const arcTo = (degrees: number): string =>
+    `M${pointAt(0)}A${RADIUS} ${RADIUS} 0 ${degrees > 180 ? 1 : 0} 1 ${pointAt(degrees)}`;
+
+const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
+
+/** Moves in whole degrees, about two points, so most seconds leave it alone. */
+const Sweep = ({ colour }: { colour: string }) => {
+    const degrees = useClimbValue(({ timer }) =>
+        Math.max(1, Math.round(phaseProgress(timer) * SWEEP_DEGREES)),
+    );
+    return <Path d={arcTo(degrees)} stroke={colour} {...stroke} />;
+};
+
+export const ProgressArc = ({ size, colour }: { size: number; colour: string }) => (
+    <View aria-hidden style={styles.behind}>
+        <Svg width={size} height={size * 0.77} viewBox="-50 -50 100 77">
+            <Path d={arcTo(SWEEP_DEGREES)} stroke={skyPalette.track} {...stroke} />
+            <Sweep colour={colour} />
+        </Svg>
+    </View>
+);
+
+const styles = StyleSheet.create({ behind: { position: 'absolute', top: 0, left: 0 } });

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
+import { Tappable } from '@src/components/ui/Tappable';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { corner } from '@src/theme/metrics';
+import { skyPalette } from '@src/theme/palette';
+
+import { useClimbSizes } from '../hooks/useClimbSizes';
+
+interface RoundControlProps {
+    label: string;
+    glyph: GlyphName;
+    onPress: () => void;
+    /** Makes it the large main button, in this colour. */
+    mainColour?: string;
+    isDisabled?: boolean;
+    testID: string;
+}
+
+export const RoundControl = ({ glyph, mainColour, ...control }: RoundControlProps) => {
+    const { mainButton, sideButton } = useClimbSizes();
+    const size = mainColour ? mainButton : sideButton;
+    const disc = {
+        width: size,
+        height: size,
+        marginVertical: (mainButton - size) / 2,
+        backgroundColor: mainColour ?? skyPalette.groundButton,
+        // A triangle looks centred a little right of centre.
+        paddingLeft: glyph === 'play' ? size * 0.06 : 0,
+    };
+    return (
+        <Tappable {...control} style={styles.control}>
+            <View style={[styles.disc, disc]}>
+                <Glyph
+                    name={glyph}
+                    size={Math.round(size * 0.42)}
+                    colour={mainColour ? skyPalette.onPhase : skyPalette.text}
+                />
+            </View>
+            <ThemedText kind="label" ink="onSky" maxFontSizeMultiplier={1.4} isCentred>
+                {control.label}
+            </ThemedText>
+        </Tappable>
+    );
+};
+
+const styles = StyleSheet.create({
+    control: { flex: 1, alignItems: 'center', gap: 6 },
+    disc: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
+});

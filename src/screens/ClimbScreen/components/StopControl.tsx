@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
+import type { TimerPhase } from '@src/core/timer/readout';
+import { stopClimb } from '@src/state/climbActions';
+
+import { useClimbValue } from '../hooks/useClimbValue';
+import { RoundControl } from './RoundControl';
+
+export const StopControl = ({ phase }: { phase: TimerPhase }) => {
+    const { t } = useTranslation();
+    const sessionId = useClimbValue(({ timer }) => timer.run?.session.id);
+    // The question is about one climb, so it goes away when that climb ends by itself.
+    const [askedAbout, setAskedAbout] = useState<string>();
+    const isResting = phase === 'resting';
+    const isAsking = askedAbout !== undefined && askedAbout === sessionId && !isResting;
+
+    return (
+        <>
+            <RoundControl
+                testID="stop"
+                glyph="stop"
+                label={t(isResting ? 'climb.endRest' : 'climb.stop')}
+                isDisabled={phase === 'idle'}
+                onPress={() => (isResting ? stopClimb() : setAskedAbout(sessionId))}
+            />
+            {isAsking && (
+                <ConfirmPrompt
+                    title={t('climb.stopPrompt.title')}
+                    message={t('climb.stopPrompt.message')}
+                    confirmLabel={t('climb.stopPrompt.confirm')}
+                    cancelLabel={t('climb.stopPrompt.cancel')}
+                    onConfirm={() => stopClimb()}
+                    onCancel={() => setAskedAbout(undefined)}
+                />
+            )}
+        </>
+    );
+};

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenFrame } from '@src/components/layout/ScreenFrame';
+
+import { AlertsSection } from './components/AlertsSection';
+import { BackupSection } from './components/BackupSection';
+import { DisplaySection } from './components/DisplaySection';
+import { TimerSection } from './components/TimerSection';
+
+export const SettingsScreen = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <ScreenFrame title={t('settings.title')} onBack={() => navigation.goBack()}>
+            <TimerSection />
+            <AlertsSection />
+            <DisplaySection />
+            <BackupSection />
+        </ScreenFrame>
+    );
+};
