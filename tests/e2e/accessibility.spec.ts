@@ -41,13 +41,13 @@ test('phase changes are announced, and seconds are not', async ({ app }) => {
     const announced = async () => (await regions.allTextContents()).join(' ');
 
     await app.tap('start');
-    await expect.poll(announced).toContain('Climbing');
+    await expect.poll(announced).toContain('climb is under way');
     const atStart = await announced();
     await app.watch(seconds(5));
     expect(await announced()).toBe(atStart);
 
     await app.skip(minutes(25));
-    await expect.poll(announced).toContain('Resting');
+    await expect.poll(announced).toContain('Time to rest');
 });
 
 test('the keyboard alone can start and pause a climb', async ({ app }) => {

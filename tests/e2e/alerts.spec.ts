@@ -16,7 +16,7 @@ test('onboarding asks for permission once, after naming both alerts', async ({
 
     await app.tap('onboarding-next', 'start');
     expect(notifications.promptCount).toBe(1);
-    await expect(app.get('alerts-link')).toHaveCount(0);
+    await expect(app.get('turn-on-alerts')).toHaveCount(0);
 });
 
 test('away: one alert when the climb ends and one when the rest ends', async ({
@@ -118,7 +118,7 @@ test.describe('permission refused', () => {
     test.use({ permissionAnswer: 'denied' });
 
     test('the timer works, and Climb offers a link to turn alerts on', async ({ app }) => {
-        await expect(app.get('alerts-link')).toBeVisible();
+        await expect(app.get('turn-on-alerts')).toBeVisible();
         await app.tap('start');
         await app.lockFor(minutes(30));
         await app.expectReadout({ altitude: '25 m', phase: 'Idle' });
@@ -134,8 +134,8 @@ test.describe('permission prompt closed', () => {
     }) => {
         await app.tap('start');
         notifications.answer = 'granted';
-        await app.tap('alerts-link');
-        await expect(app.get('alerts-link')).toHaveCount(0);
+        await app.tap('turn-on-alerts');
+        await expect(app.get('turn-on-alerts')).toHaveCount(0);
 
         await app.hide();
         await app.skip(minutes(25));
