@@ -1,0 +1,11 @@
+export type SerialQueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+
+/** Runs jobs one at a time, in order. A job that fails does not hold up the next. */
+export const createSerialQueue = (): SerialQueue => {
+    let last: Promise<unknown> = Promise.resolve();
+    return (job) => {
+        const result = last.then(job);
+        last = result.catch(() => undefined);
+        return result;
+    };
+};
