@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import type { Day } from '@src/core/calendar';
+import { sumOf } from '@src/core/sumOf';
+
+import { type PageEntry, pageEntrySchema } from './page';
+
+export const historyIndexSchema = z.object({
+    /** In order of start time. */
+    pages: z.array(pageEntrySchema),
+});
+
+export type HistoryIndex = z.infer<typeof historyIndexSchema>;
+
+export const EMPTY_INDEX: HistoryIndex = { pages: [] };
+
+export const listedMetersOf = ({ pages }: HistoryIndex): number =>
+    sumOf(pages, ({ meters }) => meters);
+
+export const pagesOnDays = ({ pages }: HistoryIndex, from: Day, to: Day): PageEntry[] =>
+    pages.filter(({ firstDay, lastDay }) => firstDay <= to && lastDay >= from);
+
+/** The page where a session with this start belongs; undefined only if there are no pages. */
+export const homePageOf = ({ pages }: HistoryIndex, startedAt: number): PageEntry | undefined => {
+    let [low, high] = [0, pages.length - 1];
+    while (low < high) {
+        const middle = Math.ceil((low + high) / 2);
+        if ((pages[middle]?.firstStart ?? Infinity) <= startedAt) low = middle;
+        else high = middle - 1;
+    }
+    return pages[low];
+};

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import { dayOfMinute } from '@src/core/sessions/minutes';
+import { sumOf } from '@src/core/sumOf';
+
+import { decodeRow, encodeRow, type HistoryRow } from './row';
+
+// Far below Android's 2 MB a value, and small enough to rewrite after every climb.
+const PAGE_CHARS = 32_000;
+
+/** What the index knows of a page, so that most questions need few pages or none. */
+export const pageEntrySchema = z.object({
+    key: z.string(),
+    firstStart: z.int(),
+    firstDay: z.int(),
+    lastDay: z.int(),
+    count: z.int().min(1),
+    meters: z.int().min(0),
+});
+
+export type PageEntry = z.infer<typeof pageEntrySchema>;
+
+export const describePage = (key: string, rows: readonly HistoryRow[]): PageEntry => {
+    const sessions = rows.map(({ session }) => session);
+    return {
+        key,
+        firstStart: Math.min(...sessions.map(({ startedAt }) => startedAt)),
+        firstDay: Math.min(...sessions.map((session) => dayOfMinute(session, 1))),
+        lastDay: Math.max(
+            ...sessions.map((session) => dayOfMinute(session, session.creditedMinutes)),
+        ),
+        count: sessions.length,
+        meters: sumOf(sessions, ({ creditedMinutes }) => creditedMinutes),
+    };
+};
+
+export const linesOf = (text: string): string[] => text.split('\n');
+
+/** One session a line, so a damaged line costs only that session. */
+export const decodePage = (text: string): { rows: HistoryRow[]; isIntact: boolean } => {
+    const lines = linesOf(text);
+    const rows = lines.flatMap((line) => decodeRow(line) ?? []);
+    return { rows, isIntact: rows.length === lines.length };
+};
+
+export interface EncodedPage {
+    rows: HistoryRow[];
+    text: string;
+}
+
+const byStart = ({ session: left }: HistoryRow, { session: right }: HistoryRow): number =>
+    left.startedAt - right.startedAt || (left.id < right.id ? -1 : 1);
+
+/** Sorts rows by start and splits them evenly, which leaves each page room to grow. */
+export const encodePages = (rows: HistoryRow[]): EncodedPage[] => {
+    const encoded = rows.sort(byStart).map((row) => ({ row, line: encodeRow(row) }));
+    const totalChars = sumOf(encoded, ({ line }) => line.length);
+    const charsPerPage = totalChars / Math.ceil(totalChars / PAGE_CHARS);
+
+    const pages: (typeof encoded)[] = [];
+    let offset = 0;
+    for (const item of encoded) {
+        if (offset >= pages.length * charsPerPage) pages.push([]);
+        pages.at(-1)?.push(item);
+        offset += item.line.length;
+    }
+    return pages.map((items) => ({
+        rows: items.map(({ row }) => row),
+        text: items.map(({ line }) => line).join('\n'),
+    }));
+};

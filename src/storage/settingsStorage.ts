@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@src/core/settings';
+
+import { settingKey } from './keys';
+import { type KeyValueStore, parseStored, tryRead } from './keyValueStore';
+
+// Each setting has its own key, so a bad one falls back alone and saving one touches no other.
+export const readSettings = async (store: KeyValueStore): Promise<Settings> => {
+    const entries = await Promise.all(
+        Object.keys(DEFAULT_SETTINGS).map(async (name) => [
+            name,
+            parseStored(await tryRead(store, settingKey(name)), z.unknown()),
+        ]),
+    );
+    return settingsSchema.parse(Object.fromEntries(entries));
+};
+
+export const writeSetting = <Name extends keyof Settings>(
+    store: KeyValueStore,
+    name: Name,
+    value: Settings[Name],
+): Promise<void> => store.setItem(settingKey(name), JSON.stringify(value));
