@@ -1,0 +1,145 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { localDayOf, localOffsetAt, startOfDay } from '@src/core/calendar';
+import { type PlannedAlert, plannedAlerts } from '@src/core/timer/alerts';
+import { msUntilNextSecond } from '@src/core/timer/readout';
+import { type TimerCommand, type TimerEffect, transition } from '@src/core/timer/transition';
+import type { TabTurn } from '@src/platform/tabTurn.types';
+import { NewerDataError } from '@src/storage/head';
+import { keysOfKind } from '@src/storage/keys';
+import type { Logbook } from '@src/storage/logbook';
+
+import { type ClimbView, LOADING_VIEW, viewOfHead } from './climbView';
+import { createRetryingSave } from './retryingSave';
+
+export interface ClimbEngineParts {
+    logbook: Logbook;
+    turn: TabTurn;
+    clock: () => number;
+    isInFront: () => boolean;
+    matchAlerts: (plan: PlannedAlert[]) => void;
+    cuePhaseChange: () => void;
+}
+
+export interface ClimbEngine {
+    view: StoreApi<ClimbView>;
+    /** Loads what is stored and catches up. Until it succeeds every command is ignored. */
+    open: () => Promise<void>;
+    /** Takes effect at once; the promise settles when its save has been tried. */
+    send: (command: TimerCommand) => Promise<void>;
+    /** Makes this the tab that writes. */
+    takeTurn: () => Promise<void>;
+    dismissDamageNotice: () => Promise<void>;
+}
+
+/** Runs the pure timer on the real clock: applies a transition, saves it, carries out its effects. */
+export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
+    const { logbook, turn, clock } = parts;
+    const view = createStore<ClimbView>(() => LOADING_VIEW);
+    const isReady = () => view.getState().status === 'ready';
+    let nextTick: ReturnType<typeof setTimeout> | undefined;
+    let shownDay: number | undefined;
+
+    const save = createRetryingSave(
+        async () => {
+            if (turn.isMine()) await logbook.save();
+        },
+        (isSaveFailing) => view.setState({ isSaveFailing }),
+    );
+
+    const refuseData = (error: unknown) => {
+        view.setState({ status: error instanceof NewerDataError ? 'newer' : 'unavailable' });
+    };
+
+    const carryOut = (effect: TimerEffect): Promise<void> | undefined => {
+        if (effect.type === 'save') return save();
+        if (effect.type === 'showAwaySummary') view.setState({ awaySummary: effect.summary });
+        // A tab out of turn only mirrors the one in use.
+        else if (!turn.isMine()) return;
+        else if (effect.type === 'matchAlerts') parts.matchAlerts(effect.alerts);
+        else parts.cuePhaseChange();
+    };
+
+    const apply = async (command: TimerCommand): Promise<void> => {
+        const { timer, effects } = transition(logbook.get().timer, command, clock());
+        logbook.change((head) => ({ ...head, timer }));
+        await Promise.all(effects.flatMap((effect) => carryOut(effect) ?? []));
+    };
+
+    const arrive = async (): Promise<void> => {
+        const commands: TimerCommand[] = [{ type: 'launch' }];
+        if (parts.isInFront()) commands.push({ type: 'return' });
+        await Promise.all([...commands.map(apply), save()]);
+    };
+
+    const takeTurn = async (): Promise<void> => {
+        if (turn.isMine() || !isReady()) return;
+        try {
+            await logbook.takeTurn();
+        } catch (error) {
+            refuseData(error);
+            return;
+        }
+        const arrival = apply({ type: parts.isInFront() ? 'return' : 'leave' });
+        parts.matchAlerts(plannedAlerts(logbook.get().timer));
+        await arrival;
+    };
+
+    const send = async (command: TimerCommand): Promise<void> => {
+        const isUse = command.type !== 'tick' && command.type !== 'leave';
+        if (isUse && !turn.isMine()) await takeTurn();
+        if (isReady()) await apply(command);
+    };
+
+    logbook.subscribe((head, before) => {
+        const now = clock();
+        const day = localDayOf(now);
+        view.setState((shown) => viewOfHead(shown, head, day));
+        if (day !== shownDay) logbook.refreshToday().catch(() => undefined);
+        shownDay = day;
+
+        // A copy from elsewhere can end the run, and no transition sees that.
+        const hasEnded = head.timer.run === null;
+        if (hasEnded && plannedAlerts(before.timer).some(({ at }) => at > now))
+            parts.matchAlerts([]);
+
+        // With the countdown still, the only change to wait for is the date.
+        const untilMidnight = startOfDay(day + 1, localOffsetAt(now)) - now;
+        clearTimeout(nextTick);
+        nextTick = setTimeout(
+            () => void send({ type: 'tick' }),
+            msUntilNextSecond(head.timer) ?? untilMidnight,
+        );
+    });
+
+    turn.onOtherTabWrite((key) => {
+        if (!isReady()) return;
+        if (!turn.isMine()) parts.matchAlerts([]);
+        if (turn.isMine() || keysOfKind([key], 'head').length === 0) return;
+        logbook.load().then(() => send({ type: 'tick' }), refuseData);
+    });
+    turn.onOtherTabClose(() => void takeTurn());
+
+    return {
+        view,
+        send,
+        takeTurn,
+        open: async () => {
+            try {
+                await logbook.takeTurn();
+            } catch (error) {
+                refuseData(error);
+                return;
+            }
+            const arrival = arrive();
+            view.setState({ status: 'ready' });
+            await arrival;
+            await logbook.recoverUnread().catch(save);
+        },
+        dismissDamageNotice: async () => {
+            await takeTurn();
+            logbook.change((head) => ({ ...head, hasDamageNotice: false }));
+            await save();
+        },
+    };
+};

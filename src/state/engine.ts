@@ -1,0 +1,28 @@
+import { AppState } from 'react-native';
+
+import { i18n } from '@src/i18n';
+import { cuePhaseChange } from '@src/platform/haptics';
+import { notifier } from '@src/platform/notifier';
+import { tabTurn } from '@src/platform/tabTurn';
+import { logbook } from '@src/storage/deviceStorage';
+
+import { createAlertMatcher } from './alertMatcher';
+import { createClimbEngine } from './climbEngine';
+
+/** iOS reports `inactive` under its own overlays, such as Control Centre, with the app still in sight. */
+export const isInFront = (): boolean => AppState.currentState !== 'background';
+
+export const matchAlerts = createAlertMatcher(notifier, ({ kind, climbMinutes, restMinutes }) => ({
+    kind,
+    title: i18n.t(`alerts.${kind}.title`, { climbMinutes }),
+    body: i18n.t(`alerts.${kind}.body`, { restMinutes }),
+}));
+
+export const engine = createClimbEngine({
+    logbook,
+    turn: tabTurn,
+    clock: () => Date.now(),
+    isInFront,
+    matchAlerts,
+    cuePhaseChange,
+});
