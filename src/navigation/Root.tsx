@@ -16,6 +16,7 @@ import { bundledFonts } from '@src/theme/typeScale';
 import { CrashBoundary } from './CrashBoundary';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
 import { Stack } from './Stack';
+import { usePageLanguage } from './usePageLanguage';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -46,6 +47,7 @@ export const Root = () => {
     // A browser swaps a font in when it arrives; a phone keeps whichever it first drew with.
     const canDraw = hasLoaded && (Platform.OS === 'web' || hasFonts || fontError !== null);
 
+    usePageLanguage();
     useEffect(start, []);
     useEffect(() => {
         if (canDraw) SplashScreen.hide();

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
+import { GroundBackdrop } from '@src/screens/ClimbScreen/GroundBackdrop';
+import { darkPalette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
 import type { TabRoutes } from './routes';
@@ -25,6 +27,12 @@ const tabOptions = (
     tabBarButtonTestID: testID,
     tabBarIcon: ({ color }) => <Glyph name={glyph} colour={color} />,
 });
+
+const onTheGround: BottomTabNavigationOptions = {
+    tabBarBackground: () => <GroundBackdrop />,
+    tabBarActiveTintColor: darkPalette.text.accent,
+    tabBarInactiveTintColor: darkPalette.text.muted,
+};
 
 export const Tabs = () => {
     const { t } = useTranslation();
@@ -45,7 +53,10 @@ export const Tabs = () => {
             <Tab.Screen
                 name="Climb"
                 component={ClimbScreen}
-                options={tabOptions('tab-climb', t('climb.tab'), 'trail-sign')}
+                options={{
+                    ...tabOptions('tab-climb', t('climb.tab'), 'trail-sign'),
+                    ...onTheGround,
+                }}
             />
         </Tab.Navigator>
     );

@@ -62,8 +62,7 @@ export const darkPalette: Palette = {
 /** The sky follows the altitude, not the theme, so what sits on it has one set of colours. */
 export const skyPalette = {
     text: white,
-    skyButton: veil.shade,
-    groundButton: veil.light,
+    button: veil.light,
     track: veil.track,
     onPhase: slate[900],
     phase: {

@@ -1,10 +1,10 @@
 /** Raw colours. Components use the palette, which gives them meaning. */
 export const swatches = {
     white: '#FFFFFF',
+    black: '#000000',
     chalk: { 50: '#FFFDF8', 100: '#F6F2E9', 200: '#EBE4D5', 300: '#DDD4C1' },
     slate: {
         300: '#A9B3BC',
-        500: '#78838D',
         600: '#535D66',
         700: '#2E373F',
         750: '#252D34',
@@ -16,5 +16,5 @@ export const swatches = {
     green: { 300: '#6BE49B', 700: '#1B6B3D' },
     blue: { 300: '#9CCBFF' },
     amber: { 300: '#FFCB52' },
-    veil: { dark: '#05080CA6', shade: '#00081438', light: '#FFFFFF24', track: '#FFFFFF33' },
+    veil: { dark: '#05080CA6', light: '#FFFFFF1F', track: '#FFFFFF33' },
 } as const;

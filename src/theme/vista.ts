@@ -1,4 +1,5 @@
 import { between, blend } from './blend';
+import { swatches } from './swatches';
 import { type Vista, VISTA_STOPS } from './vistaStops';
 
 const combine = <Key extends string, Value>(
@@ -27,3 +28,6 @@ export const vistaAt = (meters: number): Vista => {
     }
     return below;
 };
+
+/** A shade below the ground, for the tab bar. */
+export const bedrockOf = ({ tints }: Vista): string => blend(tints.ground, swatches.black, 0.35);

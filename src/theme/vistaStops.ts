@@ -37,7 +37,7 @@ export const VISTA_STOPS: [VistaStop, ...VistaStop[]] = [
         mountains: 1,
     }),
     stop(1200, ['#15467C', '#2F74A8', '#DDF0E4', '#7BA3B8', '#4E8A73', '#2C6148', '#15372A'], {
-        sun: 0.5,
+        sun: 0.85,
         trees: 0.85,
         snow: 0.22,
         mountains: 1,
@@ -64,7 +64,7 @@ export const VISTA_STOPS: [VistaStop, ...VistaStop[]] = [
         stars: 0.35,
     }),
     stop(13000, ['#071238', '#1A2F77', '#F5B9A4', '#9CA3D1', '#E1EAF9', '#97ADD8', '#252C5E'], {
-        sun: 0.8,
+        sun: 0.9,
         snow: 0.85,
         clouds: 1,
         stars: 0.55,
@@ -92,12 +92,12 @@ export const VISTA_STOPS: [VistaStop, ...VistaStop[]] = [
 /** Colours of things that look the same from any height. */
 export const natureTints = {
     snow: '#FBFDFF',
-    shadow: '#1B2C5C',
+    shadow: '#1F3F8F',
     sun: '#FFF4D6',
     cloud: '#F4F1FB',
     atmosphere: '#5DB4FF',
     limb: '#CDEBFF',
     ocean: '#1F6BC0',
-    land: '#4E9C86',
+    land: '#5FAE8B',
     canvas: '#F08A4B',
 };

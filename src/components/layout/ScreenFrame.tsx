@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export const ScreenFrame = ({
     const isFocused = useIsFocused();
     const { top, left, right, bottom } = useSafeAreaInsets();
     // Inside a tab, the tab bar already keeps clear of the home bar.
-    const foot = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+    const foot = use(TabBarLayoutContext) === undefined ? bottom : 0;
 
     return (
         <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

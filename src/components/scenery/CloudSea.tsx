@@ -17,8 +17,8 @@ export const CloudSea = ({ tints, amounts }: Vista) => {
     const lit = blend(natureTints.cloud, tints.horizon, 0.25);
     return (
         <G
-            opacity={Math.min(1, amounts.clouds * 4) * (1 - amounts.earth)}
-            transform={`translate(0 ${(1 - amounts.clouds) * 40})`}
+            opacity={Math.min(1, amounts.clouds * 4)}
+            transform={`translate(0 ${(1 - amounts.clouds) * 40 + amounts.earth * 100})`}
         >
             {BANKS.map(({ outline, shade }) => (
                 <Path key={shade} d={outline} fill={blend(lit, tints.ground, shade)} />

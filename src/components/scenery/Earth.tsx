@@ -4,21 +4,38 @@ import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { between } from '@src/theme/blend';
 import { natureTints, type Vista } from '@src/theme/vistaStops';
 
-import { scatter } from './outlines';
+import { type Point, polygon, scatter } from './outlines';
 import { Wash } from './Wash';
 
-const LIMB_Y = 104;
+const LIMB_Y = 84;
 const GLOW = 56;
 
-/** Streaks that follow the curve, as weather and coasts do when seen edge-on. */
-const streaks = (radius: number, seed: number, count: number, longest: number): string =>
+interface Patches {
+    seed: number;
+    count: number;
+    length: number;
+    depth: number;
+}
+
+const LAND: Patches = { seed: 9, count: 17, length: 78, depth: 0.2 };
+const WEATHER: Patches = { seed: 2, count: 90, length: 44, depth: 0.035 };
+const CORNERS = 40;
+
+/** Ragged shapes that follow the curve and flatten towards the limb, as a map does on a globe. */
+const patchesOn = (radius: number, { seed, count, length, depth }: Patches): string =>
     Array.from({ length: count }, (_, index) => {
-        const ring = radius - between(14, 110, scatter(index, seed));
-        const start = (index / count - 0.5) * 1800;
-        const end = start + between(0.2, 1, scatter(index, seed + 1)) * longest;
-        const at = (distance: number) =>
-            `${(ring * Math.sin(distance / radius)).toFixed(1)} ${(LIMB_Y + radius - ring * Math.cos(distance / radius)).toFixed(1)}`;
-        return `M${at(start)}A${ring} ${ring} 0 0 1 ${at(end)}`;
+        const along = (index / count - 0.5) * 1900;
+        const inward = between(0.36, 1, scatter(index, seed));
+        const size = between(0.4, 1, scatter(index, seed + 1));
+        const corners = Array.from({ length: CORNERS }, (_, corner): Point => {
+            const turn = (corner / CORNERS) * 2 * Math.PI;
+            const coast = 0.22 * Math.sin(3 * turn + index) + 0.14 * Math.sin(7 * turn + 2 * index);
+            const reach = size * (1 + coast);
+            const angle = (along + Math.cos(turn) * reach * length) / radius;
+            const ring = radius - 120 * (inward + Math.sin(turn) * reach * depth) ** 2;
+            return [ring * Math.sin(angle), LIMB_Y + radius - ring * Math.cos(angle)];
+        });
+        return polygon(corners);
     }).join('');
 
 /** The planet's edge, which bends more the higher one is. */
@@ -37,7 +54,7 @@ export const Earth = ({ tints, amounts }: Vista) => {
         [GLOW, ocean, 0],
     ];
     return (
-        <G opacity={amounts.earth}>
+        <G opacity={Math.min(1, amounts.earth * 3)}>
             <Defs>
                 <RadialGradient id={id}>
                     {rings.map(([height, colour, opacity]) => (
@@ -51,11 +68,9 @@ export const Earth = ({ tints, amounts }: Vista) => {
                 </RadialGradient>
             </Defs>
             <Circle {...centre} r={outer} fill={`url(#${id})`} />
-            <G fill="none" strokeLinecap="round">
-                <Path d={streaks(radius, 7, 44, 80)} stroke={land} strokeWidth={13} opacity={0.7} />
-                <Path d={streaks(radius, 2, 70, 70)} stroke={cloud} strokeWidth={4} opacity={0.5} />
-            </G>
-            <Wash colour={tints.ground} from={LIMB_Y + 10} to={232} />
+            <Path d={patchesOn(radius, LAND)} fill={land} fillOpacity={0.85} />
+            <Path d={patchesOn(radius, WEATHER)} fill={cloud} fillOpacity={0.7} />
+            <Wash colour={tints.ground} from={LIMB_Y + 20} to={232} />
         </G>
     );
 };

@@ -11,6 +11,7 @@ import { Earth } from './Earth';
 import { Foothills } from './Foothills';
 import { STRIP, STRIP_VIEW_BOX } from './outlines';
 import { Range } from './Range';
+import { Stars } from './Stars';
 import { Sun } from './Sun';
 import { Wash } from './Wash';
 
@@ -33,7 +34,8 @@ const LandscapeLayers = ({ meters, children }: PropsWithChildren<{ meters: numbe
                 preserveAspectRatio="xMidYMax slice"
                 style={StyleSheet.absoluteFill}
             >
-                {amounts.sun > 0 && <Sun opacity={amounts.sun} />}
+                {amounts.sun > 0 && <Sun height={amounts.sun} />}
+                {amounts.earth > 0 && <Stars opacity={amounts.earth * amounts.stars} />}
                 {amounts.mountains > 0 && (
                     <>
                         <Range {...vista} />
@@ -43,7 +45,11 @@ const LandscapeLayers = ({ meters, children }: PropsWithChildren<{ meters: numbe
                 {amounts.earth > 0 && <Earth {...vista} />}
                 {amounts.clouds > 0 && <CloudSea {...vista} />}
                 {amounts.mountains > 0 && <Foothills {...vista} />}
-                <Wash colour={tints.ground} from={STRIP.height - 26} to={STRIP.height - 2} />
+                <Wash
+                    colour={tints.ground}
+                    from={STRIP.height - 8 - amounts.earth * 70}
+                    to={STRIP.height - 2}
+                />
                 {children}
             </Svg>
         </View>

@@ -1,29 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { vistaAt } from '@src/theme/vista';
-import { natureTints } from '@src/theme/vistaStops';
 
-import { scatter } from './outlines';
-
-const FIELD = { width: 2000, height: 500 };
-
-const starField = (count: number, seed: number): string =>
-    Array.from({ length: count }, (_, index) => {
-        const x = scatter(index, seed) * FIELD.width;
-        const y = scatter(index, seed + 1) * FIELD.height;
-        // Stars keep out of the middle, where they would read as decimal points.
-        const isBehindText = Math.abs(x - FIELD.width / 2) < 128;
-        return isBehindText ? '' : `M${x.toFixed()} ${y.toFixed()}h0.1`;
-    }).join('');
-
-const MAGNITUDES = [
-    { outline: starField(420, 11), size: 1, brightness: 0.55 },
-    { outline: starField(150, 23), size: 1.6, brightness: 0.8 },
-    { outline: starField(40, 37), size: 2.4, brightness: 1 },
-];
+import { STRIP } from './outlines';
+import { STAR_FIELD_HEIGHT, Stars } from './Stars';
 
 const SkyLayers = ({ meters }: { meters: number }) => {
     const { tints, amounts } = vistaAt(meters);
@@ -34,20 +17,11 @@ const SkyLayers = ({ meters }: { meters: number }) => {
                 <Svg
                     width="100%"
                     height="100%"
-                    viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}
+                    viewBox={`${STRIP.left} 0 ${STRIP.width} ${STAR_FIELD_HEIGHT}`}
                     preserveAspectRatio="xMidYMin slice"
                     style={StyleSheet.absoluteFill}
                 >
-                    {MAGNITUDES.map(({ outline, size, brightness }) => (
-                        <Path
-                            key={size}
-                            d={outline}
-                            stroke={natureTints.snow}
-                            strokeWidth={size}
-                            strokeLinecap="round"
-                            strokeOpacity={brightness * amounts.stars}
-                        />
-                    ))}
+                    <Stars opacity={amounts.stars} />
                 </Svg>
             )}
         </View>

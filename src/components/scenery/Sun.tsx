@@ -5,10 +5,11 @@ import { natureTints } from '@src/theme/vistaStops';
 
 const CENTRE = { cx: -62, cy: 100 };
 
-export const Sun = ({ opacity }: { opacity: number }) => {
+/** At `height` 0 it has set behind the ridges or the clouds. */
+export const Sun = ({ height }: { height: number }) => {
     const id = useId();
     return (
-        <G opacity={opacity}>
+        <G transform={`translate(0 ${(1 - height) * 64})`}>
             <Defs>
                 <RadialGradient id={id}>
                     <Stop offset={0} stopColor={natureTints.sun} stopOpacity={0.85} />
@@ -16,7 +17,7 @@ export const Sun = ({ opacity }: { opacity: number }) => {
                     <Stop offset={1} stopColor={natureTints.sun} stopOpacity={0} />
                 </RadialGradient>
             </Defs>
-            <Circle {...CENTRE} r={96} fill={`url(#${id})`} />
+            <Circle {...CENTRE} r={96} opacity={height} fill={`url(#${id})`} />
             <Circle {...CENTRE} r={19} fill={natureTints.sun} />
         </G>
     );

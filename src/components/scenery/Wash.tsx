@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { STRIP } from './outlines';
 
@@ -22,11 +22,8 @@ export const Wash = ({ colour, from, to, opacity = 1 }: WashProps) => {
                     <Stop offset={1} stopColor={colour} stopOpacity={opacity} />
                 </LinearGradient>
             </Defs>
-            <Rect
-                x={STRIP.left}
-                y={from}
-                width={STRIP.width}
-                height={STRIP.height + 2 - from}
+            <Path
+                d={`M${STRIP.left} ${from}h${STRIP.width}V${STRIP.height + 2}H${STRIP.left}Z`}
                 fill={`url(#${id})`}
             />
         </>

@@ -33,7 +33,7 @@ export const PEAKS = [...CENTRE, ...FLANKS].sort((a, b) => a.top - b.top);
 const pointOn = ({ x, top }: Peak, lean: number, depth: number): Point => {
     const ledgeX = (index: number) => {
         const ledge = LEDGES[index] ?? 1;
-        const wobble = (scatter(index, x + lean) - 0.5) * Math.min(ledge, 0.17);
+        const wobble = (scatter(index, x + lean) - 0.5) * Math.min(ledge * 0.7, 0.115);
         return x + (lean * ledge * 1.12 + wobble) * (FOOT - top);
     };
     const next = Math.max(

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
@@ -28,6 +28,8 @@ export const ChoicePills = <Value extends string | number>({
     testIDPrefix,
 }: ChoicePillsProps<Value>) => {
     const styles = useSheet();
+    // Equal widths, wrapping to more rows as the text grows.
+    const flexBasis = 72 * useWindowDimensions().fontScale;
     return (
         <View style={styles.group}>
             {!isLabelHidden && <ThemedText kind="strong">{label}</ThemedText>}
@@ -40,7 +42,7 @@ export const ChoicePills = <Value extends string | number>({
                         aria-checked={value === chosen}
                         testID={`${testIDPrefix}-${value}`}
                         onPress={() => onChoose(value)}
-                        style={[styles.pill, value === chosen && styles.chosen]}
+                        style={[styles.pill, { flexBasis }, value === chosen && styles.chosen]}
                     >
                         <ThemedText kind="label" ink={value === chosen ? 'onAccent' : 'muted'}>
                             {nameOf(value)}
@@ -57,7 +59,6 @@ const useSheet = themedSheet((palette) => ({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
     pill: {
         flexGrow: 1,
-        minWidth: '30%',
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: space.s,

@@ -23,5 +23,5 @@ export const GlyphButton = ({ glyph, ink = 'main', ...control }: GlyphButtonProp
 
 const styles = StyleSheet.create({
     disc: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
-    onSky: { backgroundColor: skyPalette.skyButton },
+    onSky: { backgroundColor: skyPalette.button },
 });

@@ -1,4 +1,5 @@
 import {
+    Platform,
     Pressable,
     type PressableProps,
     type StyleProp,
@@ -16,6 +17,18 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onP
     style?: StyleProp<ViewStyle>;
 }
 
+/** On the web, Space presses only buttons, yet it is the standard key for radios and switches. */
+const spaceKeyProps = ({ role = 'button', onPress }: Pick<TappableProps, 'role' | 'onPress'>) =>
+    Platform.OS === 'web' && role !== 'button'
+        ? {
+              onKeyDown: (event: KeyboardEvent) => {
+                  if (event.key !== ' ') return;
+                  event.preventDefault();
+                  onPress();
+              },
+          }
+        : {};
+
 /** The base of every control: a name, a role, a thumb-sized target and pressed feedback. */
 export const Tappable = ({ label, isDisabled = false, style, ...rest }: TappableProps) => (
     <Pressable
@@ -28,6 +41,7 @@ export const Tappable = ({ label, isDisabled = false, style, ...rest }: Tappable
             pressed && styles.pressed,
             isDisabled && styles.disabled,
         ]}
+        {...spaceKeyProps(rest)}
         {...rest}
     />
 );

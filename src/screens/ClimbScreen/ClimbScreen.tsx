@@ -10,7 +10,7 @@ import { StorageProblem } from '@src/components/layout/StorageProblem';
 import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
 import { Notice } from '@src/components/ui/Notice';
-import { altitudeOf, isRunning, phaseOf } from '@src/core/timer/readout';
+import { isRunning, phaseOf } from '@src/core/timer/readout';
 import { useScreenAwake } from '@src/platform/keepAwake';
 import { askForAlerts } from '@src/state/useAlertPermission';
 import { usePreferences } from '@src/state/usePreferences';
@@ -26,9 +26,7 @@ import { NoticeSlot } from './components/NoticeSlot';
 import { TodayLine } from './components/TodayLine';
 import { useClimbSizes } from './hooks/useClimbSizes';
 import { useClimbValue } from './hooks/useClimbValue';
-
-// A single metre changes nothing that an eye can see.
-const SCENERY_STEP_METERS = 10;
+import { useSceneryMeters } from './hooks/useSceneryMeters';
 
 /**
  * Three bands: sky, scenery and ground. Text sits only on the first and last, which are dark at
@@ -40,7 +38,6 @@ export const ClimbScreen = () => {
     const { top } = useSafeAreaInsets();
     const { gap } = useClimbSizes();
     const phase = useClimbValue(({ timer }) => phaseOf(timer));
-    const meters = useClimbValue(({ timer }) => altitudeOf(timer));
     const isTicking = useClimbValue(({ timer }) => isRunning(timer));
     const shouldKeepAwake = usePreferences((state) => state.settings.shouldKeepAwake);
     const alerts = useAlertStanding();
@@ -48,7 +45,7 @@ export const ClimbScreen = () => {
 
     useScreenAwake(isTicking && isFocused && shouldKeepAwake);
 
-    const sceneryMeters = meters - (meters % SCENERY_STEP_METERS);
+    const sceneryMeters = useSceneryMeters();
     const { tints } = vistaAt(sceneryMeters);
 
     return (
@@ -60,7 +57,7 @@ export const ClimbScreen = () => {
                     alwaysBounceVertical={false}
                     contentContainerStyle={[styles.readings, { paddingTop: gap + space.xs }]}
                 >
-                    <AltitudeHeader meters={meters} />
+                    <AltitudeHeader />
                     <View style={[styles.timer, { paddingTop: gap }]}>
                         <Dial phase={phase} />
                         <TodayLine />

@@ -102,7 +102,7 @@ const useSheet = themedSheet((palette) => ({
     picture: { flex: 3, minHeight: 120, marginTop: -1 },
     words: { flexGrow: 0, flexShrink: 1 },
     // Every panel takes the same room, so the picture and the button hold still.
-    column: { ...column, minHeight: 236, gap: space.l, paddingTop: space.xl },
+    column: { ...column, minHeight: 200, gap: space.l, paddingTop: space.xl },
     message: { gap: space.s },
     dots: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
     dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: palette.hairline },

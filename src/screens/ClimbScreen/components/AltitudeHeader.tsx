@@ -5,21 +5,23 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
+import { altitudeOf } from '@src/core/timer/readout';
 import { centredColumn, space, TOUCH_TARGET } from '@src/theme/metrics';
 
 import { useClimbSizes } from '../hooks/useClimbSizes';
+import { useClimbValue } from '../hooks/useClimbValue';
 
 // Manrope's figures, separators and unit average a little under this share of the font size.
 const CHARACTER_WIDTH = 0.58;
 const CORNERS_WIDTH = 2 * (space.m + TOUCH_TARGET + space.xs);
 
 /** The headline, between two corners that each hold one button. */
-export const AltitudeHeader = ({ meters }: { meters: number }) => {
+export const AltitudeHeader = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const sizes = useClimbSizes();
     const room = Math.min(useWindowDimensions().width, centredColumn.maxWidth) - CORNERS_WIDTH;
-    const altitude = formatAltitude(meters);
+    const altitude = formatAltitude(useClimbValue(({ timer }) => altitudeOf(timer)));
     const fontSize = Math.min(sizes.altitude, room / (altitude.length * CHARACTER_WIDTH));
 
     return (

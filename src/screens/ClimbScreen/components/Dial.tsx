@@ -55,7 +55,7 @@ export const Dial = ({ phase }: { phase: TimerPhase }) => {
 };
 
 const styles = StyleSheet.create({
-    dial: { alignSelf: 'center', alignItems: 'center' },
+    dial: { alignSelf: 'center', alignItems: 'center', marginBottom: 6 },
     crown: { justifyContent: 'flex-end' },
     pill: { paddingHorizontal: space.m, paddingVertical: 3, borderRadius: corner.pill },
     phase: { fontWeight: '700', letterSpacing: 1, textTransform: 'uppercase' },

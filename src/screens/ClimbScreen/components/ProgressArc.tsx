@@ -7,6 +7,7 @@ import { skyPalette } from '@src/theme/palette';
 import { useClimbValue } from '../hooks/useClimbValue';
 
 const SWEEP_DEGREES = 240;
+const DOT_DEGREES = 0.1;
 const RADIUS = 47.5;
 const STROKE = 4.4;
 
@@ -23,7 +24,7 @@ const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as 
 /** Moves in whole degrees, about two points, so most seconds leave it alone. */
 const Sweep = ({ colour }: { colour: string }) => {
     const degrees = useClimbValue(({ timer }) =>
-        Math.max(1, Math.round(phaseProgress(timer) * SWEEP_DEGREES)),
+        Math.max(DOT_DEGREES, Math.round(phaseProgress(timer) * SWEEP_DEGREES)),
     );
     return <Path d={arcTo(degrees)} stroke={colour} {...stroke} />;
 };

@@ -25,7 +25,7 @@ export const RoundControl = ({ glyph, mainColour, ...control }: RoundControlProp
         width: size,
         height: size,
         marginVertical: (mainButton - size) / 2,
-        backgroundColor: mainColour ?? skyPalette.groundButton,
+        backgroundColor: mainColour ?? skyPalette.button,
         // A triangle looks centred a little right of centre.
         paddingLeft: glyph === 'play' ? size * 0.06 : 0,
     };

@@ -43,7 +43,14 @@ export const CampDrawing = () => (
 
 const AlertCard = ({ x, y, colour }: { x: number; y: number; colour: string }) => (
     <G transform={`translate(${x} ${y})`}>
-        <Rect y={3} width={156} height={46} rx={13} fill={shadow} fillOpacity={0.25} />
+        <Rect
+            transform="translate(0 3)"
+            width={156}
+            height={46}
+            rx={13}
+            fill={shadow}
+            fillOpacity={0.25}
+        />
         <Rect width={156} height={46} rx={13} fill={snow} />
         <Circle cx={24} cy={23} r={15} fill={colour} />
         <Path
@@ -57,7 +64,7 @@ const AlertCard = ({ x, y, colour }: { x: number; y: number; colour: string }) =
 
 export const AlertsDrawing = () => (
     <G>
-        <AlertCard x={-92} y={6} colour={skyPalette.phase.climbing} />
-        <AlertCard x={-64} y={62} colour={skyPalette.phase.resting} />
+        <AlertCard x={-88} y={14} colour={skyPalette.phase.climbing} />
+        <AlertCard x={-68} y={132} colour={skyPalette.phase.resting} />
     </G>
 );
