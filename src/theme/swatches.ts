@@ -14,7 +14,7 @@ export const swatches = {
     sand: { 300: '#E3CBA0', 700: '#765420' },
     red: { 100: '#FCE9E5', 300: '#FFAB9E', 700: '#A62A1C', 900: '#3D1B18' },
     green: { 300: '#6BE49B', 700: '#1B6B3D' },
-    blue: { 300: '#9CCBFF' },
+    blue: { 300: '#A6D0FF' },
     amber: { 300: '#FFCB52' },
     veil: { dark: '#05080CA6', light: '#FFFFFF1F', track: '#FFFFFF33' },
 } as const;

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     readings: { ...centredColumn, flexGrow: 1 },
     timer: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.l },
     // The overlap hides a seam where the bands meet between two pixels.
-    scenery: { flexGrow: 3, marginTop: -1, justifyContent: 'flex-end' },
+    scenery: { flexGrow: 3, minHeight: 48, marginTop: -1, justifyContent: 'flex-end' },
 });

@@ -1,0 +1,192 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AccessibilityInfo, Text } from 'react-native';
+
+import { CrashBoundary } from '@src/navigation/CrashBoundary';
+import { Root } from '@src/navigation/Root';
+import { useScreenAwake } from '@src/platform/keepAwake';
+import { notifier } from '@src/platform/notifier';
+import { stopClimb } from '@src/state/climbActions';
+import { startApp } from '@src/state/startApp';
+import { useClimbStore } from '@src/state/useClimbStore';
+import { changeSetting } from '@src/state/usePreferences';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('@src/platform/randomId', () => ({ randomId: require('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('@src/platform/keepAwake', () => ({ useScreenAwake: jest.fn() }));
+jest.mock('@src/platform/notifier', () => ({
+    notifier: {
+        schedule: async () => undefined,
+        cancel: async () => undefined,
+        getPermission: async () => 'askable',
+        // The system's question is left unanswered.
+        requestPermission: jest.fn(() => new Promise(() => undefined)),
+        onStartNextClimb: () => () => undefined,
+    },
+}));
+
+const MINUTE = 60_000;
+const onCommit = jest.fn();
+
+const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = async (testID: string) => {
+    fireEvent.press(screen.getByTestId(testID));
+    await wait(0);
+};
+const expectText = (testID: string, text: string | RegExp) =>
+    expect(screen.getByTestId(testID)).toHaveTextContent(text);
+const open = async () => {
+    render(
+        <Profiler id="app" onRender={onCommit}>
+            <Root />
+        </Profiler>,
+    );
+    await wait(1000);
+};
+const commitsDuring = async (ms: number) => {
+    await wait(1000);
+    onCommit.mockClear();
+    await wait(ms);
+    return onCommit.mock.calls.length;
+};
+
+beforeAll(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 9) }));
+
+beforeEach(async () => {
+    await startApp();
+    stopClimb();
+    changeSetting('hasOnboarded', true);
+    await jest.advanceTimersByTimeAsync(0);
+    jest.clearAllMocks();
+});
+
+test('onboarding asks for alerts and finishes without waiting for the answer', async () => {
+    changeSetting('hasOnboarded', false);
+    await open();
+    await press('onboarding-next');
+    await press('onboarding-next');
+    expect(screen.getByText(/when the climb ends and when the rest ends/)).toBeOnTheScreen();
+    expect(notifier.requestPermission).not.toHaveBeenCalled();
+    await press('onboarding-next');
+    expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
+    expectText('phase', 'Idle');
+});
+
+test('“Not now” asks nothing and leaves a link on Climb', async () => {
+    changeSetting('hasOnboarded', false);
+    await open();
+    await press('onboarding-next');
+    await press('onboarding-next');
+    await press('onboarding-skip');
+    expect(notifier.requestPermission).not.toHaveBeenCalled();
+    await press('turn-on-alerts');
+    expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap undoes neither Start nor Pause, and a clock set back locks nothing', async () => {
+    await open();
+    await press('start');
+    await wait(150);
+    await press('pause');
+    expectText('phase', 'Climbing');
+    await wait(300);
+    await press('pause');
+    await press('start');
+    expectText('phase', 'Paused');
+    jest.setSystemTime(Date.now() - 60 * MINUTE);
+    await press('start');
+    expectText('phase', 'Climbing');
+});
+
+test('the Stop question closes when the climb ends under it, and stays closed', async () => {
+    await open();
+    await press('start');
+    await press('stop');
+    expect(screen.getByTestId('confirm')).toBeOnTheScreen();
+    await wait(25 * MINUTE);
+    expectText('phase', 'Resting');
+    expect(screen.queryByTestId('confirm')).toBeNull();
+    await press('start');
+    expectText('countdown', '25:00');
+    expect(screen.queryByTestId('confirm')).toBeNull();
+});
+
+test('phases are announced and seconds are not', async () => {
+    await open();
+    await press('start');
+    await wait(30 * MINUTE);
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()).toEqual([
+        'The climb is under way.',
+        'The climb is over. Time to rest.',
+        'The timer is ready for the next climb.',
+    ]);
+});
+
+test('it redraws and keeps the screen on only while running with Climb in front', async () => {
+    await open();
+    expect(await commitsDuring(2 * MINUTE)).toBe(0);
+    await press('start');
+    expect(await commitsDuring(2000)).toBeGreaterThan(0);
+    expect(useScreenAwake).toHaveBeenLastCalledWith(true);
+
+    await press('open-settings');
+    expect(await commitsDuring(2 * MINUTE)).toBe(0);
+    expect(useScreenAwake).toHaveBeenLastCalledWith(false);
+    await press('back');
+    expectText('countdown', '22:56');
+
+    await press('pause');
+    expect(await commitsDuring(2 * MINUTE)).toBe(0);
+    expect(useScreenAwake).toHaveBeenLastCalledWith(false);
+});
+
+test('the away summary names the day only when it is not today', async () => {
+    await open();
+    const summarise = (end: Date) =>
+        act(() => useClimbStore.setState({ awaySummary: { meters: 23, climbEndedAt: +end } }));
+    summarise(new Date(2027, 0, 6, 8, 5));
+    expectText('away-summary', /\+23 m.*ended at 8:05/);
+    summarise(new Date(2027, 0, 5, 23, 40));
+    expectText('away-summary', /ended on Jan 5 at 23:40/);
+    await press('dismiss-away-summary');
+    expect(screen.queryByTestId('away-summary')).toBeNull();
+});
+
+test('a failed save shows one error, on the screen in front, until it is retried', async () => {
+    await open();
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+    await press('start');
+    expectText('error', /Saving failed/);
+    await press('open-settings');
+    expect(screen.getAllByTestId('error', { includeHiddenElements: true })).toHaveLength(1);
+    await wait(MINUTE);
+    expect(screen.queryByTestId('error')).toBeNull();
+});
+
+test('a render error offers a way back', () => {
+    const silenced = jest.spyOn(console, 'error').mockImplementation();
+    let isBroken = true;
+    const Fragile = () => {
+        if (isBroken) throw new Error('Broken');
+        return <Text>Mended</Text>;
+    };
+    render(
+        <CrashBoundary>
+            <Fragile />
+        </CrashBoundary>,
+    );
+    expectText('error', /Something went wrong/);
+    isBroken = false;
+    fireEvent.press(screen.getByTestId('try-again'));
+    expect(screen.getByText('Mended')).toBeOnTheScreen();
+    silenced.mockRestore();
+});
