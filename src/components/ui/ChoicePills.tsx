@@ -44,7 +44,11 @@ export const ChoicePills = <Value extends string | number>({
                         onPress={() => onChoose(value)}
                         style={[styles.pill, { flexBasis }, value === chosen && styles.chosen]}
                     >
-                        <ThemedText kind="label" ink={value === chosen ? 'onAccent' : 'muted'}>
+                        <ThemedText
+                            kind="label"
+                            ink={value === chosen ? 'onAccent' : 'muted'}
+                            isCentred
+                        >
                             {nameOf(value)}
                         </ThemedText>
                     </Tappable>
