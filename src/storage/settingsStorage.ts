@@ -8,10 +8,12 @@ import { type KeyValueStore, parseStored, tryRead } from './keyValueStore';
 // Each setting has its own key, so a bad one falls back alone and saving one touches no other.
 export const readSettings = async (store: KeyValueStore): Promise<Settings> => {
     const entries = await Promise.all(
-        Object.keys(DEFAULT_SETTINGS).map(async (name) => [
-            name,
-            parseStored(await tryRead(store, settingKey(name)), z.unknown()),
-        ]),
+        Object.keys(DEFAULT_SETTINGS).map(async (name) => {
+            const text = await tryRead(store, settingKey(name));
+            // A failed read is no first launch, and onboarding would hide the notice about it.
+            if (name === 'hasOnboarded' && text === undefined) return [name, true];
+            return [name, parseStored(text, z.unknown())];
+        }),
     );
     return settingsSchema.parse(Object.fromEntries(entries));
 };
