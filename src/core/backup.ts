@@ -37,10 +37,7 @@ const parseJson = (text: string): unknown => {
     try {
         return JSON.parse(text);
     } catch {
-        const isCutOff =
-            text.startsWith('{') &&
-            text.slice(0, 200).includes(BACKUP_FORMAT) &&
-            text.split('{').length > text.split('}').length;
+        const isCutOff = text.startsWith('{') && text.split('{').length > text.split('}').length;
         throw new BackupError(isCutOff ? 'cutOff' : 'notJson');
     }
 };

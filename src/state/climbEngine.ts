@@ -88,7 +88,9 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
     const send = async (command: TimerCommand): Promise<void> => {
         const isUse = command.type !== 'tick' && command.type !== 'leave';
         if (isUse && !turn.isMine()) await takeTurn();
-        if (isReady()) await apply(command);
+        if (!isReady()) return;
+        await apply(command);
+        if (command.type === 'return') await logbook.recoverUnread().catch(save);
     };
 
     logbook.subscribe((head, before) => {
@@ -132,6 +134,8 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
                 return;
             }
             const arrival = arrive();
+            // A damaged head knows no height until history is rebuilt.
+            if (logbook.get().history === null) await arrival;
             view.setState({ status: 'ready' });
             await arrival;
             await logbook.recoverUnread().catch(save);

@@ -115,6 +115,18 @@ test('a climb under way in a head that fails to read is credited once it reads a
     expect((await phone.reopen()).altitude()).toBe(METERS + 12);
 });
 
+test('after a launch at which nothing could be read, a return to the front brings all back', async () => {
+    const store = createMemoryStore(phone.store.values);
+    store.faults.canRead = () => false;
+    phone = await openPhone(store);
+    expect(phone.view().hasDamageNotice).toBe(true);
+    await climbOnce();
+
+    store.faults.canRead = () => true;
+    await phone.send({ type: 'return' });
+    expect([phone.altitude(), (await phone.sessions()).length]).toEqual([METERS + 25, 401]);
+});
+
 test('data from a newer version is left untouched', async () => {
     phone.store.values.set(newestKey('head'), '{"version":2,"anything":"else"}');
     phone = await phone.reopen();

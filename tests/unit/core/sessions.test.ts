@@ -96,8 +96,8 @@ describe('a backup file', () => {
         expect(parseBackup(`\uFEFF${indented.replaceAll('\n', '\r\n')}\r\n`)).toEqual(sessions);
     });
 
-    test('cut anywhere after its header is named as cut off', () => {
-        for (let length = 40; length < text.length; length++) {
+    test('cut anywhere is named as cut off', () => {
+        for (let length = 1; length < text.length; length++) {
             expect(problemOf(text.slice(0, length))).toBe('cutOff');
         }
     });
