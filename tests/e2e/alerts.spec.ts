@@ -114,6 +114,17 @@ test('a pause in one tab cancels the alerts of the other', async ({ app, notific
     expect(notifications.shown).toEqual([]);
 });
 
+test('two hidden tabs alert once between them', async ({ app, notifications }) => {
+    await app.tap('start');
+    await app.hide();
+    const second = await app.openAnotherTab();
+    await second.hide();
+    await second.skip(minutes(25));
+    await second.skip(minutes(5));
+    await app.settle();
+    expect(minutesOf(notifications)).toEqual([25, 30]);
+});
+
 test.describe('permission refused', () => {
     test.use({ permissionAnswer: 'denied' });
 
