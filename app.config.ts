@@ -69,6 +69,23 @@ const config: ExpoConfig = {
         './plugins/withDatabaseSize.ts',
         './plugins/withDeviceBackup.ts',
         ['expo-notifications', { icon: './assets/icons/notification.png', color: DAY_SKY }],
+        [
+            'expo-audio',
+            {
+                microphonePermission: false,
+                recordAudioAndroid: false,
+                enableBackgroundPlayback: false,
+            },
+        ],
+        // Its own backup rules would leave the history out of the phone's backup.
+        ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+        [
+            'expo-tracking-transparency',
+            {
+                userTrackingPermission:
+                    'Allowing this lets the ads in the free app be personalised.',
+            },
+        ],
         ['expo-localization', { supportedLocales: ['en', 'ja'] }],
         [
             'expo-splash-screen',
