@@ -22,9 +22,15 @@ export class AppDriver {
 
     async tap(...testIds: string[]) {
         for (const testId of testIds) {
+            if (!testId.startsWith('ad-')) await this.closeAd();
             await this.get(testId).click();
             await this.settle();
         }
+    }
+
+    /** Closes the ad that opens a rest, if it is up. `tap` does so before any tap beneath it. */
+    async closeAd() {
+        if (await this.get('ad-close').isVisible()) await this.tap('ad-close');
     }
 
     /** A first launch, through onboarding to Climb. */
