@@ -1,0 +1,23 @@
+export const gear = {
+    title: 'Gear',
+    progress: '{{unlocked}} of {{total}} unlocked. New gear joins your pack as you climb.',
+    unlocked: 'Unlocked',
+    lockedUntil: 'At {{height}}',
+    needsPurchase: 'Needs the purchase',
+    freeLimit:
+        'Gear above {{height}} needs the one-time purchase. Climbing, finds and milestones are never limited.',
+    names: {
+        'trail-shoes': 'Trail shoes',
+        'water-bottle': 'Water bottle',
+        backpack: 'Backpack',
+        'trekking-poles': 'Trekking poles',
+        headlamp: 'Headlamp',
+        'rain-shell': 'Rain shell',
+        'ice-axe': 'Ice axe',
+        crampons: 'Crampons',
+        'down-suit': 'Down suit',
+        'oxygen-mask': 'Oxygen mask',
+        'pressure-suit': 'Pressure suit',
+        'space-helmet': 'Space helmet',
+    },
+};
