@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { localDayOf, localOffsetAt, startOfDay } from '@src/core/calendar';
 import { type PlannedAlert, plannedAlerts } from '@src/core/timer/alerts';
 import { msUntilNextSecond } from '@src/core/timer/readout';
+import type { Gains } from '@src/core/timer/timerState';
 import { type TimerCommand, type TimerEffect, transition } from '@src/core/timer/transition';
 import type { TabTurn } from '@src/platform/tabTurn.types';
 import { NewerDataError } from '@src/storage/head';
@@ -19,6 +20,7 @@ export interface ClimbEngineParts {
     isInFront: () => boolean;
     matchAlerts: (plan: PlannedAlert[]) => void;
     cuePhaseChange: () => void;
+    announce: (gains: Gains, wasAway: boolean) => void;
 }
 
 export interface ClimbEngine {
@@ -53,11 +55,14 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
 
     const carryOut = (effect: TimerEffect): Promise<void> | undefined => {
         if (effect.type === 'save') return save();
-        if (effect.type === 'showAwaySummary') view.setState({ awaySummary: effect.summary });
         // A tab out of turn only mirrors the one in use.
-        else if (!turn.isMine()) return;
-        else if (effect.type === 'matchAlerts') parts.matchAlerts(effect.alerts);
-        else parts.cuePhaseChange();
+        if (!turn.isMine()) return;
+        if (effect.type === 'matchAlerts') parts.matchAlerts(effect.alerts);
+        else if (effect.type === 'cuePhaseChange') parts.cuePhaseChange();
+        else {
+            if (effect.wasAway) view.setState({ awaySummary: effect.gains });
+            parts.announce(effect.gains, effect.wasAway);
+        }
     };
 
     const apply = async (command: TimerCommand): Promise<void> => {

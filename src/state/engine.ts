@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { phaseOf } from '@src/core/timer/readout';
 import { i18n } from '@src/i18n';
 import { cuePhaseChange } from '@src/platform/haptics';
 import { notifier } from '@src/platform/notifier';
@@ -8,6 +9,8 @@ import { logbook } from '@src/storage/deviceStorage';
 
 import { createAlertMatcher } from './alertMatcher';
 import { createClimbEngine } from './climbEngine';
+import { tellOfRestStart } from './restStart';
+import { queueMilestones, showEncounter } from './useNews';
 
 /** iOS reports `inactive` under its own overlays, such as Control Centre, with the app still in sight. */
 export const isInFront = (): boolean => AppState.currentState !== 'background';
@@ -25,4 +28,11 @@ export const engine = createClimbEngine({
     isInFront,
     matchAlerts,
     cuePhaseChange,
+    announce: (gains, wasAway) => {
+        queueMilestones(gains.milestoneIds);
+        if (wasAway) return;
+        void showEncounter(gains.kindIds);
+        const isResting = phaseOf(logbook.get().timer) === 'resting';
+        if (gains.climbEndedAt !== null && isResting) tellOfRestStart();
+    },
 });

@@ -21,6 +21,8 @@ const headSchema = z.object({
     /** Damaged values, kept for good. One with `unreadAt` failed to read and is tried at each launch. */
     setAside: z.array(z.object({ key: z.string(), unreadAt: z.int().optional() })),
     hasDamageNotice: z.boolean(),
+    /** The account that history was last synced with, and how far its changes have been downloaded. */
+    sync: z.object({ displayName: z.string(), cursor: z.string().nullable() }).nullable(),
 });
 
 /** The one small record that launch reads. Writing it commits every change. */
@@ -33,6 +35,7 @@ export const FIRST_HEAD: Head = {
     history: { indexKey: null, lastDay: null, today: { day: 0, meters: 0, climbs: 0 } },
     setAside: [],
     hasDamageNotice: false,
+    sync: null,
 };
 
 export class NewerDataError extends Error {

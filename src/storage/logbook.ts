@@ -5,8 +5,10 @@ import { unfiledSessionsOf } from '@src/core/timer/readout';
 import type { TabTurn } from '@src/platform/tabTurn.types';
 
 import { createHeadKeeper, type HeadKeeper } from './headKeeper';
-import { fileSessions, summarize } from './history/fileSessions';
+import { eraseHistory, fileSessions, summarize } from './history/fileSessions';
+import { listedMetersOf } from './history/historyIndex';
 import { type HistoryView, readPagedSessions } from './history/historyView';
+import type { Origin } from './history/mergeRows';
 import { createPageReader, DamagedRecordError } from './history/pageReader';
 import { type KeyValueStore, tryRead } from './keyValueStore';
 
@@ -19,8 +21,9 @@ export interface Logbook extends Pick<HeadKeeper, 'get' | 'change' | 'subscribe'
     /** Stores the head, then files its finished sessions. Safe to repeat after a failure. */
     save: () => Promise<void>;
     /** Merges sessions from a backup or another device, all or none, and gives the metres added. */
-    merge: (sessions: readonly Session[]) => Promise<number>;
-    read: <Result>(query: (view: HistoryView) => Promise<Result>) => Promise<Result>;
+    merge: (sessions: readonly Session[], origin?: Origin) => Promise<number>;
+    erase: () => Promise<void>;
+    read: <Result>(query: (view: HistoryView) => Result | Promise<Result>) => Promise<Result>;
     /** Makes the head's figures for today those of the clock's day. */
     refreshToday: () => Promise<void>;
     /** Takes back values that an earlier launch could not read, if they can be read now. */
@@ -105,15 +108,25 @@ export const createLogbook = (parts: LogbookParts): Logbook => {
                 strays = [];
             });
         },
-        merge: (sessions) => withRepair(() => fileSessions(tools, sessions)),
+        merge: (sessions, origin) => withRepair(() => fileSessions(tools, sessions, origin)),
+        erase: () =>
+            inOrder(() => {
+                strays = [];
+                return eraseHistory(tools);
+            }),
         read: (query) =>
-            withRepair(async () =>
-                query({
-                    index: (await readIndex()).index,
-                    unfiled: unfiledSessionsOf(keeper.get().timer),
+            withRepair(async () => {
+                const { index } = await readIndex();
+                const { timer } = keeper.get();
+                return query({
+                    index,
+                    unfiled: unfiledSessionsOf(timer),
+                    runningId: timer.run?.session.id ?? null,
+                    unlistedMeters: timer.historyMeters - listedMetersOf(index),
+                    readRows: reader.readRows,
                     readSessions: (pages) => readPagedSessions(reader, pages),
-                }),
-            ),
+                });
+            }),
         refreshToday: () =>
             withRepair(async () => {
                 const known = keeper.get().history;

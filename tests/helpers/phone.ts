@@ -31,12 +31,14 @@ export const openPhone = async (store = createMemoryStore()) => {
     const clock = () => Date.now();
     const logbook = createLogbook({ store, clock, turn: onlyTab });
     const cuePhaseChange = jest.fn();
+    const announce = jest.fn();
     const engine = createClimbEngine({
         logbook,
         clock,
         turn: onlyTab,
         isInFront: () => true,
         cuePhaseChange,
+        announce,
         matchAlerts: createAlertMatcher(notifier, ({ kind }) => ({ kind, title: '', body: '' })),
     });
     const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms);
@@ -61,6 +63,7 @@ export const openPhone = async (store = createMemoryStore()) => {
         notifier,
         pendingAlerts,
         cuePhaseChange,
+        announce,
         view,
         wait,
         send,

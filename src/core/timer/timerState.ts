@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MILESTONES } from '../catalogue/milestones';
 import { sessionSchema, timeSchema } from '../sessions/session';
 
 const runSchema = z
@@ -15,9 +16,11 @@ const runSchema = z
         phaseEndsAt === null ? state === 'paused' : state === 'climbing' || state === 'resting',
     );
 
-const awaySummarySchema = z.object({
+const gainsSchema = z.object({
     meters: z.int().min(0),
     climbEndedAt: timeSchema.nullable(),
+    kindIds: z.array(z.string()),
+    milestoneIds: z.array(z.enum(MILESTONES.map(({ id }) => id))),
 });
 
 export const timerStateSchema = z.object({
@@ -27,14 +30,18 @@ export const timerStateSchema = z.object({
     /** The metres of every session but those above. */
     historyMeters: z.int().min(0),
     /** What has happened since the app left the front; null while it is in front. */
-    away: awaySummarySchema.nullable(),
+    away: gainsSchema.nullable(),
     /** The alert whose "Start next climb" was last obeyed, because a phone may deliver it again. */
     answeredAlertKey: z.string().nullable(),
 });
 
 export type Run = z.infer<typeof runSchema>;
-export type AwaySummary = z.infer<typeof awaySummarySchema>;
+/** What a span of climbing brought. */
+export type Gains = z.infer<typeof gainsSchema>;
+export type AwaySummary = Gains;
 export type TimerState = z.infer<typeof timerStateSchema>;
+
+export const NO_GAINS: Gains = { meters: 0, climbEndedAt: null, kindIds: [], milestoneIds: [] };
 
 export const TRAILHEAD: TimerState = {
     run: null,

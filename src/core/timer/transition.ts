@@ -2,7 +2,7 @@ import { type PlannedAlert, plannedAlerts } from './alerts';
 import { catchUp } from './catchUp';
 import { deadlineOf, phaseOf } from './readout';
 import { beginRun, endRun, type NewClimb, pauseRun, resumeRun } from './run';
-import type { AwaySummary, TimerState } from './timerState';
+import { type Gains, NO_GAINS, type TimerState } from './timerState';
 
 export type TimerCommand =
     | { type: 'tick' }
@@ -20,7 +20,7 @@ export type TimerEffect =
     | { type: 'save' }
     | { type: 'matchAlerts'; alerts: PlannedAlert[] }
     | { type: 'cuePhaseChange' }
-    | { type: 'showAwaySummary'; summary: AwaySummary };
+    | { type: 'announce'; gains: Gains; wasAway: boolean };
 
 export interface TimerStep {
     timer: TimerState;
@@ -28,9 +28,7 @@ export interface TimerStep {
 }
 
 const markAway = (timer: TimerState): TimerState =>
-    timer.run === null || timer.away !== null
-        ? timer
-        : { ...timer, away: { meters: 0, climbEndedAt: null } };
+    timer.run === null || timer.away !== null ? timer : { ...timer, away: NO_GAINS };
 
 const obey = (timer: TimerState, command: TimerCommand, now: number): TimerState => {
     const { run } = timer;
@@ -63,7 +61,10 @@ const obey = (timer: TimerState, command: TimerCommand, now: number): TimerState
 
 /** The whole timer: every command first brings it up to now. The effects are for the caller to carry out. */
 export const transition = (before: TimerState, command: TimerCommand, now: number): TimerStep => {
-    const current = catchUp(command.type === 'launch' ? markAway(before) : before, now);
+    const { timer: current, gains } = catchUp(
+        command.type === 'launch' ? markAway(before) : before,
+        now,
+    );
     const timer = obey(current, command, now);
     const effects: TimerEffect[] = [];
 
@@ -85,8 +86,11 @@ export const transition = (before: TimerState, command: TimerCommand, now: numbe
     if (current.away === null && phaseOf(timer) !== phaseOf(before)) {
         effects.push({ type: 'cuePhaseChange' });
     }
-    if (command.type === 'return' && current.away !== null && current.away.meters > 0) {
-        effects.push({ type: 'showAwaySummary', summary: current.away });
+
+    // What is gained while away is kept until the return, and told once.
+    const untold = current.away === null ? gains : command.type === 'return' && current.away;
+    if (untold && untold.meters > 0) {
+        effects.push({ type: 'announce', gains: untold, wasAway: current.away !== null });
     }
     return { timer, effects };
 };

@@ -4,13 +4,13 @@ import { creditedMetersOf, totalOnDay } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
 import { adoptCopy } from '@src/core/timer/adoptCopy';
 
-import type { Head } from '../head';
+import { FIRST_HEAD, type Head } from '../head';
 import type { HeadKeeper } from '../headKeeper';
 import { isRecordKey, nextRecordNumber, recordKey } from '../keys';
 import type { KeyValueStore } from '../keyValueStore';
-import { type HistoryIndex, listedMetersOf, pagesOnDays } from './historyIndex';
+import { EMPTY_INDEX, type HistoryIndex, listedMetersOf, pagesOnDays } from './historyIndex';
 import { readPagedSessions } from './historyView';
-import { mergeRows } from './mergeRows';
+import { mergeRows, type Origin } from './mergeRows';
 import type { PageReader } from './pageReader';
 import { type Salvage, salvageHistory } from './salvage';
 
@@ -33,6 +33,15 @@ const sweep = async ({ store, keeper, reader }: FilingTools): Promise<void> => {
     if (unused.length > 0) await store.multiRemove(unused);
 };
 
+const recordWriter = async ({ store, keeper }: FilingTools) => {
+    let number = nextRecordNumber([...(await store.getAllKeys()), keeper.getKey()]);
+    return async (kind: 'page' | 'index', text: string): Promise<string> => {
+        const key = recordKey(kind, number++);
+        await store.setItem(key, text);
+        return key;
+    };
+};
+
 export const summarize = async (
     { reader, clock }: FilingTools,
     index: HistoryIndex,
@@ -53,6 +62,8 @@ const salvageAndTell = async ({ store, keeper, clock }: FilingTools): Promise<Sa
     keeper.change((head) => ({
         ...head,
         setAside: salvage.setAside,
+        // Downloading the account afresh brings back what was lost.
+        sync: head.sync && { ...head.sync, cursor: null },
         hasDamageNotice:
             head.hasDamageNotice ||
             salvage.setAside.some(({ key }) => !head.setAside.some((known) => known.key === key)),
@@ -68,8 +79,9 @@ const salvageAndTell = async ({ store, keeper, clock }: FilingTools): Promise<Sa
 export const fileSessions = async (
     tools: FilingTools,
     incoming: readonly Session[],
+    origin: Origin = 'device',
 ): Promise<number> => {
-    const { store, keeper, reader } = tools;
+    const { keeper, reader } = tools;
     const { history } = keeper.get();
     const salvage = history ? null : await salvageAndTell(tools);
     const oldIndex = salvage?.index ?? (await reader.readIndex(history?.indexKey ?? null));
@@ -81,17 +93,18 @@ export const fileSessions = async (
         arriving.delete(copyOfRun.id);
     }
     const { finished } = keeper.get().timer;
+    // A copy joined with one from this device is no longer what the server holds.
+    const localIds = new Set([...finished, ...(salvage?.looseSessions ?? [])].map(({ id }) => id));
+    const originOf = (id: string): Origin => {
+        if (!arriving.has(id)) return 'timer';
+        return localIds.has(id) ? 'resend' : origin;
+    };
     const arrivals = [...mergeById([...arriving.values(), ...finished]).values()].map(
-        (session) => ({ session, isNew: !arriving.has(session.id) }),
+        (session) => ({ session, origin: originOf(session.id) }),
     );
 
     try {
-        let number = nextRecordNumber([...(await store.getAllKeys()), keeper.getKey()]);
-        const writeRecord = async (kind: 'page' | 'index', text: string) => {
-            const key = recordKey(kind, number++);
-            await store.setItem(key, text);
-            return key;
-        };
+        const writeRecord = await recordWriter(tools);
         const index = await mergeRows(arrivals, oldIndex, reader, (text) =>
             writeRecord('page', text),
         );
@@ -118,4 +131,13 @@ export const fileSessions = async (
         // Leftovers only take space, and the next sweep gets them.
         await sweep(tools).catch(() => undefined);
     }
+};
+
+/** Forgets everything, set-aside values included, in one commit. */
+export const eraseHistory = async (tools: FilingTools): Promise<void> => {
+    // An empty index keeps the numbering going, so no key is ever used for two values.
+    const indexKey = await (await recordWriter(tools))('index', JSON.stringify(EMPTY_INDEX));
+    const history = await summarize(tools, EMPTY_INDEX, indexKey);
+    await tools.keeper.commit(() => ({ ...FIRST_HEAD, history }));
+    await sweep(tools);
 };

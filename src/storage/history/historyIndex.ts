@@ -8,11 +8,13 @@ import { type PageEntry, pageEntrySchema } from './page';
 export const historyIndexSchema = z.object({
     /** In order of start time. */
     pages: z.array(pageEntrySchema),
+    /** The entries of a `Finds`, so that the guide reads no page. */
+    finds: z.array(z.tuple([z.string(), z.object({ count: z.int(), firstMetAt: z.int() })])),
 });
 
 export type HistoryIndex = z.infer<typeof historyIndexSchema>;
 
-export const EMPTY_INDEX: HistoryIndex = { pages: [] };
+export const EMPTY_INDEX: HistoryIndex = { pages: [], finds: [] };
 
 export const listedMetersOf = ({ pages }: HistoryIndex): number =>
     sumOf(pages, ({ meters }) => meters);

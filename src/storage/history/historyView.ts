@@ -1,3 +1,4 @@
+import { addToFinds, type Finds } from '@src/core/encounters/finds';
 import type { Session } from '@src/core/sessions/session';
 
 import type { HistoryIndex } from './historyIndex';
@@ -9,6 +10,10 @@ export interface HistoryView {
     index: HistoryIndex;
     /** Ended or running sessions that are in no page yet. */
     unfiled: Session[];
+    runningId: string | null;
+    /** The metres of sessions that could not be read, normally 0. They still count as height. */
+    unlistedMeters: number;
+    readRows: PageReader['readRows'];
     readSessions: (pages: readonly PageEntry[]) => Promise<Session[]>;
 }
 
@@ -27,3 +32,9 @@ export const readAllSessions = async (view: HistoryView): Promise<Session[]> => 
     ...(await view.readSessions(view.index.pages)),
     ...view.unfiled,
 ];
+
+export const findsOf = ({ index, unfiled }: HistoryView): Finds => {
+    const finds = new Map(index.finds);
+    for (const { encounters } of unfiled) addToFinds(finds, encounters);
+    return finds;
+};

@@ -1,3 +1,4 @@
+import { addToFinds, takeFromFinds } from '@src/core/encounters/finds';
 import { isSameCopy, mergeCopies } from '@src/core/sessions/merge';
 import type { Session } from '@src/core/sessions/session';
 
@@ -6,10 +7,15 @@ import { describePage, encodePages, type PageEntry } from './page';
 import type { PageReader } from './pageReader';
 import { type HistoryRow, packId } from './row';
 
+/**
+ * `timer`: just climbed here, so in no page. `device`: a backup or an edit. `server`: the server
+ * holds exactly this copy. `resend`: to be queued even if unchanged.
+ */
+export type Origin = 'timer' | 'device' | 'server' | 'resend';
+
 export interface Arrival {
     session: Session;
-    /** Just climbed on this device, so it is known to be in no page. */
-    isNew: boolean;
+    origin: Origin;
 }
 
 type OpenPages = Map<PageEntry | undefined, Map<string, HistoryRow>>;
@@ -27,10 +33,11 @@ const openPagesFor = async (
     };
 
     const notAtHome = new Set<string>();
-    for (const { session, isNew } of arrivals) {
+    for (const { session, origin } of arrivals) {
         const home = homePageOf(index, session.startedAt);
         if (!pages.has(home)) await open(home);
-        if (!isNew && !pages.get(home)?.has(session.id)) notAtHome.add(packId(session.id));
+        if (origin !== 'timer' && !pages.get(home)?.has(session.id))
+            notAtHome.add(packId(session.id));
     }
 
     // Copies of one session differ in their start if the clock was set back between them.
@@ -39,6 +46,14 @@ const openPagesFor = async (
         if ((await reader.readPackedIds(page)).some((id) => notAtHome.has(id))) await open(page);
     }
     return pages;
+};
+
+const mergedRow = (old: HistoryRow | undefined, { session: copy, origin }: Arrival): HistoryRow => {
+    const session = old ? mergeCopies(old.session, copy) : copy;
+    const isUnchanged = old !== undefined && isSameCopy(old.session, session);
+    const wasSettled = isUnchanged && !old.isQueued && origin !== 'resend';
+    const isQueued = !wasSettled && !(origin === 'server' && isSameCopy(copy, session));
+    return isUnchanged && isQueued === old.isQueued ? old : { session, isQueued };
 };
 
 /**
@@ -55,11 +70,15 @@ export const mergeRows = async (
     const stored = new Map<string, { row: HistoryRow; page: PageEntry | undefined }>();
     for (const [page, rows] of pages) for (const [id, row] of rows) stored.set(id, { row, page });
 
+    const finds = new Map(index.finds);
     const changed = new Set<PageEntry | undefined>();
     for (const arrival of arrivals) {
         const old = stored.get(arrival.session.id);
-        const session = old ? mergeCopies(old.row.session, arrival.session) : arrival.session;
-        if (old && isSameCopy(old.row.session, session)) continue;
+        const row = mergedRow(old?.row, arrival);
+        if (row === old?.row) continue;
+        const { session } = row;
+        addToFinds(finds, session.encounters);
+        takeFromFinds(finds, old?.row.session.encounters ?? []);
 
         const hasStayed = old?.row.session.startedAt === session.startedAt;
         const page = hasStayed ? old.page : homePageOf(index, session.startedAt);
@@ -67,7 +86,7 @@ export const mergeRows = async (
             pages.get(old.page)?.delete(session.id);
             changed.add(old.page);
         }
-        pages.get(page)?.set(session.id, { session });
+        pages.get(page)?.set(session.id, row);
         changed.add(page);
     }
     if (changed.size === 0) return index;
@@ -82,5 +101,5 @@ export const mergeRows = async (
             entries.push(describePage(await writePage(text), rows));
         }
     }
-    return { pages: entries };
+    return { pages: entries, finds: [...finds] };
 };

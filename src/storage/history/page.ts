@@ -16,6 +16,7 @@ export const pageEntrySchema = z.object({
     lastDay: z.int(),
     count: z.int().min(1),
     meters: z.int().min(0),
+    queued: z.int().min(0),
 });
 
 export type PageEntry = z.infer<typeof pageEntrySchema>;
@@ -30,6 +31,7 @@ export const describePage = (key: string, rows: readonly HistoryRow[]): PageEntr
             ...sessions.map((session) => dayOfMinute(session, session.creditedMinutes)),
         ),
         count: sessions.length,
+        queued: rows.filter(({ isQueued }) => isQueued).length,
         meters: sumOf(sessions, ({ creditedMinutes }) => creditedMinutes),
     };
 };

@@ -13,7 +13,12 @@ import { parseStored } from '../keyValueStore';
 /** A session in history. */
 export interface HistoryRow {
     session: Session;
+    /** The account's server does not have this revision yet. These rows are the sync queue. */
+    isQueued: boolean;
 }
+
+const DELETED = 1;
+const QUEUED = 2;
 
 const PACKED_ID_LENGTH = 22;
 
@@ -49,12 +54,15 @@ const lineSchema = z.tuple([
     z.number(),
     z.number(),
     z.number(),
-    z.literal([0, 1]),
+    z
+        .int()
+        .min(0)
+        .max(DELETED | QUEUED),
     z.literal(0).or(z.array(z.tuple([z.number(), z.number()]))),
     z.array(z.tuple([z.string().or(z.number()), z.string(), z.number(), z.number()])),
 ]);
 
-export const encodeRow = ({ session }: HistoryRow): string => {
+export const encodeRow = ({ session, isQueued }: HistoryRow): string => {
     const { id, startedAt, endedAt, stretches } = session;
     const isUnbroken =
         stretches.length === 1 && stretches[0]?.from === startedAt && stretches[0].to === endedAt;
@@ -67,7 +75,7 @@ export const encodeRow = ({ session }: HistoryRow): string => {
         session.plannedMinutes,
         session.creditedMinutes,
         session.backgroundMinutesCredited,
-        session.deleted ? 1 : 0,
+        (session.deleted ? DELETED : 0) | (isQueued ? QUEUED : 0),
         isUnbroken ? 0 : stretches.map(({ from, to }) => [from - startedAt, to - startedAt]),
         session.encounters.map((met) => [
             packEncounterId(id, met.id),
@@ -92,7 +100,7 @@ const rowSchema = lineSchema.transform((line): HistoryRow => {
         plannedMinutes,
         creditedMinutes,
         backgroundMinutesCredited,
-        deleted: flags === 1,
+        deleted: (flags & DELETED) !== 0,
         stretches: offsets.map(([from, to]) => ({ from: startedAt + from, to: startedAt + to })),
         encounters: finds.map(([idOrMinute, kindId, offset, altitudeM]) => ({
             id:
@@ -104,7 +112,7 @@ const rowSchema = lineSchema.transform((line): HistoryRow => {
             altitudeM,
         })),
     });
-    return { session };
+    return { session, isQueued: (flags & QUEUED) !== 0 };
 });
 
 export const decodeRow = (line: string): HistoryRow | undefined => parseStored(line, rowSchema);

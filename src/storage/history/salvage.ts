@@ -1,3 +1,4 @@
+import { addToFinds, type Finds } from '@src/core/encounters/finds';
 import type { Session } from '@src/core/sessions/session';
 import { transition } from '@src/core/timer/transition';
 
@@ -48,6 +49,7 @@ export const salvageHistory = async (
         if (text !== undefined && !parseStored(text, historyIndexSchema)) setAside.push({ key });
     }
 
+    const finds: Finds = new Map();
     const kept: { entry: PageEntry; lastStart: number }[] = [];
     // The timer's own sessions must not be counted in a page as well.
     const { run, finished } = head.timer;
@@ -70,10 +72,17 @@ export const salvageHistory = async (
             );
         if (canStay) {
             kept.push({ entry, lastStart });
-            for (const { id } of sessions) keptIds.add(id);
+            for (const { id, encounters } of sessions) {
+                keptIds.add(id);
+                addToFinds(finds, encounters);
+            }
         } else looseSessions.push(...sessions);
     }
 
     kept.sort((a, b) => a.entry.firstStart - b.entry.firstStart || a.lastStart - b.lastStart);
-    return { index: { pages: kept.map(({ entry }) => entry) }, looseSessions, setAside };
+    return {
+        index: { pages: kept.map(({ entry }) => entry), finds: [...finds] },
+        looseSessions,
+        setAside,
+    };
 };

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import { addToFinds } from '@src/core/encounters/finds';
 import { mergeById } from '@src/core/sessions/merge';
+import { findsOf } from '@src/storage/history/historyView';
 
 import { createMemoryStore } from '../../helpers/memoryStore';
 import { openPhone } from '../../helpers/phone';
@@ -54,6 +56,11 @@ test('imports in any order give the merge of all their copies, across pages', as
 
                 const expected = [...mergeById([...base, ...imports.flat()]).values()];
                 const reopened = await phone.reopen();
+                const finds = new Map();
+                for (const { encounters } of expected) addToFinds(finds, encounters);
+                const counts = (all) =>
+                    new Map([...all].map(([kindId, { count }]) => [kindId, count]));
+                expect(counts(await reopened.logbook.read(findsOf))).toEqual(counts(finds));
                 expect(JSON.stringify(byId(await reopened.sessions()))).toBe(
                     JSON.stringify(byId(expected)),
                 );

@@ -36,14 +36,17 @@ describe('a 25-minute climb with a 5-minute rest', () => {
         await phone.wait(2 * MINUTE);
         await lockFor(10 * MINUTE);
         expect(phone.shows()).toEqual([12, 'climbing', '13:00']);
-        expect(phone.view().awaySummary).toEqual({ meters: 10, climbEndedAt: null });
+        expect(phone.view().awaySummary).toMatchObject({ meters: 10, climbEndedAt: null });
         expect(await phone.sessions()).toMatchObject([{ backgroundMinutesCredited: 10 }]);
     });
 
     test('back at 27:00 is at 25 m, resting, with 3:00 left and no cue replayed', async () => {
         await lockFor(27 * MINUTE);
         expect(phone.shows()).toEqual([25, 'resting', '3:00']);
-        expect(phone.view().awaySummary).toEqual({ meters: 25, climbEndedAt: T0 + 25 * MINUTE });
+        expect(phone.view().awaySummary).toMatchObject({
+            meters: 25,
+            climbEndedAt: T0 + 25 * MINUTE,
+        });
         expect(phone.cuePhaseChange).toHaveBeenCalledTimes(1);
     });
 

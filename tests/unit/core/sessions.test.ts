@@ -73,7 +73,8 @@ describe('days', () => {
 test('a stored row and a backup both give back the session they were made from', () => {
     fc.assert(
         fc.property(fc.oneof(copyArbitrary(50), fc.constantFrom(...historyOf(5))), (session) => {
-            expect(decodeRow(encodeRow({ session }))?.session).toEqual(session);
+            for (const row of [true, false].map((isQueued) => ({ session, isQueued })))
+                expect(decodeRow(encodeRow(row))).toEqual(row);
             expect(parseBackup(serializeBackup([session]))).toEqual([session]);
         }),
         SEEDED,
