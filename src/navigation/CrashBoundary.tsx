@@ -1,5 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
+import { reportError } from '@src/platform/crashReports';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 
 /** The timer lives outside React, so drawing the screens afresh loses nothing. */
@@ -7,6 +8,10 @@ export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: bo
     state = { hasCrashed: false };
 
     static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+    componentDidCatch(error: unknown) {
+        reportError(error, 'render');
+    }
 
     render() {
         if (!this.state.hasCrashed) return this.props.children;

@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -5,6 +6,9 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AdInterstitial } from '@src/components/ads/AdInterstitial';
+import { queryClient } from '@src/data/queryClient';
+import { startCrashReports } from '@src/platform/crashReports';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 import { OnboardingScreen } from '@src/screens/OnboardingScreen/OnboardingScreen';
 import { startApp } from '@src/state/startApp';
@@ -18,6 +22,7 @@ import { PhaseAnnouncer } from './PhaseAnnouncer';
 import { Stack } from './Stack';
 import { usePageLanguage } from './usePageLanguage';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 const start = () => void startApp();
@@ -35,6 +40,7 @@ const CurrentScreen = () => {
     return (
         <>
             <Stack />
+            <AdInterstitial />
             <PhaseAnnouncer />
         </>
     );
@@ -57,7 +63,9 @@ export const Root = () => {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <PaletteProvider choice={theme}>
                 <ThemedStatusBar />
-                <CrashBoundary>{canDraw && <CurrentScreen />}</CrashBoundary>
+                <QueryClientProvider client={queryClient}>
+                    <CrashBoundary>{canDraw && <CurrentScreen />}</CrashBoundary>
+                </QueryClientProvider>
             </PaletteProvider>
         </SafeAreaProvider>
     );

@@ -1,13 +1,24 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+    DefaultTheme,
+    NavigationContainer,
+    type Theme,
+    useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { GearScreen } from '@src/screens/GearScreen/GearScreen';
+import { KindDetailScreen } from '@src/screens/KindDetailScreen/KindDetailScreen';
+import { PurchaseScreen } from '@src/screens/PurchaseScreen/PurchaseScreen';
 import { SettingsScreen } from '@src/screens/SettingsScreen/SettingsScreen';
+import { ShareScreen } from '@src/screens/ShareScreen/ShareScreen';
+import { SignInScreen } from '@src/screens/SignInScreen/SignInScreen';
 import type { Palette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
@@ -30,11 +41,18 @@ const documentTitle = { enabled: false };
 export const Stack = () => {
     const palette = usePalette();
     const theme = useMemo(() => navigationTheme(palette), [palette]);
+    const navigation = useNavigationContainerRef<StackRoutes>();
+    useSignInOnExpiry(navigation);
     return (
-        <NavigationContainer theme={theme} documentTitle={documentTitle}>
+        <NavigationContainer ref={navigation} theme={theme} documentTitle={documentTitle}>
             <Navigator screenOptions={{ headerShown: false }}>
                 <Screen name="Tabs" component={Tabs} />
                 <Screen name="Settings" component={SettingsScreen} />
+                <Screen name="KindDetail" component={KindDetailScreen} />
+                <Screen name="Gear" component={GearScreen} />
+                <Screen name="Share" component={ShareScreen} />
+                <Screen name="Purchase" component={PurchaseScreen} />
+                <Screen name="SignIn" component={SignInScreen} />
             </Navigator>
         </NavigationContainer>
     );

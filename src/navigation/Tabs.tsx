@@ -8,6 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
 import { GroundBackdrop } from '@src/screens/ClimbScreen/GroundBackdrop';
+import { GuideScreen } from '@src/screens/GuideScreen/GuideScreen';
+import { RecordsScreen } from '@src/screens/RecordsScreen/RecordsScreen';
+import { RidgeScreen } from '@src/screens/RidgeScreen/RidgeScreen';
 import { darkPalette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
@@ -57,6 +60,21 @@ export const Tabs = () => {
                     ...tabOptions('tab-climb', t('climb.tab'), 'trail-sign'),
                     ...onTheGround,
                 }}
+            />
+            <Tab.Screen
+                name="Guide"
+                component={GuideScreen}
+                options={tabOptions('tab-guide', t('guide.tab'), 'book')}
+            />
+            <Tab.Screen
+                name="Ridge"
+                component={RidgeScreen}
+                options={tabOptions('tab-ridge', t('ridge.tab'), 'people')}
+            />
+            <Tab.Screen
+                name="Records"
+                component={RecordsScreen}
+                options={tabOptions('tab-records', t('records.tab'), 'stats-chart')}
             />
         </Tab.Navigator>
     );

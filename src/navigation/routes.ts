@@ -1,13 +1,23 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { KindId } from '@src/core/catalogue/kinds';
+
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- a navigator needs the implicit index signature of a type alias */
 export type TabRoutes = {
     Climb: undefined;
+    Guide: undefined;
+    Ridge: undefined;
+    Records: undefined;
 };
 
 export type StackRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Settings: undefined;
+    KindDetail: { kindId: KindId };
+    Gear: undefined;
+    Share: undefined;
+    Purchase: undefined;
+    SignIn: undefined;
 };
 /* eslint-enable @typescript-eslint/consistent-type-definitions */
 

@@ -9,6 +9,9 @@ import { isSettingKey } from '@src/storage/keys';
 import { startClimbFromAlert } from './climbActions';
 import { engine, isInFront, matchAlerts } from './engine';
 import { followTimerInPageTitle } from './pageTitle';
+import { startPurchases } from './purchases';
+import { startSound } from './sound';
+import { startSync, syncSoon } from './startSync';
 import { refreshAlertPermission, useAlertPermission } from './useAlertPermission';
 import { loadSettings } from './usePreferences';
 
@@ -21,14 +24,19 @@ const followAppState = (): void => {
     AppState.addEventListener('change', () => {
         if (isInFront() === wasInFront) return;
         wasInFront = isInFront();
-        void engine.send({ type: wasInFront ? 'return' : 'leave' });
-        if (wasInFront) void refreshAlertPermission();
+        if (wasInFront) {
+            void engine.send({ type: 'return' }).then(syncSoon);
+            void refreshAlertPermission();
+        } else void engine.send({ type: 'leave' });
     });
 };
 
 const connect = (): void => {
     followAppState();
     followTimerInPageTitle();
+    startSync();
+    startSound();
+    startPurchases();
     notifier.onStartNextClimb(startClimbFromAlert);
     i18n.on('languageChanged', rescheduleAlerts);
     // iOS drops an alert that was scheduled before permission was given.

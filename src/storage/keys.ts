@@ -20,3 +20,7 @@ export const keysOfKind = (keys: readonly string[], kind: RecordKind): string[] 
 
 export const nextRecordNumber = (keys: readonly string[]): number =>
     keys.reduce((highest, key) => Math.max(highest, numberOf(key)), 0) + 1;
+
+/** Settings and caches: the climber's data outside the logbook. */
+export const isBesideLogbookKey = (key: string): boolean =>
+    key.startsWith('climb.') && !isRecordKey(key) && !key.startsWith('climb.tab.');

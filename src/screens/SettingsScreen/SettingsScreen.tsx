@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 
+import { AccountSection } from './components/AccountSection';
 import { AlertsSection } from './components/AlertsSection';
 import { BackupSection } from './components/BackupSection';
 import { DisplaySection } from './components/DisplaySection';
+import { PurchaseSection } from './components/PurchaseSection';
+import { SoundSection } from './components/SoundSection';
 import { TimerSection } from './components/TimerSection';
 
 export const SettingsScreen = () => {
@@ -15,7 +18,10 @@ export const SettingsScreen = () => {
         <ScreenFrame title={t('settings.title')} onBack={() => navigation.goBack()}>
             <TimerSection />
             <AlertsSection />
+            <SoundSection />
             <DisplaySection />
+            <AccountSection />
+            <PurchaseSection />
             <BackupSection />
         </ScreenFrame>
     );

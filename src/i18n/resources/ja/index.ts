@@ -1,24 +1,48 @@
 import type { english } from '../en';
+import { account } from './account';
+import { ads } from './ads';
 import { alertChannels } from './alertChannels';
 import { alerts } from './alerts';
 import { backup } from './backup';
 import { climb } from './climb';
 import { common } from './common';
 import { faults } from './faults';
+import { gear } from './gear';
+import { guide } from './guide';
+import { kinds } from './kinds';
+import { milestones } from './milestones';
+import { news } from './news';
 import { onboarding } from './onboarding';
 import { permission } from './permission';
+import { purchase } from './purchase';
+import { records } from './records';
+import { ridge } from './ridge';
 import { settings } from './settings';
+import { share } from './share';
+import { sound } from './sound';
 import { ui } from './ui';
 
 export const japanese: typeof english = {
+    account,
+    ads,
     alertChannels,
     alerts,
     backup,
     climb,
     common,
     faults,
+    gear,
+    guide,
+    kinds,
+    milestones,
+    news,
     onboarding,
     permission,
+    purchase,
+    records,
+    ridge,
     settings,
+    share,
+    sound,
     ui,
 };

@@ -1,0 +1,3 @@
+const configured = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+export const apiAddress: string = configured === '' ? window.location.origin : configured;
