@@ -14,28 +14,32 @@ interface RoundControlProps {
     onPress: () => void;
     /** Makes it the large main button, in this colour. */
     mainColour?: string;
+    /** Makes it a switch, which is filled while it is on. */
+    isOn?: boolean;
     isDisabled?: boolean;
     testID: string;
 }
 
-export const RoundControl = ({ glyph, mainColour, ...control }: RoundControlProps) => {
+export const RoundControl = ({ glyph, mainColour, isOn, ...control }: RoundControlProps) => {
     const { mainButton, sideButton } = useClimbSizes();
     const size = mainColour ? mainButton : sideButton;
+    const fill = isOn ? skyPalette.text : mainColour;
+    const switchProps = isOn !== undefined && ({ role: 'switch', 'aria-checked': isOn } as const);
     const disc = {
         width: size,
         height: size,
         marginVertical: (mainButton - size) / 2,
-        backgroundColor: mainColour ?? skyPalette.button,
+        backgroundColor: fill ?? skyPalette.button,
         // A triangle looks centred a little right of centre.
         paddingLeft: glyph === 'play' ? size * 0.06 : 0,
     };
     return (
-        <Tappable {...control} style={styles.control}>
+        <Tappable {...control} {...switchProps} style={styles.control}>
             <View style={[styles.disc, disc]}>
                 <Glyph
                     name={glyph}
                     size={Math.round(size * 0.42)}
-                    colour={mainColour ? skyPalette.onPhase : skyPalette.text}
+                    colour={fill ? skyPalette.onPhase : skyPalette.text}
                 />
             </View>
             <ThemedText kind="label" ink="onSky" maxFontSizeMultiplier={1.4} isCentred>
