@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { PillButton } from '@src/components/ui/PillButton';
+import { ProblemBanner } from '@src/components/ui/ProblemBanner';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { corner, space } from '@src/theme/metrics';
+import { themedSheet } from '@src/theme/themedSheet';
+
+export const CopyableKey = ({ climberKey }: { climberKey: string }) => {
+    const { t } = useTranslation();
+    const styles = useSheet();
+    const isFocused = useIsFocused();
+    const [isCopied, setIsCopied] = useState<boolean | null>(null);
+
+    const copy = () => void setStringAsync(climberKey).then(setIsCopied, () => setIsCopied(false));
+
+    return (
+        <View style={styles.block}>
+            <View style={styles.plate}>
+                <ThemedText
+                    testID={isFocused ? 'climber-key' : undefined}
+                    kind="strong"
+                    selectable
+                    isCentred
+                    style={styles.key}
+                >
+                    {climberKey}
+                </ThemedText>
+            </View>
+            {isFocused && isCopied === false && (
+                <ProblemBanner message={t('account.key.copyFailed')} />
+            )}
+            <PillButton
+                testID={isFocused ? 'copy-key' : undefined}
+                rank="secondary"
+                glyph={isCopied ? 'checkmark' : 'copy-outline'}
+                label={t(isCopied ? 'account.key.copied' : 'account.key.copy')}
+                onPress={copy}
+            />
+        </View>
+    );
+};
+
+const useSheet = themedSheet((palette) => ({
+    block: { gap: space.s },
+    plate: {
+        alignItems: 'center',
+        padding: space.m,
+        borderRadius: corner.card,
+        borderWidth: 1,
+        borderColor: palette.hairline,
+        backgroundColor: palette.page,
+    },
+    key: {
+        // Wide enough for four of the seven groups, so the key breaks into two even lines.
+        maxWidth: 236,
+        fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+        fontSize: 18,
+        lineHeight: 26,
+    },
+}));

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@src/components/ui/Card';
+import { PillButton } from '@src/components/ui/PillButton';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { space } from '@src/theme/metrics';
+import { themedSheet } from '@src/theme/themedSheet';
+
+import { CopyableKey } from './CopyableKey';
+import { dismissNewKey, useNewKey } from './useNewKey';
+
+/** Shows the key of a new account until it is dismissed, and nothing otherwise. */
+export const NewKeyCard = ({ onDismiss }: { onDismiss?: () => void }) => {
+    const { t } = useTranslation();
+    const styles = useSheet();
+    const isFocused = useIsFocused();
+    const key = useNewKey();
+    if (key === null) return null;
+
+    return (
+        <Card style={styles.card}>
+            <View role="status" style={styles.words}>
+                <ThemedText kind="heading" role="heading" aria-level={2}>
+                    {t('account.key.saveTitle')}
+                </ThemedText>
+                <ThemedText kind="note" ink="muted">
+                    {t('account.key.about')} {t('account.key.alsoInSettings')}
+                </ThemedText>
+            </View>
+            <CopyableKey climberKey={key} />
+            <PillButton
+                testID={isFocused ? 'dismiss-key' : undefined}
+                label={t('account.key.saved')}
+                onPress={() => {
+                    dismissNewKey();
+                    onDismiss?.();
+                }}
+            />
+        </Card>
+    );
+};
+
+const useSheet = themedSheet((palette) => ({
+    card: { gap: space.s, borderColor: palette.text.accent },
+    words: { gap: space.xs, paddingBottom: space.xs },
+}));

@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
+import { Card } from '@src/components/ui/Card';
+import { PillButton } from '@src/components/ui/PillButton';
+import { ProblemBanner } from '@src/components/ui/ProblemBanner';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { KEY_LENGTH } from '@src/core/climberKey';
+import { useAccount } from '@src/state/useAccount';
+import { space } from '@src/theme/metrics';
+
+import { KeyField } from './KeyField';
+import { type SignInFailure, type SignInWay, useSignIn } from './useSignIn';
+
+const KEY_FAULTS: SignInFailure['problem'][] = ['emptyKey', 'malformedKey', 'unauthorized'];
+
+const Intro = ({ topic }: { topic: 'create' | 'returning' | 'expired' }) => {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.intro}>
+            <ThemedText kind="heading" role="heading" aria-level={2}>
+                {t(`account.prompt.${topic}.title`)}
+            </ThemedText>
+            <ThemedText ink="muted">{t(`account.prompt.${topic}.message`)}</ThemedText>
+        </View>
+    );
+};
+
+/** The two ways in. After a 401 the kept key comes first, already filled in. */
+export const SignInPrompt = ({ onKeyAccepted }: { onKeyAccepted?: () => void }) => {
+    const { t } = useTranslation();
+    const isFocused = useIsFocused();
+    const keptKey = useAccount(({ hasExpired, key }) => (hasExpired ? key : null));
+    const [edited, setEdited] = useState<string | null>(null);
+    const { running, failure, question, create, submitKey, clearFailure } =
+        useSignIn(onKeyAccepted);
+
+    const typed = edited ?? keptKey ?? '';
+    const mainWay: SignInWay = keptKey === null ? 'create' : 'key';
+    const button = (way: SignInWay, testID: string, onPress: () => void) => (
+        <PillButton
+            testID={isFocused ? testID : undefined}
+            rank={way === mainWay ? 'primary' : 'secondary'}
+            label={t(`account.prompt.submit.${way}`)}
+            isBusy={running === way}
+            isDisabled={running !== null}
+            onPress={onPress}
+        />
+    );
+    const problem = (way: SignInWay) =>
+        isFocused &&
+        failure?.way === way && (
+            <ProblemBanner
+                message={t(`account.problems.${failure.problem}`, { length: KEY_LENGTH })}
+            />
+        );
+
+    const cards = [
+        <Card key="create">
+            <Intro topic="create" />
+            {problem('create')}
+            {button('create', 'create-account', create)}
+        </Card>,
+        <Card key="key">
+            <Intro topic={mainWay === 'key' ? 'expired' : 'returning'} />
+            <KeyField
+                testID={isFocused ? 'key-input' : undefined}
+                value={typed}
+                isInvalid={failure !== null && KEY_FAULTS.includes(failure.problem)}
+                onChangeText={(text) => {
+                    setEdited(text);
+                    clearFailure();
+                }}
+                onSubmitEditing={() => submitKey(typed)}
+            >
+                {problem('key')}
+            </KeyField>
+            {button('key', 'sign-in', () => submitKey(typed))}
+        </Card>,
+    ];
+
+    return (
+        <View style={styles.cards}>
+            {mainWay === 'create' ? cards : cards.reverse()}
+            {question && (
+                <ConfirmPrompt
+                    title={t(`account.switch.${question.way}`)}
+                    message={t('account.switch.message')}
+                    confirmLabel={t('account.switch.confirm')}
+                    onConfirm={() => question.answer(true)}
+                    onCancel={() => question.answer(false)}
+                />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({ cards: { gap: space.l }, intro: { gap: space.xs } });

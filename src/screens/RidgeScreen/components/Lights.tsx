@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedText } from '@src/components/ui/ThemedText';
+import type { RidgeLight } from '@src/core/api';
+import { altitudeOf, phaseOf } from '@src/core/timer/readout';
+import { useClimbStore } from '@src/state/useClimbStore';
+import { space } from '@src/theme/metrics';
+
+import { switchbacksOf } from '../trail';
+import { NightRidge } from './NightRidge';
+import { SwitchbackRow } from './SwitchbackRow';
+
+/** The others as the server last told, and the user at the altitude that Climb shows. */
+export const Lights = ({ lights, ownName }: { lights: RidgeLight[]; ownName: string }) => {
+    const { t } = useTranslation();
+    const cumulativeMeters = useClimbStore(({ timer }) => altitudeOf(timer));
+    const isClimbing = useClimbStore(({ timer }) => phaseOf(timer) === 'climbing');
+    const own = { displayName: ownName, cumulativeMeters, isClimbing };
+
+    return (
+        <NightRidge>
+            {switchbacksOf(lights, own).map((places, index) => (
+                <SwitchbackRow key={index} places={places} index={index} />
+            ))}
+            {lights.length === 0 && (
+                <View testID="no-lights" style={styles.alone}>
+                    <ThemedText kind="strong" ink="onSky" isCentred>
+                        {t('ridge.alone.title')}
+                    </ThemedText>
+                    <ThemedText kind="note" ink="onSky" isCentred>
+                        {t('ridge.alone.message')}
+                    </ThemedText>
+                </View>
+            )}
+        </NightRidge>
+    );
+};
+
+const styles = StyleSheet.create({
+    alone: { gap: space.xs, paddingHorizontal: space.xl, paddingVertical: space.m },
+});

@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { NewKeyCard } from '@src/components/account/NewKeyCard';
+import { ScreenFrame } from '@src/components/layout/ScreenFrame';
+import { PillButton } from '@src/components/ui/PillButton';
+import { useRidgeLists } from '@src/data/ridge/useRidgeLists';
+import { space } from '@src/theme/metrics';
+import { usePalette } from '@src/theme/PaletteProvider';
+
+import { useIsWatched } from '../hooks/useIsWatched';
+import { Freshness } from './Freshness';
+import { Lights } from './Lights';
+import { NoLists } from './NoLists';
+import { Rankings } from './Rankings';
+
+export const SignedInRidge = ({ name }: { name: string }) => {
+    const { t } = useTranslation();
+    const { text } = usePalette();
+    const { lists, isCurrent, error, isFetching, refresh } = useRidgeLists(name, useIsWatched());
+    const [isPulled, setIsPulled] = useState(false);
+    const scroller = useRef<ScrollView>(null);
+    const rankings = useRef<View>(null);
+    const content = useRef<View>(null);
+
+    const retry = () => void refresh();
+    const pull = () => {
+        setIsPulled(true);
+        void refresh().finally(() => setIsPulled(false));
+    };
+    const showRankings = () => {
+        if (content.current === null) return;
+        rankings.current?.measureLayout(content.current, (_x, y) =>
+            scroller.current?.scrollTo({ y, animated: false }),
+        );
+    };
+
+    return (
+        <ScreenFrame
+            title={t('ridge.tab')}
+            isScrolling={false}
+            action={
+                lists && (
+                    <PillButton
+                        testID="show-rankings"
+                        rank="secondary"
+                        glyph="podium-outline"
+                        label={t('ridge.rankings.title')}
+                        onPress={showRankings}
+                    />
+                )
+            }
+        >
+            <View style={styles.wide}>
+                <ScrollView
+                    ref={scroller}
+                    refreshControl={
+                        <RefreshControl
+                            refreshing={isPulled}
+                            onRefresh={pull}
+                            tintColor={text.muted}
+                        />
+                    }
+                >
+                    <View ref={content} collapsable={false} style={styles.content}>
+                        <NewKeyCard />
+                        {lists === null ? (
+                            <NoLists error={error} isFetching={isFetching} onRetry={retry} />
+                        ) : (
+                            <>
+                                <Freshness
+                                    fetchedAt={lists.fetchedAt}
+                                    isCurrent={isCurrent}
+                                    error={error}
+                                    onRetry={retry}
+                                />
+                                <Lights lights={lists.lights} ownName={name} />
+                                <View ref={rankings} collapsable={false} style={styles.rankings}>
+                                    <Rankings lists={lists} />
+                                </View>
+                            </>
+                        )}
+                    </View>
+                </ScrollView>
+            </View>
+        </ScreenFrame>
+    );
+};
+
+const styles = StyleSheet.create({
+    // Takes over the frame's side padding, which would clip the night scene.
+    wide: { flex: 1, marginHorizontal: -space.l },
+    content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.xl },
+    rankings: { paddingTop: space.xs },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { KeyboardRoom } from '@src/components/account/KeyboardRoom';
+import { NewKeyCard } from '@src/components/account/NewKeyCard';
+import { SignInPrompt } from '@src/components/account/SignInPrompt';
+import { EmptyState } from '@src/components/layout/EmptyState';
+import { ScreenFrame } from '@src/components/layout/ScreenFrame';
+import { useAccount } from '@src/state/useAccount';
+
+export const SignInScreen = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const status = useAccount((account) => account.status);
+    const name = useAccount((account) => account.displayName);
+
+    // A slow sign-in may finish after the user has gone back already.
+    const leave = () => {
+        if (navigation.isFocused()) navigation.goBack();
+    };
+
+    return (
+        <KeyboardRoom>
+            <ScreenFrame title={t('account.signIn')} onBack={leave}>
+                {status === 'signedOut' && <SignInPrompt onKeyAccepted={leave} />}
+                {status === 'signedIn' && (
+                    <>
+                        <NewKeyCard onDismiss={leave} />
+                        <EmptyState
+                            glyph="person-outline"
+                            title={t('account.signedInAs', { name })}
+                            message={t('account.nameNote')}
+                        />
+                    </>
+                )}
+            </ScreenFrame>
+        </KeyboardRoom>
+    );
+};
