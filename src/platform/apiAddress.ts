@@ -1,2 +1,2 @@
 /** Empty in a phone build made without a backend. */
-export const apiAddress: string = process.env.EXPO_PUBLIC_API_URL ?? '';
+export const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? '';

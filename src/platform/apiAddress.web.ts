@@ -1,3 +1,3 @@
 const configured = process.env.EXPO_PUBLIC_API_URL ?? '';
 
-export const apiAddress: string = configured === '' ? window.location.origin : configured;
+export const apiAddress = configured === '' ? window.location.origin : configured;
