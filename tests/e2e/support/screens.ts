@@ -45,4 +45,17 @@ export const visitEveryScreen = async (app: AppDriver, inspect: Inspect) => {
     await inspect('settings, import done', ['back']);
     await app.tap('back');
     await inspectClimb('resting in space', 'start', 'stop');
+
+    await app.tap('start');
+    await app.skip(minutes(25));
+    await expect(app.get('ad-interstitial')).toBeVisible();
+    await inspect('interstitial', ['ad-close']);
+    await app.tap('tab-records');
+    await inspect('records, with the banner', ['ad-banner']);
+    await app.tap('ad-banner');
+    await inspect('purchase', ['back', 'buy', 'restore']);
+    await app.tap('buy');
+    await expect(app.get('purchase-done')).toBeVisible();
+    await inspect('purchase, bought', ['back']);
+    await app.tap('back', 'tab-climb');
 };

@@ -1,0 +1,8 @@
+export const ads = {
+    mark: '広告',
+    headline: '広告なしで登ろう',
+    detail: 'プレミアムは買い切りです。',
+    open: 'プレミアムを見る',
+    close: '広告を閉じる',
+    restHasBegun: '休憩が始まりました。タイマーは動いています。',
+};

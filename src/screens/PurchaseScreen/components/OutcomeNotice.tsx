@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@src/components/ui/Notice';
+import { ProblemBanner } from '@src/components/ui/ProblemBanner';
+import { billing } from '@src/platform/billing';
+import { useEntitlement } from '@src/state/useEntitlement';
+
+import type { StoreOutcome } from '../hooks/useStoreRequest';
+
+/** The one thing most worth saying about the purchase right now. */
+export const OutcomeNotice = ({ outcome }: { outcome?: StoreOutcome | null }) => {
+    const { t } = useTranslation();
+    const { isRefused, isSaveFailing } = useEntitlement();
+
+    if (!billing) return <Notice glyph="information-circle" message={t('purchase.unavailable')} />;
+    if (outcome && 'detail' in outcome) {
+        return (
+            <ProblemBanner message={t(`purchase.${outcome.kind}`, { detail: outcome.detail })} />
+        );
+    }
+    if (outcome?.kind === 'nothingToRestore') {
+        return <Notice glyph="information-circle" message={t('purchase.nothingToRestore')} />;
+    }
+    if (isRefused) return <ProblemBanner message={t('purchase.refused')} />;
+    if (isSaveFailing) return <ProblemBanner message={t('purchase.saveFailed')} />;
+    return (
+        outcome && (
+            <Notice
+                testID="purchase-done"
+                tone="success"
+                glyph="checkmark-circle"
+                message={t(`purchase.${outcome.kind}`)}
+            />
+        )
+    );
+};
