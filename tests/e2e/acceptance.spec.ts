@@ -34,6 +34,10 @@ test('acceptance 2, stop early: 7 minutes from 30 m give 37 m and a stopped sess
     expect((await app.exportBackup()).sessions).toContainEqual(
         expect.objectContaining({ state: 'stopped', creditedMinutes: 7 }),
     );
+
+    await app.tap('tab-records');
+    await expect(app.get('session-row')).toHaveCount(3);
+    await expect(app.get('session-row').first()).toHaveText(/Wed, Jan 6, 14:00.*Stopped7 min/);
 });
 
 test('acceptance 3, background cap: 60 minutes away give exactly 25 m', async ({ app }) => {
