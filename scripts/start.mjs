@@ -1,5 +1,60 @@
-// The development server, for a phone on the same network and for the browser.
-process.env.TEST_STORE ??= '1';
-process.argv.splice(2, 0, 'start');
+// The backend and Expo's development server, for the browser and a phone on the same network.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { fileURLToPath } from 'node:url';
 
+import { lanNetwork } from 'lan-network';
+
+const { env } = process;
+const expoArguments = process.argv.slice(2);
+const hasFlag = (pattern) => expoArguments.some((argument) => pattern.test(argument));
+const host = env.HOST || (hasFlag(/^--localhost$/) ? '127.0.0.1' : '0.0.0.0');
+
+const freePortFrom = async (port, address) => {
+    const probe = createServer().listen(port, address);
+    try {
+        await once(probe, 'listening');
+    } catch (error) {
+        // Any other fault is for the real server to explain.
+        return error.code === 'EADDRINUSE' ? freePortFrom(port + 1, address) : port;
+    }
+    await once(probe.close(), 'close');
+    return port;
+};
+
+/** Resolves to its address. Being forked, it ends when this process does. */
+const startBackend = async () => {
+    const backend = fork('server/main.ts', {
+        cwd: fileURLToPath(new URL('..', import.meta.url)),
+        execArgv: ['--import', 'tsx'],
+        env: { ...env, HOST: host, PORT: env.PORT || (await freePortFrom(3000, host)) },
+        stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    });
+    backend.on('exit', (code) => process.exit(code ?? 1));
+    const [firstLine] = await once(backend.stdout, 'data');
+    backend.stdout.pipe(process.stdout);
+    for (const handle of [backend, backend.channel, backend.stdout]) handle.unref();
+    return new URL(/Listening on (\S+)/.exec(firstLine)[1]);
+};
+
+// Found as Expo finds its own, so a phone that can load the app can reach the backend.
+const addressOnNetwork = async () =>
+    env.REACT_NATIVE_PACKAGER_HOSTNAME ||
+    (await lanNetwork().then(
+        ({ address }) => address,
+        () => '127.0.0.1',
+    ));
+
+env.TEST_STORE ??= '1';
+const backendUrl = await startBackend();
+if (host === '0.0.0.0' || host === '::') backendUrl.hostname = await addressOnNetwork();
+env.EXPO_PUBLIC_API_URL ||= backendUrl.origin;
+console.log(`Backend: ${backendUrl.origin}`);
+
+if (!hasFlag(/^(-p|--port)/)) {
+    const port = await freePortFrom(Number(env.RCT_METRO_PORT || 8081));
+    expoArguments.push('--port', String(port));
+}
+process.argv.splice(2, Infinity, 'start', ...expoArguments);
 await import('./expo.mjs');

@@ -1,12 +1,9 @@
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
 
-const ROOT = resolve(__dirname, '../..');
+import { forkServer, ROOT } from './serverProcess';
 
 export interface WebApp {
     url: string;
@@ -15,16 +12,9 @@ export interface WebApp {
 
 const buildInto = (folder: string) => {
     const command = ['scripts/expo.mjs', 'export', '--platform', 'web', '--output-dir', folder];
-    execFileSync(process.execPath, command, { cwd: ROOT, stdio: 'inherit' });
+    const env = { ...process.env, TEST_STORE: '1', EXPO_PUBLIC_API_URL: undefined };
+    execFileSync(process.execPath, command, { cwd: ROOT, env, stdio: 'inherit' });
     return folder;
-};
-
-const addressFrom = async (output: Readable) => {
-    for await (const line of createInterface(output)) {
-        const address = /^Listening on (\S+)/.exec(line)?.[1];
-        if (address) return address;
-    }
-    throw new Error('The server ended before it listened.');
 };
 
 /** Runs the real server on a free port, with the build in E2E_DIST or else a new one. */
@@ -34,26 +24,15 @@ export const serveWebApp = async (): Promise<WebApp> => {
     const webDir = E2E_DIST ? resolve(E2E_DIST) : buildInto(join(scratch, 'dist'));
     if (!existsSync(join(webDir, 'index.html'))) throw new Error(`No web build in ${webDir}.`);
 
-    const settings = {
-        PORT: '0',
-        HOST: '127.0.0.1',
+    const server = await forkServer({
         WEB_DIR: webDir,
         DATA_DIR: join(scratch, 'data'),
-    };
-    const server = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-        cwd: ROOT,
-        env: { ...process.env, ...settings },
-        stdio: ['ignore', 'pipe', 'inherit'],
+        RATE_LIMITS: 'off',
+        TEST_STORE: '1',
     });
-    const exited = once(server, 'exit');
-    const url = await addressFrom(server.stdout);
-    // A full pipe would stall the server.
-    server.stdout.resume();
-
     const stop = async () => {
-        server.kill();
-        await exited;
+        await server.stop();
         rmSync(scratch, { recursive: true, force: true });
     };
-    return { url, stop };
+    return { url: server.url, stop };
 };

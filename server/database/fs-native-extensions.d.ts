@@ -1,0 +1,3 @@
+declare module 'fs-native-extensions' {
+    export const tryLock: (descriptor: number) => boolean;
+}
