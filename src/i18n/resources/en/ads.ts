@@ -4,5 +4,5 @@ export const ads = {
     detail: 'Premium is a one-time purchase.',
     open: 'See Premium',
     close: 'Close ad',
-    restHasBegun: 'Your rest has begun. The timer is running.',
+    restHasBegun: 'Your rest has begun.',
 };

@@ -4,5 +4,5 @@ export const ads = {
     detail: 'プレミアムは買い切りです。',
     open: 'プレミアムを見る',
     close: '広告を閉じる',
-    restHasBegun: '休憩が始まりました。タイマーは動いています。',
+    restHasBegun: '休憩が始まりました。',
 };

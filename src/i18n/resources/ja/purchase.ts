@@ -1,10 +1,10 @@
 export const purchase = {
     title: 'プレミアム',
-    pitch: '一度の購入で、ずっと使えます',
+    pitch: '買い切りで、ずっと使える',
     owned: 'プレミアムをご利用中です',
-    noAds: { title: '広告なし', detail: 'バナーも、休憩前の広告も表示されません。' },
+    noAds: { title: '広告なし', detail: 'バナーも休憩前の広告も消えます。' },
     noLimit: { title: '装備の高度制限なし', detail: '{{limit}} より上の装備も手に入ります。' },
-    alwaysFree: '登山、図鑑、稜線、記録はいつでも無料です。',
+    alwaysFree: '登山・図鑑・稜線・記録はずっと無料です。',
     buy: '購入する',
     buyInTestStore: '購入する（テストストア）',
     restore: '購入を復元',
