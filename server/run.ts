@@ -5,6 +5,7 @@ import { readServerSettings } from './settings';
 import { scheduleUpkeep } from './upkeep';
 
 const DRAIN_TIMEOUT_MS = 5000;
+const IDLE_CHECK_MS = 50;
 
 const stopRequested = () =>
     new Promise<void>((resolve) => {
@@ -25,6 +26,8 @@ const serveUntil = async (stop: Promise<void>, store: Store) => {
     const endUpkeep = scheduleUpkeep(context, server.log);
 
     await stop;
+    // A connection that was busy at the signal would otherwise be kept alive after its answer.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
     setTimeout(() => server.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
     await Promise.all([server.close(), endUpkeep()]);
 };

@@ -19,7 +19,9 @@ export const scheduleUpkeep = ({ store, now }: ServiceContext, log: FastifyBaseL
         }
     };
     let latest = Promise.resolve();
-    const timer = setInterval(() => (latest = latest.then(tidy)), UPKEEP_INTERVAL_MS);
+    const timer = setInterval(() => {
+        latest = latest.then(tidy);
+    }, UPKEEP_INTERVAL_MS);
     return () => {
         clearInterval(timer);
         return latest;

@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import fc from 'fast-check';
+
+import { syncAnswerSchema } from '@src/core/api';
+import { dayOf, mondayOf } from '@src/core/calendar';
+import { mergeById } from '@src/core/sessions/merge';
+import { creditedMetersOf, totalOnDay } from '@src/core/sessions/minutes';
+import type { Session } from '@src/core/sessions/session';
+import { toWireSession } from '@src/core/sessions/wire';
+import { sumOf } from '@src/core/sumOf';
+
+import { copyArbitrary, historyOf, HOUR, idOf, sessionOf, T0 } from '../helpers/sessions';
+import { assertRefused, times, useBackend } from './support/backend';
+
+const climb = (number: number, creditedMinutes = 25) =>
+    sessionOf(number, { startedAt: T0 - HOUR, creditedMinutes });
+const byId = (sessions: Session[]) => new Map(sessions.map((session) => [session.id, session]));
+
+describe('sync', () => {
+    const backend = useBackend();
+
+    test('adds only what exceeds the total held, with one result per session sent', async () => {
+        const climber = await backend.join();
+        const addedBy = async (...sessions: Session[]) =>
+            (await climber.sync(sessions)).results.map((result: any) => result.addedMeters);
+        assert.deepEqual(await addedBy(climb(1, 7)), [7]);
+        assert.deepEqual(await addedBy(climb(1, 7)), [0]);
+        assert.deepEqual(await addedBy(climb(1, 9), climb(1, 25), climb(1, 12)), [2, 16, 0]);
+        assert.deepEqual(await climber.figures(), [25, 25, 25]);
+    });
+
+    test('acknowledges a session with no full minute, and keeps no record of it', async () => {
+        const climber = await backend.join();
+        const { results } = await climber.sync([climb(1, 0)]);
+        assert.deepEqual(results, [{ id: idOf(1), addedMeters: 0 }]);
+        assert.deepEqual((await climber.changes()).sessions, []);
+    });
+
+    test('refuses 51, negative and fractional minutes, and counts the good rows', async () => {
+        const climber = await backend.join();
+        const withMinutes = (number: number, creditedMinutes: unknown) => ({
+            ...toWireSession(climb(number, 50)),
+            creditedMinutes,
+        });
+        const bad = [51, -1, 2.5, '25'].map((minutes, number) => withMinutes(number + 2, minutes));
+        const sessions = [withMinutes(1, 50), ...bad, null, { id: 7 }, withMinutes(9, 3)];
+        const response = await climber.send('POST', '/sessions/sync', { sessions });
+
+        assert.equal(response.statusCode, 422);
+        const { profile, results } = syncAnswerSchema.parse(response.json());
+        assert.deepEqual(
+            results.map((result: any) => [result.id, result.addedMeters ?? result.error.code]),
+            [
+                [idOf(1), 50],
+                ...[2, 3, 4, 5].map((number) => [idOf(number), 'invalid_session']),
+                [null, 'invalid_session'],
+                [null, 'invalid_session'],
+                [idOf(9), 3],
+            ],
+        );
+        assert.match((results[1] as any).error.message, /^creditedMinutes: .*50/);
+        assert.equal(profile.cumulativeMeters, 53);
+    });
+
+    test('takes 200 of the largest sessions, and refuses a malformed batch whole', async () => {
+        const climber = await backend.join();
+        const largest = (number: number) => ({
+            ...climb(number, 50),
+            stretches: times(200, () => ({ from: T0 - HOUR, to: T0 - HOUR })),
+            encounters: times(50, (nth) => ({
+                id: idOf(nth),
+                kindId: 'k'.repeat(64),
+                metAt: T0,
+                altitudeM: Number.MAX_SAFE_INTEGER,
+            })),
+        });
+        for (const body of [
+            { sessions: times(201, (number) => toWireSession(climb(number))) },
+            { sessions: [toWireSession(climb(1))], climbingSecondsLeft: -1 },
+            { sessions: 'all' },
+            undefined,
+        ]) {
+            const response = await climber.send('POST', '/sessions/sync', body);
+            assertRefused(response, 400, 'invalid_request');
+        }
+        assert.deepEqual(await climber.figures(), [0, 0, 0]);
+        assert.deepEqual(await climber.figures(...times(200, largest)), [10_000, 1440, 1440]);
+    });
+
+    test('repeated, reordered and concurrent batches end at the merge of all copies', async () => {
+        const batchesArbitrary = fc.array(fc.array(copyArbitrary(5), { maxLength: 6 }), {
+            minLength: 2,
+            maxLength: 6,
+        });
+        const today = dayOf(T0, 540);
+        const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
+            const climber = await backend.join();
+            const answers = await Promise.all(
+                [...batches, ...batches.toReversed()].map((batch) => climber.sync(batch)),
+            );
+            const merged = [...mergeById(batches.flat()).values()];
+            const days = times(today - mondayOf(today) + 1, (back) => today - back);
+            const added = answers.flatMap(({ results }) => results as { addedMeters: number }[]);
+            assert.equal(
+                sumOf(added, (result) => result.addedMeters),
+                creditedMetersOf(merged),
+            );
+            assert.deepEqual(await climber.figures(), [
+                creditedMetersOf(merged),
+                sumOf(days, (day) => totalOnDay(merged, day).meters),
+                totalOnDay(merged, today).meters,
+            ]);
+            assert.deepEqual(byId((await climber.changes()).sessions), byId(merged));
+        });
+        await fc.assert(property, { seed: 3776, numRuns: 25 });
+    });
+
+    test('downloads in pages of 500, then only what changed', async () => {
+        const climber = await backend.join();
+        const empty = await climber.changes();
+        assert.deepEqual(await climber.changes(empty.cursor), empty);
+        const history = historyOf(600);
+        for (const from of [0, 200, 400]) await climber.sync(history.slice(from, from + 200));
+
+        const first = await climber.changes(empty.cursor);
+        const second = await climber.changes(first.cursor);
+        assert.deepEqual(
+            [first.sessions.length, first.hasMore, second.hasMore],
+            [500, true, false],
+        );
+        assert.deepEqual([...first.sessions, ...second.sessions], history);
+
+        const deleted = { ...history[3], deleted: true };
+        await climber.sync([history[2], deleted]);
+        assert.deepEqual((await climber.changes(second.cursor)).sessions, [deleted]);
+    });
+
+    test('a cursor that is ahead of the database starts over, and a made-up one is refused', async () => {
+        const climber = await backend.join();
+        await climber.sync([climb(1)]);
+        const { cursor, sessions } = await climber.changes();
+        assert.deepEqual((await climber.changes(`${cursor}0`)).sessions, sessions);
+        assertRefused(await climber.send('GET', '/sessions?after=x'), 400, 'invalid_cursor');
+    });
+
+    test('a reader misses nothing while two instances write', async () => {
+        const phone = await backend.join();
+        const tablet = await backend.join(phone.account.key, await backend.instance());
+        const seen = new Set<string>();
+        let cursor: string | undefined;
+        const read = async () => {
+            const page = await phone.changes(cursor);
+            page.sessions.forEach(({ id }) => seen.add(id));
+            cursor = page.cursor;
+        };
+        let isWriting = true;
+        const writers = times(4, async (writer) => {
+            const device = writer % 2 ? phone : tablet;
+            for (let step = 0; step < 15; step++) await device.sync([climb(writer * 100 + step)]);
+        });
+        const written = Promise.all(writers).finally(() => (isWriting = false));
+        // An injected read of PGlite never reaches the event loop, which the writers need.
+        while (isWriting) await read().then(nextTurn);
+        await written;
+        await read();
+        assert.equal(seen.size, 60);
+    });
+});
