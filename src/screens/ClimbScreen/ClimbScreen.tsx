@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAlertStanding } from '@src/components/hooks/useAlertStanding';
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { StorageProblem } from '@src/components/layout/StorageProblem';
 import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
@@ -22,10 +23,12 @@ import { AltitudeHeader } from './components/AltitudeHeader';
 import { AwayNotice } from './components/AwayNotice';
 import { Controls } from './components/Controls';
 import { Dial } from './components/Dial';
+import { EncounterCard } from './components/EncounterCard';
+import { MilestoneBanner } from './components/MilestoneBanner';
+import { NextMilestoneLine } from './components/NextMilestoneLine';
 import { NoticeSlot } from './components/NoticeSlot';
 import { TodayLine } from './components/TodayLine';
 import { useClimbSizes } from './hooks/useClimbSizes';
-import { useClimbValue } from './hooks/useClimbValue';
 import { useSceneryMeters } from './hooks/useSceneryMeters';
 
 /**
@@ -58,6 +61,7 @@ export const ClimbScreen = () => {
                     contentContainerStyle={[styles.readings, { paddingTop: gap + space.xs }]}
                 >
                     <AltitudeHeader />
+                    <NextMilestoneLine />
                     <View style={[styles.timer, { paddingTop: gap }]}>
                         <Dial phase={phase} />
                         <TodayLine />
@@ -83,6 +87,8 @@ export const ClimbScreen = () => {
                         />
                     )}
                     <AwayNotice />
+                    <MilestoneBanner />
+                    <EncounterCard />
                 </NoticeSlot>
             </View>
             <Controls phase={phase} />

@@ -1,9 +1,11 @@
 export const gear = {
     title: 'Gear',
-    progress: '{{unlocked}} of {{total}} unlocked. New gear joins your pack as you climb.',
-    unlocked: 'Unlocked',
-    lockedUntil: 'At {{height}}',
-    needsPurchase: 'Needs the purchase',
+    progress: '{{unlocked}} of {{total}} unlocked. Gear joins your pack as you climb.',
+    standing: {
+        unlocked: 'Unlocked at {{height}}',
+        locked: 'At {{height}}',
+        premium: '{{height}} · Needs the purchase',
+    },
     freeLimit:
         'Gear above {{height}} needs the one-time purchase. Climbing, finds and milestones are never limited.',
     names: {

@@ -1,9 +1,11 @@
 export const gear = {
     title: '装備',
     progress: '{{total}}点中{{unlocked}}点を入手済み。登るほど装備が増えていきます。',
-    unlocked: '入手済み',
-    lockedUntil: '{{height}}で入手',
-    needsPurchase: '購入すると使えます',
+    standing: {
+        unlocked: '{{height}}で入手済み',
+        locked: '{{height}}で手に入ります',
+        premium: '{{height}}・購入が必要です',
+    },
     freeLimit:
         '{{height}}より上の装備には、買い切りの購入が必要です。登山・発見・マイルストーンに制限はありません。',
     names: {

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAltitude } from '@src/components/hooks/useAltitude';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
-import { altitudeOf } from '@src/core/timer/readout';
 import { centredColumn, space, TOUCH_TARGET } from '@src/theme/metrics';
 
 import { useClimbSizes } from '../hooks/useClimbSizes';
-import { useClimbValue } from '../hooks/useClimbValue';
 
 // Manrope's figures, separators and unit average a little under this share of the font size.
 const CHARACTER_WIDTH = 0.58;
@@ -21,12 +20,20 @@ export const AltitudeHeader = () => {
     const navigation = useNavigation();
     const sizes = useClimbSizes();
     const room = Math.min(useWindowDimensions().width, centredColumn.maxWidth) - CORNERS_WIDTH;
-    const altitude = formatAltitude(useClimbValue(({ timer }) => altitudeOf(timer)));
+    const altitude = formatAltitude(useAltitude());
     const fontSize = Math.min(sizes.altitude, room / (altitude.length * CHARACTER_WIDTH));
 
     return (
         <View style={styles.row}>
-            <View style={styles.corner} />
+            <View style={styles.corner}>
+                <GlyphButton
+                    testID="open-gear"
+                    glyph="bag-handle-outline"
+                    ink="onSky"
+                    label={t('gear.title')}
+                    onPress={() => navigation.navigate('Gear')}
+                />
+            </View>
             <ThemedText
                 testID="altitude"
                 kind="figure"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import type { TimerPhase } from '@src/core/timer/readout';
 import { pauseClimb, startClimb } from '@src/state/climbActions';
@@ -8,12 +8,21 @@ import { skyPalette } from '@src/theme/palette';
 
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { RoundControl } from './RoundControl';
+import { SoundControl } from './SoundControl';
 import { StopControl } from './StopControl';
 
 export const Controls = ({ phase }: { phase: TimerPhase }) => {
     const { t } = useTranslation();
-    const pressOnce = useDoubleTapGuard();
+    const { noteFirstTap, isSecondTap } = useDoubleTapGuard();
     const isClimbing = phase === 'climbing';
+    const start = () => {
+        noteFirstTap();
+        startClimb();
+    };
+    const pause = (event?: GestureResponderEvent) => {
+        if (!isSecondTap(event)) pauseClimb();
+    };
+
     return (
         <View style={styles.row}>
             <StopControl phase={phase} />
@@ -22,15 +31,13 @@ export const Controls = ({ phase }: { phase: TimerPhase }) => {
                 glyph={isClimbing ? 'pause' : 'play'}
                 label={t(`climb.mainAction.${phase}`)}
                 mainColour={skyPalette.phase[phase]}
-                onPress={() => pressOnce(isClimbing ? pauseClimb : startClimb)}
+                onPress={isClimbing ? pause : start}
             />
-            <View style={styles.balance} />
+            <SoundControl />
         </View>
     );
 };
 
 const styles = StyleSheet.create({
     row: { ...centredColumn, maxWidth: 380, flexDirection: 'row', paddingHorizontal: space.l },
-    // Keeps the main button in the middle.
-    balance: { flex: 1 },
 });

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { formatCountdown } from '@src/core/format';
 import { secondsLeft } from '@src/core/timer/readout';
 import { usePreferences } from '@src/state/usePreferences';
 import { skyPalette } from '@src/theme/palette';
 import { typeScale } from '@src/theme/typeScale';
-
-import { useClimbValue } from '../hooks/useClimbValue';
 
 /** All that renders each second: a bare string, so no style is worked out again. */
 const Digits = () => {

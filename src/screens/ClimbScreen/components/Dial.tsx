@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { TimerPhase } from '@src/core/timer/readout';
 import { usePreferences } from '@src/state/usePreferences';
@@ -9,7 +10,6 @@ import { skyPalette } from '@src/theme/palette';
 
 import { timeOfDay } from '../clockText';
 import { useClimbSizes } from '../hooks/useClimbSizes';
-import { useClimbValue } from '../hooks/useClimbValue';
 import { Countdown } from './Countdown';
 import { ProgressArc } from './ProgressArc';
 

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { phaseProgress } from '@src/core/timer/readout';
 import { skyPalette } from '@src/theme/palette';
-
-import { useClimbValue } from '../hooks/useClimbValue';
 
 const SWEEP_DEGREES = 240;
 const DOT_DEGREES = 0.1;

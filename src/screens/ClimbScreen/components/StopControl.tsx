@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
 import type { TimerPhase } from '@src/core/timer/readout';
 import { stopClimb } from '@src/state/climbActions';
 
-import { useClimbValue } from '../hooks/useClimbValue';
 import { RoundControl } from './RoundControl';
 
 export const StopControl = ({ phase }: { phase: TimerPhase }) => {

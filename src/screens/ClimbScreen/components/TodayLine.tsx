@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatCount } from '@src/core/format';
-
-import { useClimbValue } from '../hooks/useClimbValue';
 
 export const TodayLine = () => {
     const { t } = useTranslation();

@@ -1,6 +1,5 @@
+import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { altitudeOf } from '@src/core/timer/readout';
-
-import { useClimbValue } from './useClimbValue';
 
 // A single metre changes nothing that an eye can see.
 const STEP_METERS = 10;

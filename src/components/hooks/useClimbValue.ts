@@ -7,7 +7,7 @@ type ClimbSnapshot = ReturnType<typeof useClimbStore.getState>;
 
 const ignoreChanges = () => () => undefined;
 
-/** Follows a value only while Climb is in front: behind another screen it costs nothing. */
+/** Follows a value only while its screen is in front: behind another one it costs nothing. */
 export const useClimbValue = <Value>(select: (state: ClimbSnapshot) => Value): Value =>
     useSyncExternalStore(useIsFocused() ? useClimbStore.subscribe : ignoreChanges, () =>
         select(useClimbStore.getState()),

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GearPicture } from '@src/components/pictures/GearPicture';
+import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
+import { Tappable } from '@src/components/ui/Tappable';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import type { Gear, GearStanding } from '@src/core/catalogue/gear';
+import { formatHeight } from '@src/core/guide/heightText';
+import { space } from '@src/theme/metrics';
+import type { Ink } from '@src/theme/palette';
+import { usePalette } from '@src/theme/PaletteProvider';
+
+const LOOKS: Record<GearStanding, { glyph: GlyphName; ink: Ink }> = {
+    unlocked: { glyph: 'checkmark-circle', ink: 'success' },
+    locked: { glyph: 'lock-closed-outline', ink: 'muted' },
+    premium: { glyph: 'chevron-forward', ink: 'accent' },
+};
+
+export const GearRow = ({ gear, standing }: { gear: Gear; standing: GearStanding }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { text } = usePalette();
+    const { glyph, ink } = LOOKS[standing];
+    const name = t(`gear.names.${gear.id}`);
+    const status = t(`gear.standing.${standing}`, { height: formatHeight(gear.unlockAtM) });
+    const row = { testID: `gear-${standing}-${gear.id}`, style: styles.row };
+
+    const content = (
+        <>
+            <GearPicture gearId={gear.id} size={56} isSilhouette={standing !== 'unlocked'} />
+            <View style={styles.words}>
+                <ThemedText kind="strong">{name}</ThemedText>
+                <ThemedText kind="note" ink={standing === 'premium' ? 'accent' : 'muted'}>
+                    {status}
+                </ThemedText>
+            </View>
+            <Glyph name={glyph} colour={text[ink]} size={20} />
+        </>
+    );
+
+    return standing === 'premium' ? (
+        <Tappable
+            {...row}
+            label={`${name} ${status}`}
+            onPress={() => navigation.navigate('Purchase')}
+        >
+            {content}
+        </Tappable>
+    ) : (
+        <View {...row} accessible>
+            {content}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+    words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,88 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useBandText } from '@src/components/hooks/useBandText';
+import { useDateText } from '@src/components/hooks/useDateText';
+import { FindsProblem } from '@src/components/layout/FindsProblem';
+import { ScreenFrame } from '@src/components/layout/ScreenFrame';
+import { KindPicture } from '@src/components/pictures/KindPicture';
+import { Card } from '@src/components/ui/Card';
+import { ThemedText } from '@src/components/ui/ThemedText';
+import { type Kind, kindById, type KindId } from '@src/core/catalogue/kinds';
+import { formatCount } from '@src/core/format';
+import { useFinds } from '@src/data/history/useFinds';
+import { space } from '@src/theme/metrics';
+
+import { Fact } from './components/Fact';
+
+interface EntryProps {
+    kind: Kind;
+    find: { count: number; firstMetAt: number } | undefined;
+}
+
+const PORTRAIT = 184;
+
+const Entry = ({ kind, find }: EntryProps) => {
+    const { t } = useTranslation();
+    const dateText = useDateText();
+    const band = useBandText(kind);
+    return (
+        <View testID="kind-detail" style={styles.entry}>
+            <View style={styles.portrait}>
+                <KindPicture kindId={kind.id} size={PORTRAIT} isSilhouette={!find} />
+            </View>
+            <View style={styles.names}>
+                <ThemedText kind="heading" role="heading" aria-level={2} isCentred>
+                    {find ? t(`kinds.${kind.id}.name`) : t('guide.notFound')}
+                </ThemedText>
+                {find && (
+                    <ThemedText ink="muted" isCentred style={styles.scientific}>
+                        {kind.scientificName}
+                    </ThemedText>
+                )}
+            </View>
+            {find && <ThemedText>{t(`kinds.${kind.id}.description`)}</ThemedText>}
+            <Card>
+                <Fact glyph="swap-vertical" text={band} testID="kind-band" />
+                {find && (
+                    <>
+                        <Fact
+                            glyph="eye-outline"
+                            testID="times-met"
+                            text={t('guide.timesMet', {
+                                count: find.count,
+                                times: formatCount(find.count),
+                            })}
+                        />
+                        <Fact
+                            glyph="calendar-outline"
+                            testID="first-met"
+                            text={t('guide.firstMet', { date: dateText(find.firstMetAt) })}
+                        />
+                    </>
+                )}
+            </Card>
+        </View>
+    );
+};
+
+export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: KindId }>) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const finds = useFinds();
+    const kind = kindById(route.params.kindId);
+    return (
+        <ScreenFrame title={t('guide.tab')} onBack={() => navigation.goBack()}>
+            {finds.isError && <FindsProblem onRetry={finds.refetch} />}
+            {kind && finds.data && <Entry kind={kind} find={finds.data.get(kind.id)} />}
+        </ScreenFrame>
+    );
+};
+
+const styles = StyleSheet.create({
+    entry: { gap: space.l },
+    portrait: { alignSelf: 'center' },
+    names: { gap: 2 },
+    scientific: { fontStyle: 'italic' },
+});
