@@ -1,10 +1,12 @@
 // The backend and Expo's development server, for the browser and a phone on the same network.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
-import { lanNetwork } from 'lan-network';
+// This package has no entry for `import`.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const { env } = process;
 const expoArguments = process.argv.slice(2);
