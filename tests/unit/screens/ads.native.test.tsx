@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
 import { AppState, BackHandler, Platform } from 'react-native';
 
@@ -93,4 +93,13 @@ test("Android's back button closes the interstitial and nothing else", async () 
     expect(screen.getByTestId('ad-interstitial')).toBeTruthy();
     await settle(() => expect((listen.mock.lastCall![1] as any)()).toBe(true));
     expect(screen.queryByTestId('ad-interstitial')).toBeNull();
+});
+
+test('the interstitial makes way for the purchase sheet', async () => {
+    const onOpenPurchase = jest.fn();
+    render(<AdInterstitial onOpenPurchase={onOpenPurchase} />);
+    await startRest();
+    fireEvent.press(screen.getByTestId('ad-open'));
+    expect(onOpenPurchase).toHaveBeenCalledTimes(1);
+    expect(shownAds()).toHaveLength(0);
 });
