@@ -69,6 +69,14 @@ describe('rankings', () => {
         await fc.assert(property, { seed: 8849, numRuns: 20 });
     });
 
+    test('writers who touch the same buckets in opposite orders never deadlock', async () => {
+        const rises = times(60, (day) => ({ ...boardOn('day', day), from: 0, to: 25 }));
+        const write = (moves: typeof rises) =>
+            backend.store.transact((orm) => countMoves(orm, idOf(1), moves));
+        await Promise.all(times(20, (writer) => write(writer % 2 ? rises : rises.toReversed())));
+        assert.equal(await rankOf(backend.store.orm, boardOn('day', 30), 24), 21);
+    });
+
     test('stay exact while many climbers cross each other both ways at once', async () => {
         const climbers = await joinAll(times(24, () => 0));
         await Promise.all(
