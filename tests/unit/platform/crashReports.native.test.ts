@@ -30,7 +30,7 @@ const fetchThroughNode = (url: string, { method, body }: any) =>
 const reports = require('@src/platform/crashReports');
 
 const deliveredEvents = async () => {
-    await require('@sentry/react-native').getClient().flush(10_000);
+    await require('@sentry/react-native').getClient().flush();
     return envelopes.map((envelope) => JSON.parse(envelope.split('\n')[2]));
 };
 
