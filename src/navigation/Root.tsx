@@ -6,7 +6,6 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AdInterstitial } from '@src/components/ads/AdInterstitial';
 import { queryClient } from '@src/data/queryClient';
 import { startCrashReports } from '@src/platform/crashReports';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
@@ -40,7 +39,7 @@ const CurrentScreen = () => {
     return (
         <>
             <Stack />
-            <AdInterstitial />
+
             <PhaseAnnouncer />
         </>
     );

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
+import { AdInterstitial } from '@src/components/ads/AdInterstitial';
 import { GearScreen } from '@src/screens/GearScreen/GearScreen';
 import { KindDetailScreen } from '@src/screens/KindDetailScreen/KindDetailScreen';
 import { PurchaseScreen } from '@src/screens/PurchaseScreen/PurchaseScreen';
@@ -54,6 +55,7 @@ export const Stack = () => {
                 <Screen name="Purchase" component={PurchaseScreen} />
                 <Screen name="SignIn" component={SignInScreen} />
             </Navigator>
+            <AdInterstitial onOpenPurchase={() => navigation.navigate('Purchase')} />
         </NavigationContainer>
     );
 };

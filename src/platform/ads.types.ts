@@ -6,8 +6,7 @@ export interface AdProps {
     onOpenPurchase: () => void;
 }
 
-export interface InterstitialProps extends Pick<AdProps, 'isPersonalised'> {
-    onOpenPurchase?: () => void;
+export interface InterstitialProps extends AdProps {
     onClose: () => void;
 }
 

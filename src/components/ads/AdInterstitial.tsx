@@ -3,7 +3,7 @@ import { useAreAdsAllowed, useTrackingAnswer } from '@src/state/adsAllowed';
 
 import { adSlot } from './adSlot';
 
-export const AdInterstitial = ({ onOpenPurchase }: { onOpenPurchase?: () => void }) => {
+export const AdInterstitial = ({ onOpenPurchase }: { onOpenPurchase: () => void }) => {
     const { isOpen, close } = useAdBreak();
     const isDue = useAreAdsAllowed() && isOpen;
     const isPersonalised = useTrackingAnswer(isDue);

@@ -40,16 +40,15 @@ export const HouseInterstitial = ({ onClose, onOpenPurchase }: InterstitialProps
                             {t('ads.headline')}
                         </ThemedText>
                         <PremiumBenefits />
-                        {onOpenPurchase && (
-                            <PillButton
-                                testID="ad-open"
-                                label={t('ads.open')}
-                                onPress={() => {
-                                    onClose();
-                                    onOpenPurchase();
-                                }}
-                            />
-                        )}
+
+                        <PillButton
+                            testID="ad-open"
+                            label={t('ads.open')}
+                            onPress={() => {
+                                onClose();
+                                onOpenPurchase();
+                            }}
+                        />
                     </ScrollView>
                 </Card>
             </SafeAreaView>
