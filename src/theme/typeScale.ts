@@ -1,7 +1,8 @@
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Platform, type TextStyle } from 'react-native';
 
-export const bundledFonts = { Manrope_700Bold };
+export const bundledFonts = { Manrope_700Bold, ...Ionicons.font };
 
 // A browser draws before the font arrives, so it needs a stand-in.
 const displayFamily = Platform.OS === 'web' ? 'Manrope_700Bold, System' : 'Manrope_700Bold';
