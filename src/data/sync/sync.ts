@@ -5,6 +5,8 @@ import { hasProblem } from '../api/apiRequest';
 import { createBackoffRunner } from './backoffRunner';
 import { exchangeSessions } from './exchange';
 
+const EXPECTED_PROBLEMS = ['unreachable', 'unauthorized', 'rateLimited'] as const;
+
 interface SyncParts {
     account: Account;
     logbook: Logbook;
@@ -43,8 +45,7 @@ export const createSync = ({ account, logbook, canSync, onSynced, report }: Sync
             onSynced();
         },
         (error, isFirstInARow) => {
-            const isExpected =
-                hasProblem(error, 'unreachable') || hasProblem(error, 'unauthorized');
+            const isExpected = EXPECTED_PROBLEMS.some((problem) => hasProblem(error, problem));
             if (isFirstInARow && !isExpected) report(error);
         },
     );
