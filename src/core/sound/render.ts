@@ -5,7 +5,7 @@ import { SAMPLE_RATE, silentWav, type Wav } from './wav';
 /** Pitches and levels are worked out once a block, about every 12 ms of sound. */
 const BLOCK_SAMPLES = 256;
 /** What is rendered without a break: a fraction of a frame, also without a JIT. */
-const BLOCKS_PER_SLICE = 12;
+const BLOCKS_PER_SLICE = 8;
 const FULL_SCALE = 32_767;
 
 const blockCountOf = (name: LayerName): number =>

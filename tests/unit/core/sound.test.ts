@@ -130,7 +130,7 @@ test.each(['forest', 'treeline', 'summit'] as const)('the %s goes on through eac
 
 test.each(NAMES)('%s is rendered a fraction of a second at a time', (name) => {
     const { wave, slices } = files[name];
-    expect(wave.length / SAMPLE_RATE / slices).toBeLessThan(0.15);
+    expect(wave.length / SAMPLE_RATE / slices).toBeLessThan(0.1);
 });
 
 test('a file is mono, 16-bit PCM at 22,050 Hz', () => {
