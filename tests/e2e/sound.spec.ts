@@ -15,7 +15,7 @@ const watchAudio = () => {
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
         audio.elements.add(this);
-        if (sessionStorage.refusal && !window.event?.isTrusted) {
+        if (sessionStorage.refusal && !(window.event instanceof UIEvent)) {
             return Promise.reject(new DOMException('Tap first', 'NotAllowedError'));
         }
         return play.call(this);
