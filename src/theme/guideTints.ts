@@ -7,7 +7,7 @@ export const pictureTints = {
 /** The cross-section is a landscape, and like Climb it does not follow the theme. */
 export const sectionTints = {
     /** Behind white text, dark enough over snow. */
-    plate: '#0A1220B8',
+    plate: '#0A1220E0',
     axis: '#FFFFFF59',
     flowers: ['#FFF6DC', '#F5A3C7', '#FFD95E'],
     moon: '#E6E3DA',

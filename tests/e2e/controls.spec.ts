@@ -98,6 +98,13 @@ test('a double tap on Start does not pause', async ({ app }) => {
     await app.expectReadout({ phase: 'Paused' });
 });
 
+test('separate clicks on the main button all count, however soon they follow', async ({ app }) => {
+    await app.tap('start', 'pause');
+    await app.expectReadout({ phase: 'Paused' });
+    await app.tap('start');
+    await app.expectReadout({ phase: 'Climbing' });
+});
+
 test('new lengths apply to the next climb, not the running one', async ({ app }) => {
     await app.tap('start');
     await app.chooseSettings('climb-50', 'rest-3');

@@ -61,6 +61,13 @@ const placeSigns = (width: number): SectionLayout['milestones'] => {
 };
 
 const CELESTIAL = KINDS.filter(({ category }) => category === 'celestial');
+const LOWLAND = KINDS.filter(({ habitatMinM }) => habitatMinM === 0);
+
+/** How far up its band a kind stands best. Those that share a long band spread along it. */
+const shareOfBand = (kind: Kind): number => {
+    if (LOWLAND.includes(kind)) return LOWLAND.indexOf(kind) * 0.07;
+    return CELESTIAL.includes(kind) ? 0.06 + CELESTIAL.indexOf(kind) * 0.18 : 0.5;
+};
 
 /** The stretch of its band where a kind may stand, and the best place in it. */
 const reachOf = (kind: Kind) => {
@@ -68,10 +75,7 @@ const reachOf = (kind: Kind) => {
     const lowestM = Math.max(kind.habitatMinM, kind.category === 'phenomenon' ? SUMMIT_M : 0);
     const foot = Math.floor(Math.min(yOfHeight(lowestM), yOfHeight(0) - TILE));
     const head = Math.ceil(yOfHeight(kind.habitatMaxM));
-    // The planets share one band, so they spread along it in the order that they come into view.
-    const rank = CELESTIAL.indexOf(kind);
-    const share = rank < 0 ? 0.5 : (rank + 0.5) / CELESTIAL.length;
-    return { kind, foot, head, best: foot + (head - foot) * share };
+    return { kind, foot, head, best: foot + (head - foot) * shareOfBand(kind) };
 };
 
 /** The narrowest bands choose first, each taking the roomiest spot near its best height. */

@@ -92,7 +92,7 @@ test('“Not now” asks nothing and leaves a link on Climb', async () => {
     expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test('a double tap undoes neither Start nor Pause, and a clock set back locks nothing', async () => {
+test('a double tap does not undo Start, Resume is never held back, and a clock set back locks nothing', async () => {
     await open();
     await press('start');
     await wait(150);
@@ -100,11 +100,12 @@ test('a double tap undoes neither Start nor Pause, and a clock set back locks no
     expectText('phase', 'Climbing');
     await wait(300);
     await press('pause');
-    await press('start');
     expectText('phase', 'Paused');
-    jest.setSystemTime(Date.now() - 60 * MINUTE);
     await press('start');
     expectText('phase', 'Climbing');
+    jest.setSystemTime(Date.now() - 60 * MINUTE);
+    await press('pause');
+    expectText('phase', 'Paused');
 });
 
 test('the Stop question closes when the climb ends under it, and stays closed', async () => {

@@ -4,7 +4,7 @@ export const gear = {
     standing: {
         unlocked: '{{height}}で入手済み',
         locked: '{{height}}で手に入ります',
-        premium: '{{height}}・購入が必要です',
+        premium: '{{height}}・購入が必要',
     },
     freeLimit:
         '{{height}}より上の装備には、買い切りの購入が必要です。登山・発見・マイルストーンに制限はありません。',

@@ -18,7 +18,8 @@ export interface Spur {
     flowers: Point[];
 }
 
-const DEPTH = 340;
+/** Deep enough for the steepest spur to run off the edge. */
+const DEPTH = 720;
 const TREE_LINE_M = 2500;
 const SNOW_LINE_M = 4200;
 const STEP = 13;
@@ -65,9 +66,9 @@ const spurOf = (meters: number, tint: string, seed: number, width: number): Spur
         crestAt(firstX + index * STEP),
     );
     const corner: Point = [width + 2 * STEP, bottom];
-    const gully = [5, 4, 3, 2, 1].map((down): Point => [
+    const gully = [10, 5, 4, 3, 2, 1].map((down): Point => [
         peakX + (down % 2 === 0 ? 16 : -6) + scatter(down, seed) * 14 - down * 5,
-        top + (down * DEPTH) / 5 - 30,
+        top + (down * DEPTH) / 10 - 30,
     ]);
     const treeHeight = between(46, 20, rise);
 

@@ -1,0 +1,162 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { kindById, KINDS } from '../../src/core/catalogue/kinds';
+import { yOfHeight } from '../../src/core/guide/scale';
+import { backupAtAltitude, backupOfSessions } from '../helpers/backupFiles';
+import type { AppDriver } from './support/driver';
+import { expect, test } from './support/fixtures';
+import { minutes, seconds } from './support/time';
+
+/** With it, a climb meets something in its fifth minute. */
+const SEED = ;
+const KIND_TILES = /^kind-(un)?found-/;
+
+/** A session's draws follow from its random id, so fixed randomness fixes them. */
+const fixRandomness = (app: AppDriver) =>
+    app.page.evaluate((seed) => {
+        crypto.getRandomValues = (bytes: any) => bytes.fill(seed);
+    }, SEED);
+
+const expectInItsBand = async (app: AppDriver, standing: string, kindId: string) => {
+    const { habitatMinM, habitatMaxM } = kindById(kindId)!;
+    const middle = await app
+        .get(`kind-${standing}-${kindId}`)
+        .evaluate((tile: HTMLElement) => tile.offsetTop + tile.offsetHeight / 2);
+    expect(middle).toBeLessThanOrEqual(yOfHeight(habitatMinM));
+    expect(middle).toBeGreaterThanOrEqual(yOfHeight(habitatMaxM));
+};
+
+test('acceptance check 5: the highest peak is announced once', async ({ app }) => {
+    const banner = app.get('milestone-banner');
+    await app.importBackup(backupAtAltitude(3770));
+    await app.tap('start');
+    await app.skip(minutes(5));
+    await app.expectReadout({ 'next-milestone': '1 m to Mount Fuji' });
+    await expect(banner, 'imported history announces nothing').toHaveCount(0);
+    await app.skip(minutes(1));
+    await expect(banner).toContainText('as high as the country’s highest peak, Mount Fuji');
+    await app.watch(seconds(46));
+    await expect(banner).toHaveCount(0);
+
+    await app.skip(minutes(25));
+    await app.reload();
+    await app.tap('start');
+    await app.skip(minutes(5));
+    await app.expectReadout({ altitude: '3,800 m' });
+    await expect(banner).toHaveCount(0);
+});
+
+test('acceptance check 6: Snowfield leaves its kinds, as nameless silhouettes', async ({ app }) => {
+    await app.tap('tab-guide');
+    await expect(app.page.getByTestId(KIND_TILES)).toHaveCount(55);
+    await app.tap('filter-snowfield');
+    const snowfield = KINDS.filter(({ tags }) => tags.includes('snowfield'));
+    await expect(app.page.getByTestId(KIND_TILES)).toHaveCount(snowfield.length);
+    for (const { id } of snowfield) await expectInItsBand(app, 'unfound', id);
+    await expect(app.get('kind-unfound-grandala')).toBeInViewport();
+
+    await expect(app.get('kind-unfound-snow-leopard')).toHaveAccessibleName(
+        'Not found yet, Typically 3,000–4,500 m',
+    );
+    await app.tap('kind-unfound-snow-leopard');
+    await expect(app.get('kind-detail')).toContainText('3,000–4,500 m');
+    expect(await app.page.locator('body').ariaSnapshot()).not.toMatch(/leopard|uncia/i);
+});
+
+test('acceptance check 7: an encounter enters the Guide', async ({ app }) => {
+    await fixRandomness(app);
+    await app.tap('start');
+    await app.skip(minutes(5));
+    await expect(app.get('encounter-card')).toContainText('New');
+    await app.tap('encounter-card');
+    await app.expectReadout({ 'first-met': 'First met on January 6, 2027' });
+    await app.tap('back', 'stop', 'confirm');
+
+    const [{ kindId }] = (await app.exportBackup()).sessions[0].encounters;
+    await app.tap('tab-guide');
+    await app.expectReadout({ [`kind-found-${kindId}`]: '×1', 'found-count': '1 of 55 found' });
+    await expectInItsBand(app, 'found', kindId);
+    await app.tap(`kind-found-${kindId}`);
+    await expect(app.get('kind-detail')).toContainText(kindById(kindId)!.scientificName);
+    await app.expectReadout({ 'times-met': 'Met 1 time' });
+});
+
+test('the encounter card waits out of sight, then leaves by itself', async ({ app }) => {
+    await fixRandomness(app);
+    await app.tap('start');
+    await app.skip(minutes(5));
+    await app.tap('open-gear');
+    await app.watch(seconds(30));
+    await app.tap('back');
+    await app.watch(seconds(19));
+    await expect(app.get('encounter-card')).toBeVisible();
+    await app.watch(seconds(2));
+    await expect(app.get('encounter-card')).toHaveCount(0);
+});
+
+test('milestones crossed while away are announced on return, in turn', async ({ app }) => {
+    const banner = app.get('milestone-banner');
+    await fixRandomness(app);
+    await app.tap('start');
+    await app.lockFor(minutes(14));
+    await expect(app.get('away-summary')).toContainText(/Met .+ Passed Great Buddha/);
+    await expect(banner).toContainText('Mount Hiyori');
+    await app.watch(seconds(13));
+    await expect(banner).toContainText('Great Buddha');
+    await app.tap('share-milestone');
+    await expect(app.get('share-card')).toBeVisible();
+    await app.tap('back', 'dismiss-milestone-banner');
+    await expect(banner).toHaveCount(0);
+});
+
+test('the Guide opens at the user’s height, and a kind keeps the place', async ({ app }) => {
+    await app.tap('tab-guide');
+    await expect(app.get('guide-marker')).toBeInViewport();
+    await app.tap('tab-climb');
+    await app.importBackup(backupAtAltitude(4500));
+    await app.tap('tab-guide');
+    await expect(app.get('guide-marker')).toBeInViewport();
+    await app.tap('kind-unfound-mars', 'back');
+    await expect(app.get('kind-unfound-mars')).toBeInViewport();
+    await app.tap('milestone-fuji');
+    await expect(app.get('milestone-note')).toContainText(/highest peak.+Reached on Dec/s);
+});
+
+test('gear is unlocked, too high, or needs the purchase', async ({ app }) => {
+    await app.importBackup(backupAtAltitude(4500));
+    await app.tap('open-gear');
+    await expect(app.get('gear-unlocked-ice-axe')).toBeVisible();
+    await expect(app.get('gear-locked-down-suit')).toContainText('At 6,000 m');
+    await app.tap('gear-premium-crampons');
+    await expect(app.get('buy')).toBeVisible();
+});
+
+for (const [colorScheme, locale] of [
+    ['light', 'en-US'],
+    ['dark', 'ja-JP'],
+] as const) {
+    test.describe(`320x568, ${colorScheme}, ${locale}`, () => {
+        test.use({ colorScheme, locale, viewport: { width: 320, height: 568 } });
+
+        test('the news, gear and Guide fit and pass axe-core', async ({ app }) => {
+            const inspect = async (...testIds: string[]) => {
+                for (const id of testIds) await expect(app.get(id)).toBeInViewport({ ratio: 0.99 });
+                await app.page.clock.resume();
+                const axe = new AxeBuilder({ page: app.page });
+                const { violations } = await axe.withTags(['wcag2a', 'wcag2aa']).analyze();
+                expect(violations, testIds.join()).toEqual([]);
+            };
+            await app.importBackup(backupOfSessions(151));
+            await fixRandomness(app);
+            await app.tap('start');
+            await app.skip(minutes(5));
+            await inspect('encounter-card', 'milestone-banner', 'countdown', 'pause', 'open-gear');
+            await app.tap('open-gear');
+            await inspect('gear-unlocked-trail-shoes');
+            await app.tap('back', 'tab-guide');
+            await inspect('guide-marker', 'filter-snowfield');
+            await app.tap('kind-found-sika-deer');
+            await inspect('kind-band');
+        });
+    });
+}
