@@ -44,9 +44,11 @@ describe('the native projects', () => {
     it('ask Android for exact alarms and little else', () => {
         expect(permissions({ isRemoved: false })).toEqual([
             'INTERNET',
+            'MODIFY_AUDIO_SETTINGS',
             'SCHEDULE_EXACT_ALARM',
             'USE_EXACT_ALARM',
             'VIBRATE',
+            'com.google.android.gms.permission.AD_ID',
         ]);
     });
 
