@@ -3,14 +3,14 @@ import { swatches } from './swatches';
 /** The Ridge is a night scene in both themes. Text may sit on any of the backdrops. */
 export const nightTints = {
     backdrops: {
-        zenith: '#070E2A',
-        horizon: '#2C4078',
-        farRange: '#223463',
-        litFace: '#1B2B55',
-        shadedFace: '#142145',
-        shoulder: '#101B3A',
-        foothill: '#0C152F',
-        forest: '#070D1F',
+        zenith: '#0C1740',
+        horizon: '#344A88',
+        farRange: '#283B70',
+        litFace: '#1C2A54',
+        shadedFace: '#121D3E',
+        shoulder: '#0F1936',
+        foothill: '#0B132B',
+        forest: '#050A19',
     },
     snow: '#8497C6',
     trail: '#5A6A99',

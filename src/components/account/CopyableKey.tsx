@@ -56,7 +56,7 @@ const useSheet = themedSheet((palette) => ({
         backgroundColor: palette.page,
     },
     key: {
-        // Wide enough for four of the seven groups, so the key breaks into two even lines.
+        // About four of the seven groups, so that the last one is not left alone on a line.
         maxWidth: 236,
         fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
         fontSize: 18,

@@ -58,7 +58,7 @@ export const account = {
     problems: {
         emptyKey: 'Type or paste your climber key.',
         malformedKey:
-            'That is not a climber key. A key has {{length}} letters and digits, and never 0, 1, I, L, O or U.',
+            'A climber key has {{length}} letters and digits, with no 0, 1, I, L, O or U.',
         unauthorized: 'No account has this key. Check it for a typing slip.',
         unreachable: 'The server cannot be reached. Check your connection and try again.',
         rateLimited: 'Too many requests from this network. Wait a minute and try again.',

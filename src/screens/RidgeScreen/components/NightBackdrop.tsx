@@ -42,7 +42,7 @@ const MOUNTAIN = {
     ),
     snowShade: fromSummit(EAST_EDGE, '28 57 21 67 8 55 -5 66 -5 58'),
 };
-const FAR_RANGE = hillside({ level: 128, swell: 26, seed: 4 }, 14);
+const FAR_RANGE = hillside({ level: 150, swell: 22, seed: 4 }, 14);
 const SHOULDER = hillside({ level: 208, swell: 20, seed: 1 }, 8);
 const FOOTHILL = hillside({ level: 40, swell: 24, seed: 8 }, 5);
 const FOREST_CREST = { level: STRIP.height - 9, swell: 4, seed: 2 };
@@ -54,6 +54,7 @@ const Strip = ({ children }: PropsWithChildren) => (
         height={STRIP.height}
         viewBox={STRIP_VIEW_BOX}
         preserveAspectRatio="xMidYMin slice"
+        style={styles.strip}
     >
         {children}
     </Svg>
@@ -61,11 +62,15 @@ const Strip = ({ children }: PropsWithChildren) => (
 
 const NightLayers = () => (
     <View aria-hidden style={styles.night}>
-        <LinearGradient colors={[backdrops.zenith, backdrops.horizon]} style={styles.sky} />
+        <LinearGradient
+            colors={[backdrops.zenith, backdrops.horizon]}
+            locations={[0, 0.6]}
+            style={styles.sky}
+        />
         <View style={styles.stars}>
             <Strip>
                 <Stars opacity={0.9} />
-                <Circle cx={116} cy={32} r={11} fill={nightTints.litLamp} />
+                <Circle cx={116} cy={32} r={9} fill={nightTints.litLamp} />
             </Strip>
         </View>
         <View style={styles.peak}>
@@ -101,11 +106,12 @@ const band = { position: 'absolute', left: 0, right: 0 } as const;
 
 const styles = StyleSheet.create({
     night: { ...band, top: 0, bottom: 0, overflow: 'hidden', backgroundColor: backdrops.shoulder },
-    sky: { ...band, top: 0, height: 170 },
+    sky: { ...band, top: 0, height: 190 },
     // No star sits behind a name.
     stars: { ...band, top: 0, height: SUMMIT_HEIGHT, overflow: 'hidden' },
+    strip: { flexShrink: 0 },
     peak: { ...band, top: 0 },
-    foothill: { ...band, top: '64%', bottom: 0 },
+    foothill: { ...band, top: '70%', bottom: 0 },
     lowland: { flexGrow: 1, marginTop: -1, backgroundColor: backdrops.foothill },
     forest: { ...band, bottom: 0 },
 });

@@ -15,6 +15,8 @@ import { Lights } from './Lights';
 import { NoLists } from './NoLists';
 import { Rankings } from './Rankings';
 
+const topOf = (view: View | null): number => view?.getBoundingClientRect().top ?? 0;
+
 export const SignedInRidge = ({ name }: { name: string }) => {
     const { t } = useTranslation();
     const { text } = usePalette();
@@ -30,10 +32,8 @@ export const SignedInRidge = ({ name }: { name: string }) => {
         void refresh().finally(() => setIsPulled(false));
     };
     const showRankings = () => {
-        if (content.current === null) return;
-        rankings.current?.measureLayout(content.current, (_x, y) =>
-            scroller.current?.scrollTo({ y, animated: false }),
-        );
+        const y = topOf(rankings.current) - topOf(content.current);
+        scroller.current?.scrollTo({ y, animated: false });
     };
 
     return (

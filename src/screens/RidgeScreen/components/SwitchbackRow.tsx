@@ -86,7 +86,8 @@ export const SwitchbackRow = ({ places, index }: { places: Switchback; index: nu
         swingAt(index * 2 + 2),
     ];
     // Each row draws half of the legs that join it to the rows above and below.
-    const trail = `M${(before - left) / 2} 0L${-left} 25L${right} 75L${(right - after) / 2} 100`;
+    const descent = lower ? `L${right} 75L${(right - after) / 2} 100` : '';
+    const trail = `M${(before - left) / 2} 0L${-left} 25${descent}`;
 
     return (
         <View style={styles.row}>
