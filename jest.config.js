@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const moduleNameMapper = {
     '^@src/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -20,6 +22,10 @@ module.exports = {
             preset: 'jest-expo',
             testMatch: ['<rootDir>/tests/{unit,integration}/**/*.native.test.{ts,tsx}'],
             moduleNameMapper,
+            // The chart library's core ships only ES modules.
+            transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+                pattern.replace('(?!(', '(?!(gifted-charts-core|'),
+            ),
         },
     ],
 };

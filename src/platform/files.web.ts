@@ -1,9 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { download } from './download';
 import type { PickTextFile, SaveTextFile } from './files.types';
-
-/** Safari fetches a download's address some time after the click. */
-const DOWNLOAD_LIFETIME_MS = 60_000;
 
 export const pickTextFile: PickTextFile = async () => {
     // With base64 on, the picker would read the whole file before its size is checked.
@@ -15,10 +13,6 @@ export const pickTextFile: PickTextFile = async () => {
 };
 
 export const saveTextFile: SaveTextFile = (fileName, text) => {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-    link.download = fileName;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
+    download(new File([text], fileName, { type: 'application/json' }));
     return Promise.resolve();
 };

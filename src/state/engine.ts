@@ -10,7 +10,7 @@ import { logbook } from '@src/storage/deviceStorage';
 import { createAlertMatcher } from './alertMatcher';
 import { createClimbEngine } from './climbEngine';
 import { tellOfRestStart } from './restStart';
-import { queueMilestones, showEncounter } from './useNews';
+import { dismissEncounter, queueMilestones, showEncounter } from './useNews';
 
 /** iOS reports `inactive` under its own overlays, such as Control Centre, with the app still in sight. */
 export const isInFront = (): boolean => AppState.currentState !== 'background';
@@ -30,7 +30,11 @@ export const engine = createClimbEngine({
     cuePhaseChange,
     announce: (gains, wasAway) => {
         queueMilestones(gains.milestoneIds);
-        if (wasAway) return;
+        if (wasAway) {
+            // The summary tells of the newer finds.
+            dismissEncounter();
+            return;
+        }
         void showEncounter(gains.kindIds);
         const isResting = phaseOf(logbook.get().timer) === 'resting';
         if (gains.climbEndedAt !== null && isResting) tellOfRestStart();

@@ -1,14 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
-
+import { useWhileFocused } from '@src/data/useWhileFocused';
+import type { ClimbView } from '@src/state/climbView';
 import { useClimbStore } from '@src/state/useClimbStore';
 
-type ClimbSnapshot = ReturnType<typeof useClimbStore.getState>;
-
-const ignoreChanges = () => () => undefined;
-
-/** Follows a value only while its screen is in front: behind another one it costs nothing. */
-export const useClimbValue = <Value>(select: (state: ClimbSnapshot) => Value): Value =>
-    useSyncExternalStore(useIsFocused() ? useClimbStore.subscribe : ignoreChanges, () =>
-        select(useClimbStore.getState()),
-    );
+/** A value of the timer, for a screen: it redraws only while that screen is in front. */
+export const useClimbValue = <Value>(select: (view: ClimbView) => Value): Value =>
+    useWhileFocused(useClimbStore.subscribe, () => select(useClimbStore.getState()));

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { logbook } from '@src/storage/deviceStorage';
 import type { HistoryView } from '@src/storage/history/historyView';
+
+import { useWhileFocused } from '../useWhileFocused';
 
 // In the query's key, because invalidating would miss a first read that is still under way.
 const revision = createStore(() => 0);
@@ -17,16 +17,14 @@ logbook.subscribe((head, before) => {
     if (hasChanged) revision.setState((count) => count + 1);
 });
 
-const neverChanges = () => () => undefined;
-
 /** Reads from history, and again whenever it changes while the screen is in front. */
 export const useHistoryQuery = <Result>(
     keyParts: readonly unknown[],
     query: (view: HistoryView) => Result | Promise<Result>,
 ): UseQueryResult<Result> => {
-    const subscribe = useIsFocused() ? revision.subscribe : neverChanges;
+    const shownRevision = useWhileFocused(revision.subscribe, revision.getState);
     return useQuery({
-        queryKey: ['history', useSyncExternalStore(subscribe, revision.getState), ...keyParts],
+        queryKey: ['history', shownRevision, ...keyParts],
         queryFn: () => logbook.read(query),
         placeholderData: keepPreviousData,
         staleTime: Infinity,

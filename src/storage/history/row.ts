@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
     encounterIdFor,
     MAX_SESSION_MINUTES,
@@ -7,8 +5,6 @@ import {
     SESSION_STATES,
     sessionSchema,
 } from '@src/core/sessions/session';
-
-import { parseStored } from '../keyValueStore';
 
 /** A session in history. */
 export interface HistoryRow {
@@ -27,10 +23,17 @@ export const packId = (id: string): string => {
     return btoa(String.fromCharCode(...bytes)).slice(0, PACKED_ID_LENGTH);
 };
 
-const unpackId = (packed: string): string =>
-    Array.from(atob(`${packed}==`), (byte) => byte.charCodeAt(0).toString(16).padStart(2, '0'))
-        .join('')
-        .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+const HEX_OF_BYTE = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+
+const unpackId = (packed: string): string => {
+    const bytes = atob(`${packed}==`);
+    let id = '';
+    for (let position = 0; position < bytes.length; position++) {
+        if (position >= 4 && position <= 10 && position % 2 === 0) id += '-';
+        id += HEX_OF_BYTE[bytes.charCodeAt(position)] ?? '';
+    }
+    return id;
+};
 
 export const packedIdOfLine = (line: string): string => line.slice(2, 2 + PACKED_ID_LENGTH);
 
@@ -45,22 +48,19 @@ const packEncounterId = (sessionId: string, id: string): string | number => {
 };
 
 // Times are offsets from the start, and 0 stands for one unbroken stretch.
-const lineSchema = z.tuple([
-    z.string(),
-    z.number(),
-    z.number(),
-    z.number().nullable(),
-    z.number(),
-    z.number(),
-    z.number(),
-    z.number(),
-    z
-        .int()
-        .min(0)
-        .max(DELETED | QUEUED),
-    z.literal(0).or(z.array(z.tuple([z.number(), z.number()]))),
-    z.array(z.tuple([z.string().or(z.number()), z.string(), z.number(), z.number()])),
-]);
+type Line = [
+    packedId: string,
+    state: number,
+    startedAt: number,
+    length: number | null,
+    utcOffsetMinutes: number,
+    plannedMinutes: number,
+    creditedMinutes: number,
+    backgroundMinutesCredited: number,
+    flags: number,
+    stretches: 0 | [from: number, to: number][],
+    encounters: [idOrMinute: string | number, kindId: string, metAt: number, altitudeM: number][],
+];
 
 export const encodeRow = ({ session, isQueued }: HistoryRow): string => {
     const { id, startedAt, endedAt, stretches } = session;
@@ -83,10 +83,10 @@ export const encodeRow = ({ session, isQueued }: HistoryRow): string => {
             met.metAt - startedAt,
             met.altitudeM,
         ]),
-    ] satisfies z.infer<typeof lineSchema>);
+    ] satisfies Line);
 };
 
-const rowSchema = lineSchema.transform((line): HistoryRow => {
+const rowOfLine = (line: Line): HistoryRow => {
     const [packedId, state, startedAt, length, utcOffsetMinutes, ...rest] = line;
     const [plannedMinutes, creditedMinutes, backgroundMinutesCredited, flags, spans, finds] = rest;
     const id = unpackId(packedId);
@@ -113,6 +113,13 @@ const rowSchema = lineSchema.transform((line): HistoryRow => {
         })),
     });
     return { session, isQueued: (flags & QUEUED) !== 0 };
-});
+};
 
-export const decodeRow = (line: string): HistoryRow | undefined => parseStored(line, rowSchema);
+/** Gives undefined for a damaged line: one of another shape throws or fails the session's schema. */
+export const decodeRow = (text: string): HistoryRow | undefined => {
+    try {
+        return rowOfLine(JSON.parse(text) as Line);
+    } catch {
+        return undefined;
+    }
+};
