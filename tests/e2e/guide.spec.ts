@@ -8,7 +8,7 @@ import { expect, test } from './support/fixtures';
 import { minutes, seconds } from './support/time';
 
 /** With it, a climb meets something in its fifth minute. */
-const SEED = ;
+const SEED = 1;
 const KIND_TILES = /^kind-(un)?found-/;
 
 /** A session's draws follow from its random id, so fixed randomness fixes them. */

@@ -29,12 +29,7 @@ export const TILE = 52;
 const SIGN_HEIGHT = 48;
 const ZONE_LABEL = { width: 104, height: 20 };
 const MARGIN = 8;
-const ROWS_TRIED = 32;
-const COLUMNS_TRIED = 7;
-/** More room than this around a tile is worth nothing. */
-const AMPLE_GAP = 26;
-/** What a point of distance from the best height costs, against a point of room. */
-const PULL = 0.05;
+const ROW_PITCH = TILE + 12;
 
 export const middleOf = ({ top, height }: Box): number => top + height / 2;
 
@@ -46,9 +41,6 @@ const gapBetween = (a: Box, b: Box): number =>
         a.top - b.top - b.height,
         b.top - a.top - a.height,
     );
-
-const steps = (from: number, to: number, count: number): number[] =>
-    Array.from({ length: count }, (_, index) => from + ((to - from) * index) / (count - 1));
 
 /** A sign stands at its height, or just above when the one below is in the way. */
 const placeSigns = (width: number): SectionLayout['milestones'] => {
@@ -70,7 +62,14 @@ const shareOfBand = (kind: Kind): number => {
 };
 
 /** The stretch of its band where a kind may stand, and the best place in it. */
-const reachOf = (kind: Kind) => {
+interface Reach {
+    kind: Kind;
+    foot: number;
+    head: number;
+    best: number;
+}
+
+const reachOf = (kind: Kind): Reach => {
     // Clouds keep clear of the mountain.
     const lowestM = Math.max(kind.habitatMinM, kind.category === 'phenomenon' ? SUMMIT_M : 0);
     const foot = Math.floor(Math.min(yOfHeight(lowestM), yOfHeight(0) - TILE));
@@ -78,46 +77,54 @@ const reachOf = (kind: Kind) => {
     return { kind, foot, head, best: foot + (head - foot) * shareOfBand(kind) };
 };
 
-/** The narrowest bands choose first, each taking the roomiest spot near its best height. */
-const placeKinds = (left: number, right: number, obstacles: Box[]): SectionLayout['kinds'] => {
-    const taken = [...obstacles];
-    const columns = steps(left, right - TILE, COLUMNS_TRIED).map(Math.round);
-    return KINDS.map(reachOf)
-        .sort((a, b) => a.foot - a.head - (b.foot - b.head))
-        .map(({ kind, foot, head, best }, turn) => {
-            // Ties go to a different column each turn, so that lone tiles do not line up.
-            const start = (turn * 3) % COLUMNS_TRIED;
-            const lefts = [...columns.slice(start), ...columns.slice(0, start)];
-            const spots = steps(foot, head, ROWS_TRIED).flatMap((y) =>
-                lefts.map((x) => {
-                    const top = Math.round(y) - TILE / 2;
-                    const box = { left: x, top, width: TILE, height: TILE };
-                    const room = taken.reduce(
-                        (least, other) => Math.min(least, gapBetween(box, other)),
-                        AMPLE_GAP,
-                    );
-                    const overlap = Math.max(0, MARGIN - room);
-                    return { box, score: room - overlap * 100 - Math.abs(y - best) * PULL };
-                }),
-            );
-            const { box } = spots.reduce((kept, spot) => (spot.score > kept.score ? spot : kept));
-            taken.push(box);
-            return { kind, box };
-        })
+/** Places for tiles, in lanes that are staggered so that even a thin band holds one. */
+const slotsBetween = (left: number, right: number): Box[] => {
+    const lanes = Math.floor((right - left + MARGIN) / (TILE + MARGIN));
+    const laneWidth = (right - left - TILE) / (lanes - 1);
+    return Array.from({ length: Math.floor(yOfHeight(0) / ROW_PITCH) * lanes }, (_, index) => ({
+        left: Math.round(left + (index % lanes) * laneWidth),
+        top: Math.round(yOfHeight(0) - TILE - (index * ROW_PITCH) / lanes),
+        width: TILE,
+        height: TILE,
+    }));
+};
+
+/** Each kind takes the free slot nearest its best height, or has a neighbour move within its band. */
+const placeKinds = (slots: Box[]): SectionLayout['kinds'] => {
+    const tenants = new Map<Box, Reach>();
+    const settle = (reach: Reach, asked: Set<Box>): boolean => {
+        const offBest = (box: Box) => Math.abs(middleOf(box) - reach.best);
+        const inBand = slots
+            .filter((box) => middleOf(box) <= reach.foot && middleOf(box) >= reach.head)
+            .sort((a, b) => offBest(a) - offBest(b));
+        const canVacate = (box: Box) => {
+            const tenant = tenants.get(box);
+            return tenant !== undefined && !asked.has(box) && settle(tenant, asked.add(box));
+        };
+        const slot = inBand.find((box) => !tenants.has(box)) ?? inBand.find(canVacate);
+        if (slot) tenants.set(slot, reach);
+        return slot !== undefined;
+    };
+    const narrowestFirst = KINDS.map(reachOf).sort((a, b) => a.foot - a.head - (b.foot - b.head));
+    for (const reach of narrowestFirst) settle(reach, new Set());
+    return [...tenants]
+        .map(([box, { kind }]) => ({ kind, box }))
         .sort((a, b) => a.box.top - b.box.top);
 };
 
 /** Where everything stands in a cross-section of this width. Finds and filters move nothing. */
 export const layOutSection = (width: number): SectionLayout => {
-    const signWidth = Math.round(width * 0.31);
+    const signWidth = Math.floor(width * 0.3125);
     const right = width - MARGIN;
     const zones = ZONES.map(({ id, fromM }) => {
         const top = Math.round(yOfHeight(fromM)) - ZONE_LABEL.height;
         return { zoneId: id, box: { ...ZONE_LABEL, left: right - ZONE_LABEL.width, top } };
     }).reverse();
-    const obstacles = zones.map(({ box }) => box);
+    const slots = slotsBetween(AXIS_WIDTH + signWidth + MARGIN, right).filter((slot) =>
+        zones.every(({ box }) => gapBetween(slot, box) >= MARGIN / 2),
+    );
     return {
-        kinds: placeKinds(AXIS_WIDTH + signWidth + MARGIN, right, obstacles),
+        kinds: placeKinds(slots),
         milestones: placeSigns(signWidth),
         zones,
     };

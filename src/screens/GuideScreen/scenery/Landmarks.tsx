@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { yOfHeight } from '@src/core/guide/scale';
 import { sectionTints } from '@src/theme/guideTints';
@@ -48,7 +48,7 @@ export const Landmarks = ({ width }: { width: number }) => {
                     <Path d="M-46-9h15v18h-15ZM-29-9h15v18h-15Z" fill={solarPanel} />
                     <Path d="M14-9h15v18h-15ZM31-9h15v18h-15Z" fill={solarPanel} />
                     <Path d="M-14-1h28v2h-28ZM-12 24a12 10 0 0 1 24 0Z" fill={hull} />
-                    <Rect x={-9} y={-12} width={18} height={25} rx={2} fill={hull} />
+                    <Path d="M-9 -12h18v25h-18Z" fill={hull} />
                 </G>
             </Landmark>
             <Landmark meters={400_000} x={x} size={124}>
@@ -62,8 +62,8 @@ export const Landmarks = ({ width }: { width: number }) => {
                     ))}
                     <G fill={hull}>
                         <Path d="M-43-1.5h86v3h-86ZM-17-14h5v11h-5ZM12-14h5v11h-5Z" />
-                        <Rect x={-3} y={-19} width={6} height={40} rx={2.5} />
-                        <Rect x={-11} y={10} width={22} height={6} rx={2.5} />
+                        <Path d="M-3 -19h6v40h-6Z" />
+                        <Path d="M-11 10h22v6h-22Z" />
                     </G>
                 </G>
             </Landmark>
