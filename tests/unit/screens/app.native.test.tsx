@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
 
+import { NO_GAINS } from '@src/core/timer/timerState';
 import { CrashBoundary } from '@src/navigation/CrashBoundary';
 import { Root } from '@src/navigation/Root';
 import { useScreenAwake } from '@src/platform/keepAwake';
@@ -11,6 +12,9 @@ import { stopClimb } from '@src/state/climbActions';
 import { startApp } from '@src/state/startApp';
 import { useClimbStore } from '@src/state/useClimbStore';
 import { changeSetting } from '@src/state/usePreferences';
+import { logbook } from '@src/storage/deviceStorage';
+
+import { historyOf } from '../../helpers/sessions';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -153,7 +157,11 @@ test('it redraws and keeps the screen on only while running with Climb in front'
 test('the away summary names the day only when it is not today', async () => {
     await open();
     const summarise = (end: Date) =>
-        act(() => useClimbStore.setState({ awaySummary: { meters: 23, climbEndedAt: +end } }));
+        act(() =>
+            useClimbStore.setState({
+                awaySummary: { ...NO_GAINS, meters: 23, climbEndedAt: +end },
+            }),
+        );
     summarise(new Date(2027, 0, 6, 8, 5));
     expectText('away-summary', /\+23 m.*ended at 8:05/);
     summarise(new Date(2027, 0, 5, 23, 40));
@@ -171,6 +179,35 @@ test('a failed save shows one error, on the screen in front, until it is retried
     expect(screen.getAllByTestId('error', { includeHiddenElements: true })).toHaveLength(1);
     await wait(MINUTE);
     expect(screen.queryByTestId('error')).toBeNull();
+});
+
+test("every tab and sheet draws with the phone's own components", async () => {
+    const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+    await logbook.merge(historyOf(60));
+    await open();
+    const visit = async (testID: string, ...expectedIds: string[]) => {
+        await press(testID);
+        // Jest lays nothing out, and the Guide and the charts wait for their width.
+        const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 600 } };
+        for (const view of screen.root.findAll(
+            ({ type, props }) => type === 'View' && props.onLayout,
+        )) {
+            await act(async () => view.props.onLayout({ nativeEvent, persist: jest.fn() }));
+        }
+        await wait(1000);
+        for (const id of expectedIds) expect(screen.getAllByTestId(id)).not.toHaveLength(0);
+    };
+
+    await visit('open-gear', 'gear-unlocked-backpack', 'gear-locked-crampons');
+    await press('back');
+    await visit('tab-guide', 'kind-found-sika-deer', 'kind-unfound-ufo');
+    await visit('kind-found-sika-deer', 'back');
+    await press('back');
+    await visit('tab-records', 'chart-week', 'chart-month', 'chart-trend', 'session-row');
+    await visit('open-share', 'share-card');
+    await press('back');
+    await visit('tab-ridge', 'create-account', 'key-input');
+    for (const complaint of complaints) expect(complaint.mock.calls).toEqual([]);
 });
 
 test('a render error offers a way back', () => {
