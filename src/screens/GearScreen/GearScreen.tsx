@@ -24,7 +24,8 @@ export const GearScreen = () => {
             <ThemedText ink="muted">
                 {t('gear.progress', { unlocked, total: GEAR.length })}
             </ThemedText>
-            <Card>
+            {/* A keyboard can scroll only what it can focus. */}
+            <Card tabIndex={0}>
                 {rows.map((row) => (
                     <GearRow key={row.gear.id} {...row} />
                 ))}

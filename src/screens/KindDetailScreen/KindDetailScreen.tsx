@@ -28,7 +28,8 @@ const Entry = ({ kind, find }: EntryProps) => {
     const dateText = useDateText();
     const band = useBandText(kind);
     return (
-        <View testID="kind-detail" style={styles.entry}>
+        // A keyboard can scroll only what it can focus.
+        <View testID="kind-detail" tabIndex={0} style={styles.entry}>
             <View style={styles.portrait}>
                 <KindPicture kindId={kind.id} size={PORTRAIT} isSilhouette={!find} />
             </View>

@@ -12,6 +12,7 @@ const overlap = (a: Box, b: Box) =>
 
 const faultsAt = (width: number) => {
     const { kinds, milestones, zones } = layOutSection(width);
+    expect([kinds.length, milestones.length]).toEqual([55, 30]);
     const targets = [...kinds, ...milestones].map(({ box }) => box);
     const boxes = [...targets, ...zones.map(({ box }) => box)];
     return [
@@ -32,8 +33,6 @@ const faultsAt = (width: number) => {
 };
 
 test('at every width, all is thumb-sized, at its own height and clear of the rest', () => {
-    const { kinds, milestones } = layOutSection(320);
-    expect([kinds.length, milestones.length]).toEqual([55, 30]);
     expect(WIDTHS.flatMap(faultsAt)).toEqual([]);
 });
 
