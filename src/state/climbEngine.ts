@@ -123,7 +123,11 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
         if (!isReady()) return;
         if (!turn.isMine()) parts.matchAlerts([]);
         if (turn.isMine() || keysOfKind([key], 'head').length === 0) return;
-        logbook.load().then(() => send({ type: 'tick' }), refuseData);
+        logbook.load().then(() => {
+            // A tab in sight takes over from a hidden one, or its minutes would count as time away.
+            const isOnlyOneInSight = parts.isInFront() && logbook.get().timer.away !== null;
+            return send({ type: isOnlyOneInSight ? 'return' : 'tick' });
+        }, refuseData);
     });
     turn.onOtherTabClose(() => void takeTurn());
 

@@ -61,3 +61,15 @@ test('the climb goes on when the tab that started it closes', async ({ app }) =>
     await second.skip(minutes(26));
     await second.expectReadout({ altitude: '25 m', phase: 'Resting', countdown: '4:00' });
 });
+
+test('a tab in sight takes over from one that is hidden', async ({ app }) => {
+    await app.tap('start');
+    const other = await app.openAnotherTab();
+    await other.hide();
+    await expect
+        .poll(async () => Object.values(await app.readStorage()).join())
+        .toContain('"away":null');
+    await app.skip(minutes(7));
+    const { sessions } = await app.exportBackup();
+    expect(sessions).toMatchObject([{ creditedMinutes: 7, backgroundMinutesCredited: 0 }]);
+});
