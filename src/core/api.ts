@@ -15,7 +15,7 @@ const problemSchema = z.object({ code: z.string(), message: z.string() });
 
 export const errorAnswerSchema = z.object({ error: problemSchema });
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
     id: z.string(),
     displayName: z.string(),
     cumulativeMeters: metersSchema,
@@ -86,7 +86,6 @@ export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type SignInAnswer = z.infer<typeof signInAnswerSchema>;
 export type SyncResult = z.infer<typeof syncResultSchema>;
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
-export type SessionsPage = z.infer<typeof sessionsPageSchema>;
 export type NearbyAnswer = z.infer<typeof nearbyAnswerSchema>;
 export type RidgeLight = NearbyAnswer['lights'][number];
 export type RankingsAnswer = z.infer<typeof rankingsAnswerSchema>;

@@ -26,8 +26,6 @@ export const TOKYO_OFFSET_MINUTES = 540;
 /** Noon of that date on this device, for date-fns and for formatting. */
 export const dateOfDay = (day: Day): Date => new Date(1970, 0, 1 + day, 12);
 
-export const dayOfDate = (date: Date): Day => localDayOf(date.getTime());
-
 // Day 0 was a Thursday.
 export const mondayOf = (day: Day): Day => Math.floor((day + 3) / 7) * 7 - 3;
 
