@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
-import { visitEveryScreen } from './support/screens';
+import { WALKS } from './support/screens';
 import { minutes, seconds } from './support/time';
 
 const WCAG_A_AND_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -22,18 +22,24 @@ const APPEARANCES = [
 ] as const;
 
 for (const appearance of APPEARANCES) {
-    test.describe(`${appearance.colorScheme}, ${appearance.locale}`, () => {
-        test.use({ ...appearance, permissionAnswer: 'denied' });
+    for (const { name, walk, goesOffline } of WALKS) {
+        test.describe(`${appearance.colorScheme}, ${appearance.locale}`, () => {
+            test.use({
+                ...appearance,
+                permissionAnswer: 'denied',
+                allowsFailedRequests: goesOffline,
+            });
 
-        test('axe-core finds no WCAG A or AA violation on any screen', async ({
-            unopenedApp: app,
-        }) => {
-            await visitEveryScreen(app, async (screen) => {
-                expect.soft(await findViolations(app), screen).toEqual([]);
-                await app.skip(seconds(1));
+            test(`axe-core finds no WCAG A or AA violation on the ${name} screens`, async ({
+                unopenedApp: app,
+            }) => {
+                await walk(app, async (screen) => {
+                    expect.soft(await findViolations(app), screen).toEqual([]);
+                    await app.skip(seconds(1));
+                });
             });
         });
-    });
+    }
 }
 
 test('phase changes are announced, and seconds are not', async ({ app }) => {

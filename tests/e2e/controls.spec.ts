@@ -98,10 +98,13 @@ test('a double tap on Start does not pause', async ({ app }) => {
     await app.expectReadout({ phase: 'Paused' });
 });
 
-test('separate clicks on the main button all count, however soon they follow', async ({ app }) => {
+test('a second tap is ignored even where the browser counts no double click, but not on Pause', async ({
+    app,
+}) => {
     await app.tap('start', 'pause');
-    await app.expectReadout({ phase: 'Paused' });
-    await app.tap('start');
+    await app.expectReadout({ phase: 'Climbing' });
+    await app.skip(seconds(1));
+    await app.tap('pause', 'start');
     await app.expectReadout({ phase: 'Climbing' });
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { visitEveryScreen } from './support/screens';
+import { WALKS } from './support/screens';
 
 const THUMB_SIZE = 44;
 
@@ -22,21 +22,28 @@ const findFaults = (control: Element, thumbSize: number) => {
 };
 
 for (const locale of ['en-US', 'ja-JP']) {
-    test.describe(locale, () => {
-        // A refusal adds the alerts link, so Climb is at its fullest.
-        test.use({ locale, viewport: { width: 320, height: 568 }, permissionAnswer: 'denied' });
+    for (const { name, walk, goesOffline } of WALKS) {
+        test.describe(`${locale}, ${name} screens`, () => {
+            // A refusal adds the alerts link, so Climb is at its fullest.
+            test.use({
+                locale,
+                viewport: { width: 320, height: 568 },
+                permissionAnswer: 'denied',
+                allowsFailedRequests: goesOffline,
+            });
 
-        test('at 320x568 every control is in view, uncovered and thumb-sized', async ({
-            unopenedApp: app,
-        }) => {
-            await visitEveryScreen(app, async (screen, controlIds) => {
-                for (const id of controlIds) {
-                    const faults = await app.get(id).evaluate(findFaults, THUMB_SIZE);
-                    expect.soft(faults, `${id} on ${screen}`).toEqual([]);
-                }
-                const pageWidth = await app.page.evaluate(() => document.body.scrollWidth);
-                expect.soft(pageWidth, `width of ${screen}`).toBeLessThanOrEqual(320);
+            test('at 320x568 every control is in view, uncovered and thumb-sized', async ({
+                unopenedApp: app,
+            }) => {
+                await walk(app, async (screen, controlIds) => {
+                    for (const id of controlIds) {
+                        const faults = await app.get(id).evaluate(findFaults, THUMB_SIZE);
+                        expect.soft(faults, `${id} on ${screen}`).toEqual([]);
+                    }
+                    const pageWidth = await app.page.evaluate(() => document.body.scrollWidth);
+                    expect.soft(pageWidth, `width of ${screen}`).toBeLessThanOrEqual(320);
+                });
             });
         });
-    });
+    }
 }

@@ -65,7 +65,7 @@ const useSheet = themedSheet((palette) => ({
         flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: space.s,
+        paddingHorizontal: space.xs,
         borderRadius: corner.pill,
         borderWidth: 1.5,
         borderColor: palette.well,

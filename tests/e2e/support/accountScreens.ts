@@ -2,12 +2,10 @@ import { backupAtAltitude } from '../../helpers/backupFiles';
 import { addCrowd, createAccount, submitKey } from './climbers';
 import type { AppDriver } from './driver';
 import { expect } from './fixtures';
+import type { Inspect } from './screens';
 
 /** Walks from Climb through the Ridge and account screens, naming the controls that must be in view. */
-export const visitAccountScreens = async (
-    app: AppDriver,
-    inspect: (screen: string, controlIds: string[]) => Promise<void>,
-) => {
+export const visitAccountScreens = async (app: AppDriver, inspect: Inspect) => {
     await addCrowd(app.page.request, 300, 15);
     await app.importBackup(backupAtAltitude(300));
     await app.tap('tab-ridge');

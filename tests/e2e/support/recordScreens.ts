@@ -1,12 +1,10 @@
 import { backupAtAltitude } from '../../helpers/backupFiles';
 import type { AppDriver } from './driver';
 import { expect } from './fixtures';
+import type { Inspect } from './screens';
 
 /** Walks a new install from Climb through Records and Share, naming the controls that must be in view. */
-export const visitRecordScreens = async (
-    app: AppDriver,
-    inspect: (screen: string, controlIds: string[]) => Promise<void>,
-) => {
+export const visitRecordScreens = async (app: AppDriver, inspect: Inspect) => {
     await app.tap('tab-records');
     await expect(app.get('records-empty')).toBeVisible();
     await inspect('records, empty', ['open-share', 'go-climb']);

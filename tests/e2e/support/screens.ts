@@ -1,61 +1,25 @@
-import { backupAtAltitude } from '../../helpers/backupFiles';
+import { visitAccountScreens } from './accountScreens';
 import type { AppDriver } from './driver';
-import { expect } from './fixtures';
-import { minutes } from './time';
+import { visitGuideScreens } from './guideScreens';
+import { visitRecordScreens } from './recordScreens';
+import { visitTimerScreens } from './timerScreens';
 
 /** Called on each screen with the controls that must be usable there without scrolling. */
-type Inspect = (screen: string, controlIds: string[]) => Promise<void>;
+export type Inspect = (screen: string, controlIds: string[]) => Promise<void>;
 
-/** Walks a new install through every screen and phase. A new screen belongs in this walk. */
-export const visitEveryScreen = async (app: AppDriver, inspect: Inspect) => {
-    const inspectClimb = (screen: string, ...controlIds: string[]) =>
-        inspect(screen, [...controlIds, 'open-settings', 'tab-climb']);
+type Walk = (app: AppDriver, inspect: Inspect) => Promise<void>;
 
-    await app.page.goto('/');
-    for (const panel of [1, 2, 3]) {
-        await expect(app.get('onboarding-next')).toBeVisible();
-        await inspect(`onboarding ${panel}`, ['onboarding-next']);
-        await app.tap('onboarding-next');
-    }
-    await expect(app.get('start')).toBeVisible();
-    await inspectClimb('idle', 'start');
+const fromClimb =
+    (walk: Walk): Walk =>
+    async (app, inspect) => {
+        await app.open();
+        await walk(app, inspect);
+    };
 
-    await app.tap('start');
-    await app.skip(minutes(3));
-    await inspectClimb('climbing', 'pause', 'stop');
-    await app.tap('pause');
-    await inspectClimb('paused', 'start', 'stop');
-    await app.tap('stop');
-    await inspect('stop confirmation', ['confirm', 'cancel']);
-    await app.tap('cancel');
-    await app.skip(minutes(1));
-    await app.tap('start');
-
-    await app.lockFor(minutes(23));
-    await expect(app.get('away-summary')).toBeVisible();
-    await inspectClimb('resting, with the away summary', 'start', 'stop');
-
-    await app.tap('open-settings');
-    await inspect('settings', ['back', 'climb-25']);
-    await app.offerFile('not a backup');
-    await expect(app.get('error')).toBeVisible();
-    await inspect('settings, import refused', ['back']);
-    await app.offerFile(backupAtAltitude(123_456));
-    await expect(app.get('import-done')).toBeVisible();
-    await inspect('settings, import done', ['back']);
-    await app.tap('back');
-    await inspectClimb('resting in space', 'start', 'stop');
-
-    await app.tap('start');
-    await app.skip(minutes(25));
-    await expect(app.get('ad-interstitial')).toBeVisible();
-    await inspect('interstitial', ['ad-close']);
-    await app.tap('tab-records');
-    await inspect('records, with the banner', ['ad-banner']);
-    await app.tap('ad-banner');
-    await inspect('purchase', ['back', 'buy', 'restore']);
-    await app.tap('buy');
-    await expect(app.get('purchase-done')).toBeVisible();
-    await inspect('purchase, bought', ['back']);
-    await app.tap('back', 'tab-climb');
-};
+/** Together these take a new install through every screen. A new screen belongs in one of them. */
+export const WALKS = [
+    { name: 'timer', walk: visitTimerScreens, goesOffline: false },
+    { name: 'guide', walk: fromClimb(visitGuideScreens), goesOffline: false },
+    { name: 'records', walk: fromClimb(visitRecordScreens), goesOffline: false },
+    { name: 'account', walk: fromClimb(visitAccountScreens), goesOffline: true },
+];

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TimerPhase } from '@src/core/timer/readout';
 import { pauseClimb, startClimb } from '@src/state/climbActions';
@@ -19,8 +19,8 @@ export const Controls = ({ phase }: { phase: TimerPhase }) => {
         noteFirstTap();
         startClimb();
     };
-    const pause = (event?: GestureResponderEvent) => {
-        if (!isSecondTap(event)) pauseClimb();
+    const pause = () => {
+        if (!isSecondTap()) pauseClimb();
     };
 
     return (

@@ -1,4 +1,4 @@
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { Tappable } from '@src/components/ui/Tappable';
@@ -11,7 +11,7 @@ import { useClimbSizes } from '../hooks/useClimbSizes';
 interface RoundControlProps {
     label: string;
     glyph: GlyphName;
-    onPress: (event?: GestureResponderEvent) => void;
+    onPress: () => void;
     /** Makes it the large main button, in this colour. */
     mainColour?: string;
     /** Makes it a switch, which is filled while it is on. */

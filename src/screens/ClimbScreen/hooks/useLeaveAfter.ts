@@ -1,18 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
-const subscribe = (onChange: () => void) => {
-    const subscription = AppState.addEventListener('change', onChange);
-    return () => subscription.remove();
-};
-
-const isAppInFront = () => AppState.currentState !== 'background';
+import { useIsWatched } from '@src/components/hooks/useIsWatched';
 
 /** Calls `leave` once the screen has been in sight for this long at a stretch. */
 export const useLeaveAfter = (seconds: number, leave: () => void): void => {
-    const isFocused = useIsFocused();
-    const isInSight = useSyncExternalStore(subscribe, isAppInFront) && isFocused;
+    const isInSight = useIsWatched();
     useEffect(() => {
         if (!isInSight) return;
         const timer = setTimeout(leave, seconds * 1000);

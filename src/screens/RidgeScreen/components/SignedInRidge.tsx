@@ -9,7 +9,7 @@ import { useRidgeLists } from '@src/data/ridge/useRidgeLists';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
-import { useIsWatched } from '../hooks/useIsWatched';
+import { useIsWatched } from '@src/components/hooks/useIsWatched';
 import { Freshness } from './Freshness';
 import { Lights } from './Lights';
 import { NoLists } from './NoLists';
