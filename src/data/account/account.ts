@@ -36,6 +36,8 @@ export const createAccountKeeper = ({ request, secrets, logbook }: AccountParts)
     const credentials = createStore<Credentials | null | undefined>(() => undefined);
     const show = (next: Credentials | null) => credentials.setState(next, true);
 
+    let isRemoving = false;
+
     const keep = async (next: Credentials | null) => {
         await secrets.write(next && JSON.stringify(next));
         show(next);
@@ -79,8 +81,13 @@ export const createAccountKeeper = ({ request, secrets, logbook }: AccountParts)
         request: async (call) => {
             const used = credentials.getState();
             if (!used?.token) throw new ApiError('unauthorized');
+            const hasDeletionFailed = used.isDeleting && !isRemoving;
             try {
-                return await request({ ...call, token: used.token });
+                const answer = await request({ ...call, token: used.token });
+                // The account still answers, so that deletion never arrived.
+                if (hasDeletionFailed && credentials.getState() === used)
+                    await keep({ ...used, isDeleting: false });
+                return answer;
             } catch (error) {
                 const isExpired = hasProblem(error, 'unauthorized') && !used.isDeleting;
                 if (isExpired && credentials.getState() === used)
@@ -117,8 +124,13 @@ export const createAccountKeeper = ({ request, secrets, logbook }: AccountParts)
             const used = credentials.getState();
             if (!used) throw new ApiError('unauthorized');
             const deleting = { ...used, isDeleting: true };
-            await keep(deleting);
-            await deleteOnServer(used);
+            isRemoving = true;
+            try {
+                await keep(deleting);
+                await deleteOnServer(used);
+            } finally {
+                isRemoving = false;
+            }
             // Ends a sync under way, which could otherwise store old sessions after the erasure.
             show(null);
             try {

@@ -204,6 +204,17 @@ describe('the account', () => {
         expect([phone.altitude(), await other.serverMeters()]).toEqual([32, 32]);
     });
 
+    test('after a deletion that never arrived, a later 401 still signs out', async () => {
+        const phone = await newClimber();
+        phone.network.decide = () => 'requestLost';
+        await expect(phone.account.remove()).rejects.toThrow('unreachable');
+        phone.network.decide = () => 'delivered';
+        await phone.sync();
+        phone.network.decide = () => new Response('', { status: 401 });
+        await phone.sync();
+        expect(phone.account.credentials.getState().token).toBeNull();
+    });
+
     test.each(['requestLost', 'replyLost'] as const)(
         'a deletion with its %s wipes nothing, and a retry finishes it',
         async (outcome) => {
