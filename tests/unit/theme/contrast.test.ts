@@ -1,4 +1,5 @@
 import { blend } from '@src/theme/blend';
+import { nightTints } from '@src/theme/nightTints';
 import { darkPalette, lightPalette, skyPalette } from '@src/theme/palette';
 import { bedrockOf, vistaAt } from '@src/theme/vista';
 import { VISTA_STOPS } from '@src/theme/vistaStops';
@@ -38,6 +39,13 @@ const weakest = (ink: string, backdrops: string[]) =>
 test('the measure agrees with WCAG’s known ratios', () => {
     expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
     expect(contrast('#777777', '#FFFFFF')).toBeCloseTo(4.48);
+});
+
+test('text is readable anywhere on the Ridge', () => {
+    const { name, altitude, glow, own, backdrops } = nightTints;
+    for (const ink of [name, altitude, glow, own]) {
+        expect(weakest(ink, Object.values(backdrops))).toBeGreaterThanOrEqual(AA_TEXT);
+    }
 });
 
 describe('at every altitude', () => {

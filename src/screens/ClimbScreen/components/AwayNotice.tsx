@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { Notice } from '@src/components/ui/Notice';
 import { kindById } from '@src/core/catalogue/kinds';
-import { formatCount } from '@src/core/format';
+import { formatCount, timeOfDay } from '@src/core/format';
 import { dismissAwaySummary } from '@src/state/climbActions';
-
-import { timeOfDay } from '../clockText';
 
 const MOST_NAMES = 2;
 

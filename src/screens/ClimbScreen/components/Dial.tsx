@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { timeOfDay } from '@src/core/format';
 import type { TimerPhase } from '@src/core/timer/readout';
 import { usePreferences } from '@src/state/usePreferences';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 
-import { timeOfDay } from '../clockText';
 import { useClimbSizes } from '../hooks/useClimbSizes';
 import { Countdown } from './Countdown';
 import { ProgressArc } from './ProgressArc';

@@ -6,7 +6,7 @@ import { accountProblemOf } from '@src/components/account/accountProblem';
 import { Glyph } from '@src/components/ui/Glyph';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { timeOfDay } from '@src/screens/ClimbScreen/clockText';
+import { timeOfDay } from '@src/core/format';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
