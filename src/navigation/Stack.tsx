@@ -8,15 +8,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { AdInterstitial } from '@src/components/ads/AdInterstitial';
-import { GearScreen } from '@src/screens/GearScreen/GearScreen';
-import { KindDetailScreen } from '@src/screens/KindDetailScreen/KindDetailScreen';
-import { PurchaseScreen } from '@src/screens/PurchaseScreen/PurchaseScreen';
-import { SettingsScreen } from '@src/screens/SettingsScreen/SettingsScreen';
-import { ShareScreen } from '@src/screens/ShareScreen/ShareScreen';
-import { SignInScreen } from '@src/screens/SignInScreen/SignInScreen';
 import type { Palette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
+import { deferredScreens } from './deferredScreens';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
@@ -48,12 +43,12 @@ export const Stack = () => {
         <NavigationContainer ref={navigation} theme={theme} documentTitle={documentTitle}>
             <Navigator screenOptions={{ headerShown: false }}>
                 <Screen name="Tabs" component={Tabs} />
-                <Screen name="Settings" component={SettingsScreen} />
-                <Screen name="KindDetail" component={KindDetailScreen} />
-                <Screen name="Gear" component={GearScreen} />
-                <Screen name="Share" component={ShareScreen} />
-                <Screen name="Purchase" component={PurchaseScreen} />
-                <Screen name="SignIn" component={SignInScreen} />
+                <Screen name="Settings" getComponent={deferredScreens.Settings} />
+                <Screen name="KindDetail" getComponent={deferredScreens.KindDetail} />
+                <Screen name="Gear" getComponent={deferredScreens.Gear} />
+                <Screen name="Share" getComponent={deferredScreens.Share} />
+                <Screen name="Purchase" getComponent={deferredScreens.Purchase} />
+                <Screen name="SignIn" getComponent={deferredScreens.SignIn} />
             </Navigator>
             <AdInterstitial onOpenPurchase={() => navigation.navigate('Purchase')} />
         </NavigationContainer>

@@ -8,12 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
 import { GroundBackdrop } from '@src/screens/ClimbScreen/GroundBackdrop';
-import { GuideScreen } from '@src/screens/GuideScreen/GuideScreen';
-import { RecordsScreen } from '@src/screens/RecordsScreen/RecordsScreen';
-import { RidgeScreen } from '@src/screens/RidgeScreen/RidgeScreen';
 import { darkPalette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
+import { deferredScreens } from './deferredScreens';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -63,17 +61,17 @@ export const Tabs = () => {
             />
             <Tab.Screen
                 name="Guide"
-                component={GuideScreen}
+                getComponent={deferredScreens.Guide}
                 options={tabOptions('tab-guide', t('guide.tab'), 'book')}
             />
             <Tab.Screen
                 name="Ridge"
-                component={RidgeScreen}
+                getComponent={deferredScreens.Ridge}
                 options={tabOptions('tab-ridge', t('ridge.tab'), 'people')}
             />
             <Tab.Screen
                 name="Records"
-                component={RecordsScreen}
+                getComponent={deferredScreens.Records}
                 options={tabOptions('tab-records', t('records.tab'), 'stats-chart')}
             />
         </Tab.Navigator>
