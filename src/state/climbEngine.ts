@@ -142,9 +142,9 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
                 refuseData(error);
                 return;
             }
+            // A damaged head knows no height until this save has rebuilt history.
+            if (logbook.get().history === null) await save();
             const arrival = arrive();
-            // A damaged head knows no height until history is rebuilt.
-            if (logbook.get().history === null) await arrival;
             view.setState({ status: 'ready' });
             await arrival;
             await logbook.recoverUnread().catch(save);
