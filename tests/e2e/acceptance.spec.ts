@@ -2,9 +2,7 @@ import { backupAtAltitude } from '../helpers/backupFiles';
 import { expect, test } from './support/fixtures';
 import { minutes, seconds } from './support/time';
 
-test('acceptance 1, climb credit: 25 minutes give 25 m and a rest at that height', async ({
-    app,
-}) => {
+test('acceptance check 1: 25 minutes give 25 m and a rest at that height', async ({ app }) => {
     await app.expectReadout({ altitude: '0 m', phase: 'Idle' });
     await app.tap('start');
     await app.watch(minutes(25) - seconds(1));
@@ -21,9 +19,7 @@ test('acceptance 1, climb credit: 25 minutes give 25 m and a rest at that height
     await app.expectReadout({ altitude: '25 m', phase: 'Idle' });
 });
 
-test('acceptance 2, stop early: 7 minutes from 30 m give 37 m and a stopped session', async ({
-    app,
-}) => {
+test('acceptance check 2: 7 minutes from 30 m give 37 m and a stopped session', async ({ app }) => {
     await app.importBackup(backupAtAltitude(30));
     await app.expectReadout({ altitude: '30 m' });
     await app.tap('start');
@@ -40,7 +36,7 @@ test('acceptance 2, stop early: 7 minutes from 30 m give 37 m and a stopped sess
     await expect(app.get('session-row').first()).toHaveText(/Wed, Jan 6, 14:00.*Stopped7 min/);
 });
 
-test('acceptance 3, background cap: 60 minutes away give exactly 25 m', async ({ app }) => {
+test('acceptance check 3: 60 minutes away give exactly 25 m', async ({ app }) => {
     await app.tap('start');
     await app.hide();
     await app.skip(minutes(60));
@@ -52,7 +48,7 @@ test('acceptance 3, background cap: 60 minutes away give exactly 25 m', async ({
     ]);
 });
 
-test('acceptance 4, custom lengths: 40/10 gives 40 m and a 10-minute rest', async ({ app }) => {
+test('acceptance check 4: 40/10 gives 40 m and a 10-minute rest', async ({ app }) => {
     await app.chooseSettings('climb-40', 'rest-10');
     await app.tap('start');
     await app.expectReadout({ phase: 'Climbing', countdown: '40:00' });
