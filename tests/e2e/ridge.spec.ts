@@ -184,6 +184,12 @@ test.describe('without a connection', () => {
         await app.page.route(RIDGE_CALLS, (route) => route.abort());
         await submitKey(app, other.key);
         await app.tap('confirm');
+        // The end of the first sync refreshes the Ridge by itself, which must happen while offline.
+        await expect
+            .poll(async () => Object.values(await app.readStorage()).join())
+            .toContain(`"displayName":"${other.name}","cursor":"`);
+        await app.settle();
+        await expect(app.get('refresh-ridge')).toBeEnabled();
 
         await expect(app.get('ridge-unavailable')).toContainText('Check your connection');
         await expect(app.get('light').or(app.get('own-rank'))).toHaveCount(0);

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { NewKeyCard } from '@src/components/account/NewKeyCard';
+import { useIsWatched } from '@src/components/hooks/useIsWatched';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { PillButton } from '@src/components/ui/PillButton';
 import { useRidgeLists } from '@src/data/ridge/useRidgeLists';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
-import { useIsWatched } from '@src/components/hooks/useIsWatched';
 import { Freshness } from './Freshness';
 import { Lights } from './Lights';
 import { NoLists } from './NoLists';
