@@ -156,6 +156,11 @@ test.describe('without a connection', () => {
         await expect(app.get('own-rank')).toContainText('40 m');
 
         await app.page.route(RIDGE_CALLS, (route) => route.abort());
+        // A fetch that was already under way can still succeed, so ask until one has failed.
+        await expect(async () => {
+            await app.tap('tab-climb', 'tab-ridge');
+            await expect(app.get('last-updated')).toBeVisible({ timeout: 2000 });
+        }).toPass();
         await app.skip(minutes(5));
         await expect(app.get('last-updated')).toHaveText('Last updated at 14:00');
         const [lights, rankings] = [await spokenLights(app), await readRankings(app)];
