@@ -22,9 +22,11 @@ module.exports = {
             preset: 'jest-expo',
             testMatch: ['<rootDir>/tests/{unit,integration}/**/*.native.test.{ts,tsx}'],
             moduleNameMapper,
-            // The chart library's core ships only ES modules.
+            // It picks the parts of Reanimated that run without their native half.
+            resolver: 'react-native-reanimated/jest/resolver',
+            // These ship ES modules for React Native.
             transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-                pattern.replace('(?!(', '(?!(gifted-charts-core|'),
+                pattern.replace('(?!(', '(?!(gifted-charts-core|@sentry|'),
             ),
         },
     ],

@@ -16,7 +16,7 @@ config.cacheVersion = JSON.stringify([config.cacheVersion, inlinedSettings, appC
 const UNUSED_PARTS = [
     {
         library: '@sentry',
-        part: /^@sentry-internal\/(replay|feedback)|^\.\.?\/feedback(\/|Async|Sync)/,
+        part: /^@sentry\/(replay|feedback)|^\.\.?\/feedback(\/|Async|Sync)/,
     },
     { library: 'zod', part: /^\.\.\/locales\/index\./ },
 ];

@@ -4,7 +4,7 @@ import { darkPalette, lightPalette, type Palette } from './palette';
 import { usePalette } from './PaletteProvider';
 
 /** Builds a style sheet for each palette, and returns the hook that picks the current one. */
-export const themedSheet = <Sheet extends StyleSheet.NamedStyles<Sheet>>(
+export const themedSheet = <Sheet extends Parameters<typeof StyleSheet.create>[0]>(
     describe: (palette: Palette) => Sheet,
 ): (() => Sheet) => {
     const light = StyleSheet.create(describe(lightPalette));

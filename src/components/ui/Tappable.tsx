@@ -1,4 +1,5 @@
 import {
+    type KeyDownEvent,
     Platform,
     Pressable,
     type PressableProps,
@@ -21,8 +22,8 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onP
 const spaceKeyProps = ({ role = 'button', onPress }: Pick<TappableProps, 'role' | 'onPress'>) =>
     Platform.OS === 'web' && role !== 'button'
         ? {
-              onKeyDown: (event: KeyboardEvent) => {
-                  if (event.key !== ' ') return;
+              onKeyDown: (event: KeyDownEvent) => {
+                  if (event.nativeEvent.key !== ' ') return;
                   event.preventDefault();
                   onPress();
               },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View, type ViewInstance } from 'react-native';
 
 import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
@@ -30,12 +30,12 @@ export const ShareScreen = () => {
     const finds = useFinds();
     const mostMet = finds.data && mostMetOf(finds.data);
 
-    const card = useRef<View>(null);
+    const card = useRef<ViewInstance>(null);
     const [picturedId, setPicturedId] = useState<KindId>();
     // A phone captures whatever is drawn at that moment; the web waits for pictures by itself.
     const isDrawn = !finds.isPending && (Platform.OS === 'web' || picturedId === mostMet?.kind.id);
     const sharing = useMutation({
-        mutationFn: (view: View) => shareImageOf(view, `altitude-${altitudeM}m`),
+        mutationFn: (view: ViewInstance) => shareImageOf(view, `altitude-${altitudeM}m`),
     });
 
     return (

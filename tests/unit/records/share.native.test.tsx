@@ -11,7 +11,6 @@ let mockFinds = new Map();
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
 jest.mock('@src/components/layout/ScreenFrame', () => ({
     ScreenFrame: ({ children }) => children,

@@ -23,7 +23,6 @@ jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('@src/platform/randomId', () => ({ randomId: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('@src/platform/keepAwake', () => ({ useScreenAwake: jest.fn() }));

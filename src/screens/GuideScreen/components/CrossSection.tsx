@@ -1,6 +1,13 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+    Platform,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+    type ScrollViewInstance,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Milestone } from '@src/core/catalogue/milestones';
@@ -49,7 +56,7 @@ export const CrossSection = ({
     const viewHeight = window.height - insets.top - insets.bottom - FRAME_HEIGHT;
     const centre = median ? middleOf(median.box) : yOfHeight(sight.nearM);
     const y = Math.max(0, centre - viewHeight / 2);
-    const scroller = useRef<ScrollView>(null);
+    const scroller = useRef<ScrollViewInstance>(null);
     const scrollToSight = () => scroller.current?.scrollTo({ y, animated: false });
     useLayoutEffect(() => scroller.current?.scrollTo({ y, animated: false }), [sight, y]);
 

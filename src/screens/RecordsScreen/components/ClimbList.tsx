@@ -77,7 +77,7 @@ export const ClimbList = ({ today, onDelete }: ClimbListProps) => {
                             {t('records.list')}
                         </ThemedText>
                     </View>
-                ) : null
+                ) : undefined
             }
             ListEmptyComponent={
                 <View style={styles.stack}>

@@ -1,6 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import {
+    RefreshControl,
+    ScrollView,
+    StyleSheet,
+    View,
+    type ScrollViewInstance,
+    type ViewInstance,
+} from 'react-native';
 
 import { NewKeyCard } from '@src/components/account/NewKeyCard';
 import { useIsWatched } from '@src/components/hooks/useIsWatched';
@@ -15,16 +22,16 @@ import { Lights } from './Lights';
 import { NoLists } from './NoLists';
 import { Rankings } from './Rankings';
 
-const topOf = (view: View | null): number => view?.getBoundingClientRect().top ?? 0;
+const topOf = (view: ViewInstance | null): number => view?.getBoundingClientRect().top ?? 0;
 
 export const SignedInRidge = ({ name }: { name: string }) => {
     const { t } = useTranslation();
     const { text } = usePalette();
     const { lists, isCurrent, error, isFetching, refresh } = useRidgeLists(name, useIsWatched());
     const [isPulled, setIsPulled] = useState(false);
-    const scroller = useRef<ScrollView>(null);
-    const rankings = useRef<View>(null);
-    const content = useRef<View>(null);
+    const scroller = useRef<ScrollViewInstance>(null);
+    const rankings = useRef<ViewInstance>(null);
+    const content = useRef<ViewInstance>(null);
 
     const retry = () => void refresh();
     const pull = () => {

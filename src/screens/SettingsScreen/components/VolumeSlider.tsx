@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type KeyDownEvent, Platform, StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { holdVolume, saveVolume, useSound } from '@src/state/sound';
@@ -34,8 +34,8 @@ const webProps = (percent: number) =>
         'aria-valuemin': 0,
         'aria-valuemax': FULL,
         'aria-valuenow': percent,
-        onKeyDown: (event: KeyboardEvent) => {
-            const move = KEY_MOVES[event.key];
+        onKeyDown: (event: KeyDownEvent) => {
+            const move = KEY_MOVES[event.nativeEvent.key];
             if (move === undefined) return;
             event.preventDefault();
             settle(Math.min(FULL, Math.max(0, percent + move)));

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Landscape } from '@src/components/scenery/Landscape';
@@ -13,7 +13,7 @@ import { vistaAt } from '@src/theme/vista';
 import { CardLine } from './CardLine';
 
 interface AltitudeCardProps {
-    ref: Ref<View>;
+    ref: Ref<ViewInstance>;
     width: number;
     altitudeM: number;
     mostMet: MostMet | undefined;
