@@ -1,5 +1,3 @@
-import { lightFormat } from 'date-fns/lightFormat';
-
 const LAST_ALTITUDE_IN_METERS = 10_000;
 
 const padded = (value: number, digits: number): string => String(value).padStart(digits, '0');
@@ -15,6 +13,3 @@ export const formatAltitude = (meters: number): string =>
 
 export const formatCountdown = (seconds: number): string =>
     `${Math.floor(seconds / 60)}:${padded(seconds % 60, 2)}`;
-
-/** On the device's clock, as in `14:25`. */
-export const timeOfDay = (at: number): string => lightFormat(at, 'H:mm');

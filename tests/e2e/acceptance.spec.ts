@@ -33,7 +33,7 @@ test('acceptance check 2: 7 minutes from 30 m give 37 m and a stopped session', 
 
     await app.tap('tab-records');
     await expect(app.get('session-row')).toHaveCount(3);
-    await expect(app.get('session-row').first()).toHaveText(/Wed, Jan 6, 14:00.*Stopped7 min/);
+    await expect(app.get('session-row').first()).toHaveText(/Wed, Jan 6, 2:00 PM.*Stopped7 min/);
 });
 
 test('acceptance check 3: 60 minutes away give exactly 25 m', async ({ app }) => {

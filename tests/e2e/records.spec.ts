@@ -81,7 +81,7 @@ test("the running climb has no delete, and another device's unfinished one has",
     await app.skip(minutes(3));
 
     const rows = app.get('session-row');
-    await expect(rows).toHaveText([/Under way3 min/, /Dec 30, 2026, 15:00.*Unfinished9 min/]);
+    await expect(rows).toHaveText([/Under way3 min/, /Dec 30, 2026, 3:00 PM.*Unfinished9 min/]);
     await expect(rows.first().getByTestId('session-delete')).toHaveCount(0);
     await expect(rows.last().getByTestId('session-delete')).toHaveCount(1);
 });
@@ -117,7 +117,7 @@ test('a long list loads on scroll, draws a window and keeps its place', async ({
     await app.page.clock.resume();
     await app.tap('tab-records');
     const [list, rows] = [app.get('session-list'), app.get('session-row')];
-    const oldest = rows.filter({ hasText: 'Dec 11, 2026, 8:00' });
+    const oldest = rows.filter({ hasText: 'Dec 11, 2026, 8:00 AM' });
     await expect(async () => {
         await list.evaluate((element) => element.scrollBy(0, 1500));
         await expect(oldest).toBeInViewport({ timeout: 100 });
@@ -125,7 +125,7 @@ test('a long list loads on scroll, draws a window and keeps its place', async ({
     expect(await rows.count()).toBeLessThan(150);
 
     await list.evaluate((element) => element.scrollBy(0, -300));
-    const [neighbour, doomed] = ['12:00', '11:30'].map((time) =>
+    const [neighbour, doomed] = ['12:00 PM', '11:30 AM'].map((time) =>
         rows.filter({ hasText: `Dec 11, 2026, ${time}` }),
     );
     await doomed.getByTestId('session-delete').click();

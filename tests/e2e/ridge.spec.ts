@@ -162,14 +162,14 @@ test.describe('without a connection', () => {
             await expect(app.get('last-updated')).toBeVisible({ timeout: 2000 });
         }).toPass();
         await app.skip(minutes(5));
-        await expect(app.get('last-updated')).toHaveText('Last updated at 14:00');
+        await expect(app.get('last-updated')).toHaveText('Last updated at 2:00 PM');
         const [lights, rankings] = [await spokenLights(app), await readRankings(app)];
         expect(lights.length).toBeGreaterThan(0);
 
         await app.shiftClock(hours(24));
         await app.reload();
         await app.tap('tab-ridge');
-        await expect(app.get('last-updated')).toHaveText('Last updated on Jan 6, 2027 at 14:00');
+        await expect(app.get('last-updated')).toHaveText('Last updated on Jan 6, 2027 at 2:00 PM');
         await expect(app.page.getByText('No connection')).toBeVisible();
         expect(await spokenLights(app)).toEqual(lights);
         expect(await readRankings(app)).toEqual(rankings);

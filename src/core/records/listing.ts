@@ -1,4 +1,3 @@
-import { type Day, dayOf, MINUTE_MS } from '../calendar';
 import type { Session } from '../sessions/session';
 
 /** `unfinished` was last seen under way, on another device or in a backup. */
@@ -26,15 +25,3 @@ export const listClimbs = (sessions: readonly Session[], runningId: string | nul
             const isRunning = session.id === runningId;
             return { session, isRunning, outcome: outcomeOf(session, isRunning) };
         });
-
-/** The date and time on the clock of the place where it was climbed, as in `9:05`. */
-export const startOnItsClock = ({
-    startedAt,
-    utcOffsetMinutes,
-}: Session): { day: Day; time: string } => {
-    const clock = new Date(startedAt + utcOffsetMinutes * MINUTE_MS);
-    return {
-        day: dayOf(startedAt, utcOffsetMinutes),
-        time: `${clock.getUTCHours()}:${String(clock.getUTCMinutes()).padStart(2, '0')}`,
-    };
-};

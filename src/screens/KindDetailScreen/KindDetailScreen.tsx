@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBandText } from '@src/components/hooks/useBandText';
-import { useDateText } from '@src/components/hooks/useDateText';
 import { FindsProblem } from '@src/components/layout/FindsProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { KindPicture } from '@src/components/pictures/KindPicture';
@@ -12,6 +11,7 @@ import { ThemedText } from '@src/components/ui/ThemedText';
 import { type Kind, kindById, type KindId } from '@src/core/catalogue/kinds';
 import { formatCount } from '@src/core/format';
 import { useFinds } from '@src/data/history/useFinds';
+import { formatDate } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
 import { Fact } from './components/Fact';
@@ -25,7 +25,6 @@ const PORTRAIT = 184;
 
 const Entry = ({ kind, find }: EntryProps) => {
     const { t } = useTranslation();
-    const dateText = useDateText();
     const band = useBandText(kind);
     return (
         // A keyboard can scroll only what it can focus.
@@ -59,7 +58,9 @@ const Entry = ({ kind, find }: EntryProps) => {
                         <Fact
                             glyph="calendar-outline"
                             testID="first-met"
-                            text={t('guide.firstMet', { date: dateText(find.firstMetAt) })}
+                            text={t('guide.firstMet', {
+                                date: formatDate(find.firstMetAt, 'fullDate'),
+                            })}
                         />
                     </>
                 )}

@@ -6,7 +6,6 @@ import fc from 'fast-check';
 
 import { dateOfDay, dayKeyOf, localDayOf, localOffsetAt, weekKeyOf } from '@src/core/calendar';
 import { barsOf, trendOf } from '@src/core/records/figures';
-import { startOnItsClock } from '@src/core/records/listing';
 import { PERIOD_KINDS, trendEndingOn } from '@src/core/records/periods';
 import type { Session } from '@src/core/sessions/session';
 
@@ -112,7 +111,6 @@ test('moving from Tokyo to Los Angeles moves no past minute', () => {
         days: barsOf(sessions, week.split(trendEndingOn(today))),
         weeks: barsOf(sessions, month.split(month.around(today))),
         line: trendOf(sessions, trendEndingOn(today), 0),
-        rows: sessions.map(startOnItsClock),
     });
     fc.assert(
         fc.property(climbsBefore(end), (plans) => {

@@ -3,4 +3,6 @@ export const ui = {
     cancel: 'キャンセル',
     dismiss: '閉じる',
     tryAgain: 'もう一度試す',
+    morningTime: '午前{{hourFromZero}}:{{minute}}',
+    afternoonTime: '午後{{hourFromZero}}:{{minute}}',
 };

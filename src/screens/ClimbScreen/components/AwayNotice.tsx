@@ -4,24 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { Notice } from '@src/components/ui/Notice';
 import { kindById } from '@src/core/catalogue/kinds';
-import { formatCount, timeOfDay } from '@src/core/format';
+import { formatCount } from '@src/core/format';
+import { formatDate, formatTime } from '@src/i18n/dates';
 import { dismissAwaySummary } from '@src/state/climbActions';
 
 const MOST_NAMES = 2;
 
 export const AwayNotice = () => {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
     const summary = useClimbValue((state) => state.awaySummary);
     if (!summary) return null;
 
     const describeEnd = (at: number) => {
-        const time = timeOfDay(at);
+        const time = formatTime(at);
         if (isToday(at)) return t('climb.away.endedToday', { time });
-        const day = new Date(at).toLocaleDateString(i18n.language, {
-            month: 'short',
-            day: 'numeric',
-        });
-        return t('climb.away.endedEarlier', { day, time });
+        return t('climb.away.endedEarlier', { day: formatDate(at, 'date'), time });
     };
 
     const list = (names: string[]) => {

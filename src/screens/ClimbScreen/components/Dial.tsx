@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { timeOfDay } from '@src/core/format';
 import type { TimerPhase } from '@src/core/timer/readout';
+import { formatTime } from '@src/i18n/dates';
 import { usePreferences } from '@src/state/usePreferences';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
@@ -47,7 +47,7 @@ export const Dial = ({ phase }: { phase: TimerPhase }) => {
             >
                 {t(`climb.detail.${phase}`, {
                     minutes: restMinutes,
-                    time: endTime === null ? '' : timeOfDay(endTime),
+                    time: endTime === null ? '' : formatTime(endTime),
                 })}
             </ThemedText>
         </View>

@@ -4,9 +4,9 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { axisBetween } from '@src/core/records/axis';
 import type { TrendPoint } from '@src/core/records/figures';
 import { formatAltitude } from '@src/core/format';
+import { formatDay } from '@src/i18n/dates';
 import { usePalette } from '@src/theme/PaletteProvider';
 
-import { dayText } from '../dayText';
 import { useChartFrame } from '../hooks/useChartFrame';
 
 interface AltitudeLineProps {
@@ -46,7 +46,7 @@ export const AltitudeLine = ({ points, first, last }: AltitudeLineProps) => {
             <View style={[styles.dates, { marginLeft: frame.yAxisLabelWidth }]}>
                 {[first.day, middleDay, last.day].map((day) => (
                     <Text key={day} style={labelStyle}>
-                        {dayText(day, 'date')}
+                        {formatDay(day, 'date')}
                     </Text>
                 ))}
             </View>

@@ -8,9 +8,10 @@ import { dateOfDay, type Day } from '@src/core/calendar';
 import { formatCount } from '@src/core/format';
 import { type DayRange, holdsDay, PERIOD_KINDS, type PeriodKind } from '@src/core/records/periods';
 import { usePeriodRecord } from '@src/data/records/useRecords';
+import { formatDay } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
-import { dayText, isInYearOf, spanText } from '../dayText';
+import { isInYearOf, spanText } from '../dayText';
 import { ChartFigure } from './ChartFigure';
 import { ChartStandIn } from './ChartStandIn';
 import { MinuteBars } from './MinuteBars';
@@ -26,11 +27,11 @@ const WORDINGS: Record<PeriodKind, Wording> = {
     week: {
         title: (week, today) =>
             spanText(week, isInYearOf(week.to, today) ? 'date' : 'dateWithYear'),
-        barLabel: ({ from }) => dayText(from, 'weekday'),
-        barName: ({ from }) => dayText(from, 'weekdayAndDate'),
+        barLabel: ({ from }) => formatDay(from, 'weekday'),
+        barName: ({ from }) => formatDay(from, 'weekdayAndDate'),
     },
     month: {
-        title: ({ from }) => dayText(from, 'month'),
+        title: ({ from }) => formatDay(from, 'month'),
         barLabel: ({ from, to }) =>
             [...new Set([from, to])].map((day) => dateOfDay(day).getDate()).join('–'),
         barName: (bar) => spanText(bar),

@@ -7,9 +7,9 @@ import { ThemedText } from '@src/components/ui/ThemedText';
 import type { Day } from '@src/core/calendar';
 import { formatAltitude } from '@src/core/format';
 import { useTrend } from '@src/data/records/useRecords';
+import { formatDay } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
-import { dayText } from '../dayText';
 import { AltitudeLine } from './AltitudeLine';
 import { ChartFigure } from './ChartFigure';
 import { ChartStandIn } from './ChartStandIn';
@@ -43,7 +43,7 @@ const Trend = ({ today }: { today: Day }) => {
                 testID="chart-trend"
                 unit={t('records.trend.unit')}
                 values={spokenPoints.map(({ day, altitudeM }) => ({
-                    when: dayText(day, 'date'),
+                    when: formatDay(day, 'date'),
                     value: formatAltitude(altitudeM),
                 }))}
             >

@@ -6,7 +6,7 @@ import { accountProblemOf } from '@src/components/account/accountProblem';
 import { Glyph } from '@src/components/ui/Glyph';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { timeOfDay } from '@src/core/format';
+import { formatDate, formatTime } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
@@ -19,7 +19,7 @@ interface FreshnessProps {
 
 /** The caption over the lights: what they are, or how old they are when they are not current. */
 export const Freshness = ({ fetchedAt, isCurrent, error, onRetry }: FreshnessProps) => {
-    const { t, i18n } = useTranslation();
+    const { t } = useTranslation();
     const { text } = usePalette();
     if (isCurrent) {
         return (
@@ -31,8 +31,8 @@ export const Freshness = ({ fetchedAt, isCurrent, error, onRetry }: FreshnessPro
 
     const isOffline = accountProblemOf(error) === 'unreachable';
     const updated = t(isToday(fetchedAt) ? 'ridge.updated.today' : 'ridge.updated.earlier', {
-        time: timeOfDay(fetchedAt),
-        day: new Date(fetchedAt).toLocaleDateString(i18n.language, { dateStyle: 'medium' }),
+        time: formatTime(fetchedAt),
+        day: formatDate(fetchedAt, 'dateWithYear'),
     });
     return (
         <View role="status" style={styles.row}>

@@ -1,0 +1,48 @@
+import { type Day, DAY_MS, localDayOf, localOffsetAt, MINUTE_MS } from '@src/core/calendar';
+
+import { has24HourClock } from './deviceClock';
+import { i18n } from './index';
+
+const STYLES = {
+    weekday: { weekday: 'short' },
+    date: { month: 'short', day: 'numeric' },
+    dateWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
+    fullDate: { year: 'numeric', month: 'long', day: 'numeric' },
+    weekdayAndDate: { weekday: 'short', month: 'short', day: 'numeric' },
+    month: { year: 'numeric', month: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof STYLES;
+
+// Making a formatter costs far more than using one, and a screenful needs about a hundred dates.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** In UTC, because a kept formatter would stay in the zone that the device has since left. */
+export const formatDay = (day: Day, style: DateStyle): string => {
+    const key = `${i18n.language} ${style}`;
+    const formatter =
+        formatters.get(key) ??
+        new Intl.DateTimeFormat(i18n.language, { ...STYLES[style], timeZone: 'UTC' });
+    formatters.set(key, formatter);
+    return formatter.format(day * DAY_MS);
+};
+
+/** The date of that moment in the device's zone. */
+export const formatDate = (at: number, style: DateStyle): string =>
+    formatDay(localDayOf(at), style);
+
+/**
+ * `2:25 PM` or `14:25`, as the device is set, in its zone unless an offset is given.
+ * Not left to Intl, whose choice of hours on Hermes differs between iOS and Android.
+ */
+export const formatTime = (at: number, utcOffsetMinutes = localOffsetAt(at)): string => {
+    const clock = new Date(at + utcOffsetMinutes * MINUTE_MS);
+    const hour = clock.getUTCHours();
+    const minute = String(clock.getUTCMinutes()).padStart(2, '0');
+    if (has24HourClock()) return `${hour}:${minute}`;
+    return i18n.t(hour < 12 ? 'ui.morningTime' : 'ui.afternoonTime', {
+        hourFromZero: hour % 12,
+        hour: hour % 12 || 12,
+        minute,
+    });
+};
