@@ -19,6 +19,7 @@ import { bundledFonts } from '@src/theme/typeScale';
 import { CrashBoundary } from './CrashBoundary';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
 import { Stack } from './Stack';
+import { useDeviceFormats } from './useDeviceFormats';
 import { usePageLanguage } from './usePageLanguage';
 
 startCrashReports();
@@ -53,6 +54,7 @@ export const Root = () => {
     const canDraw = hasLoaded && (Platform.OS === 'web' || hasFonts || fontError !== null);
 
     usePageLanguage();
+    useDeviceFormats();
     useEffect(start, []);
     useEffect(() => {
         if (canDraw) SplashScreen.hide();
