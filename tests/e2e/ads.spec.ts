@@ -66,6 +66,7 @@ test('the interstitial ends with its rest, and a rest begun while away has none'
     await app.expectReadout({ phase: 'Idle' });
     await expect(app.get('ad-interstitial')).toHaveCount(0);
 
+    await app.hesitate();
     await app.tap('start');
     await app.lockFor(minutes(26));
     await expectRestWithoutAd(app);

@@ -44,6 +44,7 @@ export const HouseInterstitial = ({ onClose, onOpenPurchase }: InterstitialProps
                         <PillButton
                             testID="ad-open"
                             label={t('ads.open')}
+                            appearsByItself
                             onPress={() => {
                                 onClose();
                                 onOpenPurchase();

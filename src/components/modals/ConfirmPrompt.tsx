@@ -54,12 +54,14 @@ export const ConfirmPrompt = ({
                             rank={isDestructive ? 'danger' : 'primary'}
                             label={confirmLabel}
                             isBusy={isBusy}
+                            meaning={title}
                             onPress={onConfirm}
                         />
                         <PillButton
                             testID="cancel"
                             rank="secondary"
                             label={cancelLabel ?? t('ui.cancel')}
+                            meaning={title}
                             onPress={onCancel}
                         />
                     </View>

@@ -6,6 +6,7 @@ import { usePalette } from '@src/theme/PaletteProvider';
 import { themedSheet } from '@src/theme/themedSheet';
 
 import { Glyph, type GlyphName } from './Glyph';
+import type { TapGuardOptions } from './tapGuard';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
@@ -16,7 +17,7 @@ const INKS = {
     quiet: 'muted',
 } satisfies Record<string, Ink>;
 
-interface PillButtonProps {
+interface PillButtonProps extends TapGuardOptions {
     label: string;
     onPress: () => void;
     rank?: keyof typeof INKS;

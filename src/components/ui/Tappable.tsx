@@ -10,7 +10,12 @@ import {
 
 import { TOUCH_TARGET } from '@src/theme/metrics';
 
-interface TappableProps extends Omit<PressableProps, 'style' | 'disabled' | 'onPress'> {
+import { type TapGuardOptions, useTapGuard } from './tapGuard';
+
+interface TappableProps
+    extends
+        Omit<PressableProps, 'style' | 'disabled' | 'onPress' | 'onPressIn' | 'onPressOut'>,
+        TapGuardOptions {
     /** What a screen reader calls it. */
     label: string;
     onPress: () => void;
@@ -30,22 +35,34 @@ const spaceKeyProps = ({ role = 'button', onPress }: Pick<TappableProps, 'role' 
           }
         : {};
 
-/** The base of every control: a name, a role, a thumb-sized target and pressed feedback. */
-export const Tappable = ({ label, isDisabled = false, style, ...rest }: TappableProps) => (
-    <Pressable
-        role="button"
-        aria-label={label}
-        disabled={isDisabled}
-        style={({ pressed }) => [
-            styles.target,
-            style,
-            pressed && styles.pressed,
-            isDisabled && styles.disabled,
-        ]}
-        {...spaceKeyProps(rest)}
-        {...rest}
-    />
-);
+/** The base of every control: a name, a role, a thumb-sized target, feedback and a tap guard. */
+export const Tappable = ({
+    label,
+    onPress,
+    meaning,
+    appearsByItself,
+    isDisabled = false,
+    style,
+    ...rest
+}: TappableProps) => {
+    const handlers = useTapGuard(rest.testID ?? label, onPress, { meaning, appearsByItself });
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            disabled={isDisabled}
+            style={({ pressed }) => [
+                styles.target,
+                style,
+                pressed && styles.pressed,
+                isDisabled && styles.disabled,
+            ]}
+            {...spaceKeyProps({ role: rest.role, onPress: handlers.onPress })}
+            {...rest}
+            {...handlers}
+        />
+    );
+};
 
 const styles = StyleSheet.create({
     target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },

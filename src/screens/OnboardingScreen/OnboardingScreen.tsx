@@ -79,6 +79,7 @@ export const OnboardingScreen = () => {
                 <PillButton
                     testID="onboarding-next"
                     label={isLast ? lastLabel : t('onboarding.next')}
+                    meaning={name}
                     onPress={advance}
                 />
                 {willAsk && (

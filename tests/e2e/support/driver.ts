@@ -12,6 +12,21 @@ interface Readout {
 
 const ONBOARDING_PANELS = 3;
 
+/** How long a control ignores taps after it changes its meaning or appears under the finger. */
+export const TAP_GUARD_MS = 400;
+export const ONBOARDING_MS = ONBOARDING_PANELS * TAP_GUARD_MS;
+
+/** After these the next control may, by the luck of the layout, be under the finger. */
+const SWAPS_CONTROLS = [
+    'onboarding-next',
+    'create-account',
+    'sign-in',
+    'sign-out',
+    'delete-account',
+    'confirm',
+    'cancel',
+];
+
 /** One tab of the app, driven as a user would. All tabs of a test share one clock. */
 export class AppDriver {
     constructor(public page: Page) {}
@@ -20,12 +35,19 @@ export class AppDriver {
         return this.page.getByTestId(testId);
     }
 
+    /** A tap on the timer's buttons takes no time, so `hesitate` when one has just changed. */
     async tap(...testIds: string[]) {
         for (const testId of testIds) {
             if (!testId.startsWith('ad-')) await this.closeAd();
             await this.get(testId).click();
             await this.settle();
+            if (SWAPS_CONTROLS.includes(testId)) await this.hesitate();
         }
+    }
+
+    /** Waits just long enough for the next tap to count as meant. */
+    hesitate() {
+        return this.watch(TAP_GUARD_MS);
     }
 
     /** Closes the ad that opens a rest, if it is up. `tap` does so before any tap beneath it. */

@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 
-import { AppDriver } from './driver';
+import { AppDriver, ONBOARDING_MS } from './driver';
 import {
     captureNotifications,
     type NotificationStandIn,
@@ -75,6 +75,8 @@ export const test = base.extend<Fixtures>({
     },
 
     app: async ({ unopenedApp }, use) => {
+        // So that the test itself begins at START_TIME.
+        await unopenedApp.page.clock.setSystemTime(START_TIME - ONBOARDING_MS);
         await unopenedApp.open();
         await use(unopenedApp);
     },

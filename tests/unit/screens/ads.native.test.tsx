@@ -99,7 +99,10 @@ test('the interstitial makes way for the purchase sheet', async () => {
     const onOpenPurchase = jest.fn();
     render(<AdInterstitial onOpenPurchase={onOpenPurchase} />);
     await startRest();
+    // The ad ignores a tap in its first moment.
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
     fireEvent.press(screen.getByTestId('ad-open'));
+    clock.mockRestore();
     expect(onOpenPurchase).toHaveBeenCalledTimes(1);
     expect(shownAds()).toHaveLength(0);
 });

@@ -38,6 +38,7 @@ jest.mock('@src/platform/notifier', () => ({
 }));
 
 const MINUTE = 60_000;
+const TAP_GUARD_MS = 400;
 const onCommit = jest.fn();
 
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -54,6 +55,12 @@ const open = async () => {
         </Profiler>,
     );
     await wait(1000);
+};
+const turnToLastPanel = async () => {
+    for (let turn = 0; turn < 2; turn += 1) {
+        await press('onboarding-next');
+        await wait(TAP_GUARD_MS);
+    }
 };
 const commitsDuring = async (ms: number) => {
     await wait(1000);
@@ -75,8 +82,7 @@ beforeEach(async () => {
 test('onboarding asks for alerts and finishes without waiting for the answer', async () => {
     changeSetting('hasOnboarded', false);
     await open();
-    await press('onboarding-next');
-    await press('onboarding-next');
+    await turnToLastPanel();
     expect(screen.getByText(/when the climb ends and when the rest ends/)).toBeOnTheScreen();
     expect(notifier.requestPermission).not.toHaveBeenCalled();
     await press('onboarding-next');
@@ -87,25 +93,26 @@ test('onboarding asks for alerts and finishes without waiting for the answer', a
 test('“Not now” asks nothing and leaves a link on Climb', async () => {
     changeSetting('hasOnboarded', false);
     await open();
-    await press('onboarding-next');
-    await press('onboarding-next');
+    await turnToLastPanel();
     await press('onboarding-skip');
     expect(notifier.requestPermission).not.toHaveBeenCalled();
     await press('turn-on-alerts');
     expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
 
-test('a double tap does not undo Start, Resume is never held back, and a clock set back locks nothing', async () => {
+test('a double tap undoes neither Start nor Pause, and a clock set back locks nothing', async () => {
     await open();
+    for (const [first, second, phase] of [
+        ['start', 'pause', 'Climbing'],
+        ['pause', 'start', 'Paused'],
+    ]) {
+        await press(first);
+        await wait(TAP_GUARD_MS - 1);
+        await press(second);
+        expectText('phase', phase);
+        await wait(1);
+    }
     await press('start');
-    await wait(150);
-    await press('pause');
-    expectText('phase', 'Climbing');
-    await wait(300);
-    await press('pause');
-    expectText('phase', 'Paused');
-    await press('start');
-    expectText('phase', 'Climbing');
     jest.setSystemTime(Date.now() - 60 * MINUTE);
     await press('pause');
     expectText('phase', 'Paused');
@@ -119,6 +126,7 @@ test('the Stop question closes when the climb ends under it, and stays closed', 
     await wait(25 * MINUTE);
     expectText('phase', 'Resting');
     expect(screen.queryByTestId('confirm')).toBeNull();
+    await wait(TAP_GUARD_MS);
     await press('start');
     expectText('countdown', '25:00');
     expect(screen.queryByTestId('confirm')).toBeNull();

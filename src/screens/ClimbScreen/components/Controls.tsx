@@ -6,22 +6,13 @@ import { pauseClimb, startClimb } from '@src/state/climbActions';
 import { centredColumn, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { RoundControl } from './RoundControl';
 import { SoundControl } from './SoundControl';
 import { StopControl } from './StopControl';
 
 export const Controls = ({ phase }: { phase: TimerPhase }) => {
     const { t } = useTranslation();
-    const { noteFirstTap, isSecondTap } = useDoubleTapGuard();
     const isClimbing = phase === 'climbing';
-    const start = () => {
-        noteFirstTap();
-        startClimb();
-    };
-    const pause = () => {
-        if (!isSecondTap()) pauseClimb();
-    };
 
     return (
         <View style={styles.row}>
@@ -31,7 +22,8 @@ export const Controls = ({ phase }: { phase: TimerPhase }) => {
                 glyph={isClimbing ? 'pause' : 'play'}
                 label={t(`climb.mainAction.${phase}`)}
                 mainColour={skyPalette.phase[phase]}
-                onPress={isClimbing ? pause : start}
+                meaning={phase}
+                onPress={isClimbing ? pauseClimb : startClimb}
             />
             <SoundControl />
         </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
+import type { TapGuardOptions } from '@src/components/ui/tapGuard';
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { corner } from '@src/theme/metrics';
@@ -8,7 +9,7 @@ import { skyPalette } from '@src/theme/palette';
 
 import { useClimbSizes } from '../hooks/useClimbSizes';
 
-interface RoundControlProps {
+interface RoundControlProps extends TapGuardOptions {
     label: string;
     glyph: GlyphName;
     onPress: () => void;

@@ -22,6 +22,7 @@ export const StopControl = ({ phase }: { phase: TimerPhase }) => {
                 testID="stop"
                 glyph="stop"
                 label={t(isResting ? 'climb.endRest' : 'climb.stop')}
+                meaning={isResting ? 'endRest' : 'stop'}
                 isDisabled={phase === 'idle'}
                 onPress={() => (isResting ? stopClimb() : setAskedAbout(sessionId))}
             />
