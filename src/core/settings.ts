@@ -11,6 +11,7 @@ export const settingsSchema = z.object({
     theme: z.enum(THEME_CHOICES).catch('system'),
     language: z.enum(LANGUAGE_CHOICES).catch('system'),
     shouldKeepAwake: z.boolean().catch(true),
+    chimeOn: z.boolean().catch(true),
     soundOn: z.boolean().catch(false),
     volume: z.number().min(0).max(1).catch(0.6),
     hasOnboarded: z.boolean().catch(false),

@@ -1,5 +1,8 @@
 import type { AudioPlayer } from 'expo-audio';
 
+import type { ChimeKind } from '@src/core/sound/chimes';
+import type { LayerName } from '@src/core/sound/layers';
+
 /** What a phone and a browser do differently around the player. */
 export interface AudioHost {
     /** The address of a kept file, if it is whole. */
@@ -8,7 +11,11 @@ export interface AudioHost {
     /** Lets waiting taps, ticks and frames run. */
     giveWay: () => Promise<void>;
     /** Plays now, or as soon as it is allowed to. Once `signal` aborts, it no longer tries. */
-    start: (player: AudioPlayer, signal: AbortSignal) => void;
+    startLoop: (player: AudioPlayer, signal: AbortSignal) => void;
+    /** Tries once, and says whether it began. A phone that ignores the request never answers. */
+    startOnce: (player: AudioPlayer) => Promise<boolean>;
+    /** Whether sound goes on while the app is not in front. */
+    canPlayAway: boolean;
 }
 
 /** Sets a playing loop's gain, from 0 to 1. */
@@ -19,4 +26,15 @@ export interface LoopRequest {
     signal: AbortSignal;
     /** The player gave up after it had been started. */
     onError: (error: Error) => void;
+    /** The system paused it and left it so, as when headphones are unplugged. */
+    onHalt: () => void;
+}
+
+export interface AudioOutput extends Pick<AudioHost, 'canPlayAway'> {
+    /** Starts a layer looping at no gain. Null if the request was aborted first. */
+    playLoop: (layer: LayerName, request: LoopRequest) => Promise<SetGain | null>;
+    /** Does the slow work ahead, so that `playChime` is on time. */
+    prepareChimes: () => Promise<void>;
+    /** Says whether it began. One that did not is never heard later. */
+    playChime: (kind: ChimeKind) => Promise<boolean>;
 }

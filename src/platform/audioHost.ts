@@ -14,10 +14,18 @@ export const audioHost: AudioHost = {
         const draft = new File(Paths.cache, FOLDER, `${name}.part`);
         const file = new File(Paths.cache, FOLDER, name);
         draft.create({ intermediates: true, overwrite: true });
-        draft.write(bytes);
+        draft.writeSync(bytes);
         draft.moveSync(file, { overwrite: true });
         return file.uri;
     },
     giveWay: () => new Promise((resolve) => setTimeout(resolve, 0)),
-    start: (player) => player.play(),
+    startLoop: (player) => player.play(),
+    startOnce: (player) =>
+        new Promise((resolve) => {
+            player.addListener('playbackStatusUpdate', ({ playing }) => {
+                if (playing) resolve(true);
+            });
+            player.play();
+        }),
+    canPlayAway: false,
 };

@@ -1,8 +1,17 @@
+import type { AudioPlayer } from 'expo-audio';
+
 import type { AudioHost } from './audio.types';
 
 const GESTURES = ['click', 'pointerup', 'keydown'];
 
 const blobUrls = new Map<string, string>();
+
+// The player's own play() reports a refusal like a broken file, and a start before the file is read.
+const tryToPlay = (player: AudioPlayer): Promise<boolean> =>
+    (player as unknown as { media: HTMLAudioElement }).media.play().then(
+        () => true,
+        () => false,
+    );
 
 export const audioHost: AudioHost = {
     findFile: (name) => blobUrls.get(name) ?? null,
@@ -11,7 +20,7 @@ export const audioHost: AudioHost = {
         blobUrls.set(name, url);
         return url;
     },
-    // A browser holds each chained timer back by 4 ms, which is far longer than a slice takes.
+    // A browser holds each chained timer back by 4 ms, and by a second in a hidden tab.
     giveWay: () =>
         new Promise((resolve) => {
             const { port1, port2 } = new MessageChannel();
@@ -21,16 +30,16 @@ export const audioHost: AudioHost = {
             };
             port2.postMessage(null);
         }),
-    start: (player, signal) => {
-        // The player's own play() drops the element's promise, so a refusal would go uncaught.
-        const { media } = player as unknown as { media: HTMLAudioElement };
+    startLoop: (player, signal) => {
         const stopTrying = () => {
             for (const type of GESTURES) window.removeEventListener(type, attempt, true);
         };
         // A refusal waits for the next gesture; a file that cannot play is reported by the player.
-        const attempt = () => void media.play().then(stopTrying, () => undefined);
+        const attempt = () => void tryToPlay(player).then((hasBegun) => hasBegun && stopTrying());
         for (const type of GESTURES) window.addEventListener(type, attempt, true);
         signal.addEventListener('abort', stopTrying);
         attempt();
     },
+    startOnce: tryToPlay,
+    canPlayAway: true,
 };

@@ -1,13 +1,14 @@
 import type { Blend } from '@src/core/sound/bands';
 import type { LayerName } from '@src/core/sound/layers';
-import type { LoopRequest, SetGain } from '@src/platform/audio.types';
+import type { AudioOutput, SetGain } from '@src/platform/audio.types';
 
 const FADE_STEP_MS = 50;
 const FADE_STEPS = 60;
 
 export interface SoundMixerParts {
-    playLoop: (layer: LayerName, request: LoopRequest) => Promise<SetGain | null>;
+    playLoop: AudioOutput['playLoop'];
     onFailure: (error: unknown) => void;
+    onHalt: () => void;
 }
 
 /** Neither call throws: what goes wrong is passed to `onFailure`. */
@@ -28,7 +29,7 @@ interface Voice {
 }
 
 /** Keeps one looping player for each layer that is heard. Its timer runs only during a fade. */
-export const createSoundMixer = ({ playLoop, onFailure }: SoundMixerParts): SoundMixer => {
+export const createSoundMixer = ({ playLoop, onFailure, onHalt }: SoundMixerParts): SoundMixer => {
     const voices = new Map<LayerName, Voice>();
     const failed = new Set<LayerName>();
     let wanted: Blend = new Map();
@@ -83,7 +84,11 @@ export const createSoundMixer = ({ playLoop, onFailure }: SoundMixerParts): Soun
         const onError = (error: unknown) => fail(layer, voice, error);
         voices.set(layer, voice);
         try {
-            voice.setGain = await playLoop(layer, { signal: voice.lifetime.signal, onError });
+            voice.setGain = await playLoop(layer, {
+                signal: voice.lifetime.signal,
+                onError,
+                onHalt,
+            });
             fade();
         } catch (error) {
             onError(error);

@@ -2,10 +2,10 @@ import { birdsong } from './birds';
 import { type Chance, type Curve, wandering } from './chance';
 import { type Instrument, noiseBand, notePlayer } from './instruments';
 
-/** Phones keep the rendered files, so raise this whenever a layer's samples change. */
+/** Phones keep the rendered files, so raise this whenever a layer's or a chime's samples change. */
 export const SOUND_REVISION = 1;
 
-interface Layer {
+export interface Recipe {
     seed: number;
     seconds: number;
     /** How long it takes to rise from silence, and to sink back at its end. */
@@ -104,6 +104,6 @@ export const LAYERS = {
         edgeSeconds: 4,
         instruments: (c) => [hum(c, 147), hum(c, 220)],
     },
-} satisfies Record<string, Layer>;
+} satisfies Record<string, Recipe>;
 
 export type LayerName = keyof typeof LAYERS;

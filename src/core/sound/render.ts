@@ -1,29 +1,34 @@
 import { seededChance, smoothStep } from './chance';
-import { type LayerName, LAYERS } from './layers';
+import { CHIMES } from './chimes';
+import { LAYERS } from './layers';
 import { SAMPLE_RATE, silentWav, type Wav } from './wav';
 
 /** Pitches and levels are worked out once a block, about every 12 ms of sound. */
 const BLOCK_SAMPLES = 256;
-/** What is rendered without a break: a fraction of a frame, also without a JIT. */
-const BLOCKS_PER_SLICE = 8;
+/** A break costs a phone a whole frame, so a slice uses half of one, however much that renders. */
+const SLICE_MS = 8;
 const FULL_SCALE = 32_767;
 
-const blockCountOf = (name: LayerName): number =>
-    Math.round((LAYERS[name].seconds * SAMPLE_RATE) / BLOCK_SAMPLES);
+const RECIPES = { ...LAYERS, ...CHIMES };
 
-export const sampleCountOf = (name: LayerName): number => blockCountOf(name) * BLOCK_SAMPLES;
+export type SoundName = keyof typeof RECIPES;
+
+const blockCountOf = (name: SoundName): number =>
+    Math.round((RECIPES[name].seconds * SAMPLE_RATE) / BLOCK_SAMPLES);
+
+export const sampleCountOf = (name: SoundName): number => blockCountOf(name) * BLOCK_SAMPLES;
 
 export interface Rendering extends Wav {
     /** Fills the next slice of the samples, and says whether any are left. */
     renderSlice: () => boolean;
 }
 
-export const beginRendering = (name: LayerName): Rendering => {
-    const layer = LAYERS[name];
+export const beginRendering = (name: SoundName, clock: () => number): Rendering => {
+    const recipe = RECIPES[name];
     const wav = silentWav(sampleCountOf(name));
-    const instruments = layer.instruments(seededChance(layer.seed));
+    const instruments = recipe.instruments(seededChance(recipe.seed));
     const block = new Float32Array(BLOCK_SAMPLES);
-    const edge = layer.edgeSeconds * SAMPLE_RATE;
+    const edge = recipe.edgeSeconds * SAMPLE_RATE;
     const last = wav.samples.length - 1;
     let start = 0;
 
@@ -39,8 +44,12 @@ export const beginRendering = (name: LayerName): Rendering => {
     };
 
     const renderSlice = () => {
-        const end = Math.min(last, start + BLOCKS_PER_SLICE * BLOCK_SAMPLES);
-        for (; start < end; start += BLOCK_SAMPLES) renderBlock(wav.samples, start);
+        const breakAt = clock() + SLICE_MS;
+        while (start < last) {
+            renderBlock(wav.samples, start);
+            start += BLOCK_SAMPLES;
+            if (clock() >= breakAt) break;
+        }
         return start < last;
     };
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { blendAt } from '@src/core/sound/bands';
 import { type LayerName, LAYERS, SOUND_REVISION } from '@src/core/sound/layers';
-import { beginRendering } from '@src/core/sound/render';
+import { beginRendering, type SoundName } from '@src/core/sound/render';
 import { SAMPLE_RATE } from '@src/core/sound/wav';
 
 // Jest's sandbox makes each read of a global slow, and these loops run millions of times.
@@ -13,8 +13,9 @@ const { abs, cos, max, PI, sqrt } = Math;
 const NAMES = Object.keys(LAYERS) as LayerName[];
 const BANDS = { forest: 0, treeline: 2_500, summit: 8_000, space: 100_001 };
 
-const render = (name: LayerName) => {
-    const rendering = beginRendering(name);
+const render = (name: SoundName) => {
+    let now = 0;
+    const rendering = beginRendering(name, () => (now += 1));
     let slices = 1;
     while (rendering.renderSlice()) slices += 1;
     const wave = Float32Array.from(rendering.samples, (sample) => sample / 32_768);

@@ -28,7 +28,7 @@ const setUp = () => {
             gains[layer] = gain;
         };
     });
-    const mixer = createSoundMixer({ playLoop, onFailure });
+    const mixer = createSoundMixer({ onHalt: jest.fn(), playLoop, onFailure });
     return { mixer, gains, errorOf, faults, onFailure, playLoop };
 };
 
