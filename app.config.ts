@@ -86,6 +86,11 @@ const config: ExpoConfig = {
                     'Allowing this lets the ads in the free app be personalised.',
             },
         ],
+        // The lock screen's Live Activity. It is updated from the phone, so it needs no push.
+        [
+            'expo-widgets',
+            { bundleIdentifier: `${appId}.LockScreen`, groupIdentifier: `group.${appId}` },
+        ],
         ['expo-localization', { supportedLocales: ['en', 'ja'] }],
         [
             'expo-splash-screen',

@@ -15,7 +15,10 @@ module.exports = {
             testEnvironment: 'node',
             testMatch: ['<rootDir>/tests/{unit,integration}/**/*.test.ts'],
             testPathIgnorePatterns: ['\\.native\\.test\\.'],
-            moduleNameMapper,
+            moduleNameMapper: {
+                ...moduleNameMapper,
+                '^expo-localization$': '<rootDir>/tests/helpers/localization.ts',
+            },
         },
         {
             displayName: 'native',

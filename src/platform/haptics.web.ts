@@ -1,3 +1,3 @@
-import type * as phone from './haptics';
+import type { Haptics } from './haptics';
 
-export const cuePhaseChange: typeof phone.cuePhaseChange = () => undefined;
+export const haptics: Haptics = { tick: () => undefined, buzz: () => false };

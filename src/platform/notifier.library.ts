@@ -2,11 +2,13 @@
 // push-token listener and warns at every launch in Expo Go.
 export { cancelScheduledNotificationAsync } from 'expo-notifications/build/cancelScheduledNotificationAsync';
 export { dismissNotificationAsync } from 'expo-notifications/build/dismissNotificationAsync';
+export { getNotificationChannelAsync } from 'expo-notifications/build/getNotificationChannelAsync';
 export {
     AndroidImportance,
     AndroidNotificationVisibility,
 } from 'expo-notifications/build/NotificationChannelManager.types';
 export {
+    getExactAlarmPermissionsAsync,
     getPermissionsAsync,
     requestPermissionsAsync,
 } from 'expo-notifications/build/NotificationPermissions';

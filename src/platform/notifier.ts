@@ -1,15 +1,23 @@
 import { PermissionStatus } from 'expo';
 import type { NotificationPermissionsStatus, NotificationResponse } from 'expo-notifications';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import type { AlertKind } from '@src/core/timer/alerts';
+import { SECOND_MS } from '@src/core/calendar';
+import { ALERT_KINDS, type AlertKind } from '@src/core/timer/alerts';
 import { i18n } from '@src/i18n';
 
 import * as Notifications from './notifier.library';
-import type { AlertPermission, Notifier } from './notifier.types';
+import {
+    ALERT_HINDRANCES,
+    type AlertHindrance,
+    type AlertPermission,
+    type Notifier,
+} from './notifier.types';
 
 const REST_END_CATEGORY = 'restEnd';
 const START_ACTION = 'startNextClimb';
+/** Android's INTERRUPTION_FILTER_ALL. Each higher value is a kind of Do Not Disturb. */
+const NOTHING_FILTERED = 1;
 
 // A channel each, so that either alert can be silenced alone in Android's settings.
 const createChannel = (kind: AlertKind) =>
@@ -22,37 +30,41 @@ const createChannel = (kind: AlertKind) =>
         showBadge: false,
     });
 
-/** Registers the channels and the action in today's language. Repeating it only renames them. */
-const registerAlerts = async (): Promise<void> => {
-    if (Platform.OS === 'android') {
-        await Promise.all([createChannel('climb-end'), createChannel('rest-end')]);
-    }
-    await Notifications.setNotificationCategoryAsync(REST_END_CATEGORY, [
+const createCategory = () =>
+    Notifications.setNotificationCategoryAsync(REST_END_CATEGORY, [
         {
             identifier: START_ACTION,
             buttonTitle: i18n.t('alertChannels.startNextClimb'),
             options: { opensAppToForeground: true },
         },
     ]);
+
+// The library asks only while the app is in front, where the chime tells of an end instead.
+const handleInFront = () =>
+    Notifications.setNotificationHandler({
+        handleNotification: ({ request: { content } }) => {
+            const isShown = content.data?.isShownInFront === true;
+            return Promise.resolve({
+                shouldShowBanner: isShown,
+                shouldShowList: isShown || content.data?.isStatus === true,
+                shouldPlaySound: isShown,
+                shouldSetBadge: false,
+            });
+        },
+    });
+
+const androidHindrances = async (): Promise<Partial<Record<AlertHindrance, boolean>>> => {
+    const channels = await Promise.all(
+        ALERT_KINDS.map((kind) => Notifications.getNotificationChannelAsync(kind)),
+    );
+    return {
+        inexact: !(await Notifications.getExactAlarmPermissionsAsync()).granted,
+        muted: channels.some(
+            (channel) =>
+                channel !== null && channel.importance < Notifications.AndroidImportance.DEFAULT,
+        ),
+    };
 };
-
-i18n.on('languageChanged', () => {
-    // The next alert registers again, and reports a failure.
-    registerAlerts().catch(() => undefined);
-});
-
-Notifications.setNotificationHandler({
-    handleNotification: ({ request }) => {
-        // iOS also asks while the app is only inactive, as under Control Centre.
-        const isShown = request.identifier !== 'climb-end' || AppState.currentState !== 'active';
-        return Promise.resolve({
-            shouldShowBanner: isShown,
-            shouldShowList: isShown,
-            shouldPlaySound: isShown,
-            shouldSetBadge: false,
-        });
-    },
-});
 
 const toPermission = (answer: NotificationPermissionsStatus): AlertPermission => {
     if (answer.status === PermissionStatus.GRANTED) return 'granted';
@@ -61,31 +73,41 @@ const toPermission = (answer: NotificationPermissionsStatus): AlertPermission =>
 };
 
 export const notifier: Notifier = {
-    schedule: async (at, { kind, title, body }) => {
-        await registerAlerts();
-        if (at <= Date.now()) {
-            // Too late to alert, but it still replaces the pending one.
-            await Notifications.cancelScheduledNotificationAsync(kind);
-            return kind;
-        }
+    register: async () => {
+        handleInFront();
+        const channels = Platform.OS === 'android' ? ALERT_KINDS.map(createChannel) : [];
+        const calls = [...channels, createCategory()];
+        // One failure must not let the caller go on before the others are ready.
+        await Promise.allSettled(calls);
+        await Promise.all(calls);
+    },
+
+    schedule: async (at, { id, title, body, isShownInFront }) => {
+        // A test goes the way that a climb's alert does.
+        const channelId = id === 'test' ? 'climb-end' : id;
         await Notifications.scheduleNotificationAsync({
-            identifier: kind,
+            identifier: id,
             content: {
                 title,
                 body,
+                data: { isShownInFront },
                 sound: true,
                 interruptionLevel: 'timeSensitive',
                 priority: Notifications.AndroidNotificationPriority.HIGH,
-                ...(kind === 'rest-end' && { categoryIdentifier: REST_END_CATEGORY }),
+                ...(id === 'rest-end' && { categoryIdentifier: REST_END_CATEGORY }),
             },
-            trigger: {
-                type: Notifications.SchedulableTriggerInputTypes.DATE,
-                // iOS drops the milliseconds, which would alert before the phase has ended.
-                date: Math.ceil(at / 1000) * 1000,
-                channelId: kind,
-            },
+            // Android would drop a date in the past, and iOS refuse it.
+            trigger:
+                at <= Date.now()
+                    ? { channelId }
+                    : {
+                          type: Notifications.SchedulableTriggerInputTypes.DATE,
+                          // iOS drops the milliseconds, which would alert before the phase has ended.
+                          date: Math.ceil(at / SECOND_MS) * SECOND_MS,
+                          channelId,
+                          delivery: 'alarmClock',
+                      },
         });
-        return kind;
     },
 
     cancel: async (id) => {
@@ -95,16 +117,23 @@ export const notifier: Notifier = {
 
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
-    requestPermission: async () => {
-        // Android 13 shows its prompt only once a channel exists.
-        await registerAlerts();
-        return toPermission(
+    getHindrances: async () => {
+        const { ios, android } = await Notifications.getPermissionsAsync();
+        const found = {
+            muted: ios?.allowsSound === false,
+            doNotDisturb: (android?.interruptionFilter ?? 0) > NOTHING_FILTERED,
+            ...(Platform.OS === 'android' && (await androidHindrances())),
+        };
+        return ALERT_HINDRANCES.filter((hindrance) => found[hindrance]);
+    },
+
+    requestPermission: async () =>
+        toPermission(
             await Notifications.requestPermissionsAsync({
                 ios: { allowAlert: true, allowSound: true },
                 android: {},
             }),
-        );
-    },
+        ),
 
     onStartNextClimb: (listener) => {
         const report = (response: NotificationResponse | null): void => {

@@ -1,16 +1,14 @@
-import type { AlertKind } from '@src/core/timer/alerts';
+import { SIGNAL_WITHIN_MS } from '@src/core/timer/alerts';
 
-import type { AlertPermission, AlertText, Notifier } from './notifier.types';
+import type { AlertId, AlertPermission, AlertText, Notifier } from './notifier.types';
 
 /** Timers stop while a laptop sleeps and ignore clock changes, so the clock is read this often. */
 const CHECK_EVERY_MS = 1000;
-/** A throttled tab may run a minute behind. Later than this, the alert is no longer news. */
-const STALE_AFTER_MS = 120_000;
 
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'blocked' } as const;
 
-const pending = new Map<AlertKind, { at: number; text: AlertText }>();
-let shown: { kind: AlertKind; notification: Notification } | null = null;
+const pending = new Map<AlertId, { at: number; text: AlertText }>();
+let shown: { id: AlertId; notification: Notification } | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 const readPermission = (): AlertPermission =>
@@ -18,8 +16,8 @@ const readPermission = (): AlertPermission =>
 
 const isPageHidden = (): boolean => document.visibilityState === 'hidden';
 
-const show = ({ kind, title, body }: AlertText): void => {
-    if (readPermission() !== 'granted' || (kind === 'climb-end' && !isPageHidden())) return;
+const show = ({ id, title, body, isShownInFront }: AlertText): void => {
+    if (readPermission() !== 'granted' || !(isShownInFront || isPageHidden())) return;
     // One tag keeps only the latest alert on screen; renotify makes the replacement sound too.
     const options = { body, tag: 'study-timer-climbing', renotify: true };
     try {
@@ -28,7 +26,7 @@ const show = ({ kind, title, body }: AlertText): void => {
             window.focus();
             notification.close();
         };
-        shown = { kind, notification };
+        shown = { id, notification };
     } catch {
         // Chrome on Android shows notifications only from a service worker.
     }
@@ -54,25 +52,26 @@ const rearmOutsideTimer = (): void => {
 const checkClock = (): void => {
     const now = Date.now();
     const due = [...pending.values()].filter(({ at }) => at <= now).sort((a, b) => b.at - a.at);
-    for (const { text } of due) pending.delete(text.kind);
+    for (const { text } of due) pending.delete(text.id);
     const [latest] = due;
-    if (latest && now - latest.at <= STALE_AFTER_MS) show(latest.text);
+    if (latest && now - latest.at <= SIGNAL_WITHIN_MS) show(latest.text);
     armTimer();
     if (pending.size > 0 && isPageHidden()) rearmOutsideTimer();
 };
 
 export const notifier: Notifier = {
+    register: () => Promise.resolve(),
+
     schedule: (at, text) => {
-        if (at > Date.now()) pending.set(text.kind, { at, text });
-        else pending.delete(text.kind);
-        armTimer();
-        return Promise.resolve(text.kind);
+        pending.set(text.id, { at, text });
+        checkClock();
+        return Promise.resolve();
     },
 
     cancel: (id) => {
         pending.delete(id);
         armTimer();
-        if (shown?.kind === id) {
+        if (shown?.id === id) {
             shown.notification.close();
             shown = null;
         }
@@ -80,6 +79,8 @@ export const notifier: Notifier = {
     },
 
     getPermission: () => Promise.resolve(readPermission()),
+
+    getHindrances: () => Promise.resolve([]),
 
     requestPermission: async () => {
         if (readPermission() !== 'askable') return readPermission();

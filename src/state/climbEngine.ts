@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { localDayOf, localOffsetAt, startOfDay } from '@src/core/calendar';
-import { type PlannedAlert, plannedAlerts } from '@src/core/timer/alerts';
-import { msUntilNextSecond } from '@src/core/timer/readout';
-import type { Gains } from '@src/core/timer/timerState';
+import type { PlannedAlert } from '@src/core/timer/alerts';
+import { altitudeOf, msUntilNextSecond } from '@src/core/timer/readout';
+import type { Gains, TimerState } from '@src/core/timer/timerState';
 import { type TimerCommand, type TimerEffect, transition } from '@src/core/timer/transition';
 import type { TabTurn } from '@src/platform/tabTurn.types';
 import { NewerDataError } from '@src/storage/head';
@@ -18,7 +18,8 @@ export interface ClimbEngineParts {
     turn: TabTurn;
     clock: () => number;
     isInFront: () => boolean;
-    matchAlerts: (plan: PlannedAlert[]) => void;
+    matchSignals: (timer: TimerState) => void;
+    signalEnd: (alert: PlannedAlert) => void;
     cuePhaseChange: () => void;
     announce: (gains: Gains, wasAway: boolean) => void;
 }
@@ -33,6 +34,9 @@ export interface ClimbEngine {
     takeTurn: () => Promise<void>;
     dismissDamageNotice: () => Promise<void>;
 }
+
+/** Timers stand still while a computer sleeps, so the date is read this often. */
+const DATE_CHECK_MS = 30_000;
 
 /** Runs the pure timer on the real clock: applies a transition, saves it, carries out its effects. */
 export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
@@ -55,11 +59,12 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
 
     const carryOut = (effect: TimerEffect): Promise<void> | undefined => {
         if (effect.type === 'save') return save();
+        if (effect.type === 'matchSignals') parts.matchSignals(logbook.get().timer);
         // A tab out of turn only mirrors the one in use.
         if (!turn.isMine()) return;
-        if (effect.type === 'matchAlerts') parts.matchAlerts(effect.alerts);
+        if (effect.type === 'signalEnd') parts.signalEnd(effect.alert);
         else if (effect.type === 'cuePhaseChange') parts.cuePhaseChange();
-        else {
+        else if (effect.type === 'announce') {
             if (effect.wasAway) view.setState({ awaySummary: effect.gains });
             parts.announce(effect.gains, effect.wasAway);
         }
@@ -86,7 +91,7 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
             return;
         }
         const arrival = apply({ type: parts.isInFront() ? 'return' : 'leave' });
-        parts.matchAlerts(plannedAlerts(logbook.get().timer));
+        parts.matchSignals(logbook.get().timer);
         await arrival;
     };
 
@@ -105,25 +110,28 @@ export const createClimbEngine = (parts: ClimbEngineParts): ClimbEngine => {
         if (day !== shownDay) logbook.refreshToday().catch(() => undefined);
         shownDay = day;
 
-        // A copy from elsewhere can end the run, and no transition sees that.
-        const hasEnded = head.timer.run === null;
-        if (hasEnded && plannedAlerts(before.timer).some(({ at }) => at > now))
-            parts.matchAlerts([]);
+        // History from elsewhere can raise or end the run, and no transition sees that.
+        const isFromElsewhere = head.timer.run?.seenAt === before.timer.run?.seenAt;
+        const hasRisen = isFromElsewhere && altitudeOf(head.timer) !== altitudeOf(before.timer);
+        const hasEndedEarly =
+            head.timer.run === null && (before.timer.run?.phaseEndsAt ?? Infinity) > now;
+        if (before.timer.run && (hasRisen || hasEndedEarly)) parts.matchSignals(head.timer);
 
         // With the countdown still, the only change to wait for is the date.
         const untilMidnight = startOfDay(day + 1, localOffsetAt(now)) - now;
         clearTimeout(nextTick);
         nextTick = setTimeout(
             () => void send({ type: 'tick' }),
-            msUntilNextSecond(head.timer) ?? untilMidnight,
+            msUntilNextSecond(head.timer) ?? Math.min(untilMidnight, DATE_CHECK_MS),
         );
     });
 
     turn.onOtherTabWrite((key) => {
         if (!isReady()) return;
-        if (!turn.isMine()) parts.matchAlerts([]);
+        if (!turn.isMine()) parts.matchSignals(logbook.get().timer);
         if (turn.isMine() || keysOfKind([key], 'head').length === 0) return;
         logbook.load().then(() => {
+            parts.matchSignals(logbook.get().timer);
             // A tab in sight takes over from a hidden one, or its minutes would count as time away.
             const isOnlyOneInSight = parts.isInFront() && logbook.get().timer.away !== null;
             return send({ type: isOnlyOneInSight ? 'return' : 'tick' });

@@ -1,21 +1,24 @@
 import { Linking, Platform } from 'react-native';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
 
+import { reportError } from '@src/platform/crashReports';
 import { notifier } from '@src/platform/notifier';
-import type { AlertPermission } from '@src/platform/notifier.types';
 
-export const useAlertPermission = create<{ permission: AlertPermission | null }>(() => ({
-    permission: null,
-}));
+import { type AlertStanding, createAlertPermission } from './alerts/alertPermission';
+import { engine, signals } from './engine';
 
-const learnPermission = async (answer: Promise<AlertPermission>): Promise<void> => {
-    useAlertPermission.setState({ permission: await answer.catch(() => 'unavailable' as const) });
-};
+export const alertPermission = createAlertPermission({
+    notifier,
+    register: signals.register,
+    // iOS drops an alert that was scheduled before permission was given.
+    onGranted: () => signals.match(engine.view.getState().timer),
+    report: reportError,
+});
 
-export const refreshAlertPermission = (): Promise<void> =>
-    learnPermission(notifier.getPermission());
+export const useAlertPermission = <Value>(select: (standing: AlertStanding) => Value): Value =>
+    useStore(alertPermission.view, select);
 
 export const askForAlerts = (): Promise<void> =>
-    useAlertPermission.getState().permission === 'blocked' && Platform.OS !== 'web'
+    alertPermission.view.getState().permission === 'blocked' && Platform.OS !== 'web'
         ? Linking.openSettings()
-        : learnPermission(notifier.requestPermission());
+        : alertPermission.request();

@@ -1,3 +1,4 @@
+import type { AppDriver } from './support/driver';
 import type { NotificationStandIn } from './support/notifications';
 import { expect, test } from './support/fixtures';
 import { hours, minutes, seconds, START_TIME } from './support/time';
@@ -37,11 +38,56 @@ test('away: one alert when the climb ends and one when the rest ends', async ({
     expect(restEnd.title).toMatch(/rest/i);
 });
 
-test('in front: only the end of the rest alerts', async ({ app, notifications }) => {
+/** Counts the sounds that the page starts. */
+const countPlays = async ({ page }: AppDriver, { isRefused = false } = {}) => {
+    const plays = await page.evaluateHandle((refuses) => {
+        const started: number[] = [];
+        const { play } = HTMLMediaElement.prototype;
+        HTMLMediaElement.prototype.play = function () {
+            if (refuses) return Promise.reject(new DOMException('No gesture', 'NotAllowedError'));
+            return play.call(this).then(() => void (this.muted || started.push(Date.now())));
+        };
+        return started;
+    }, isRefused);
+    return async () => (await plays.jsonValue()).map((at) => (at - START_TIME) / minutes(1));
+};
+
+test('in front: a chime at each end, and no alert', async ({ app, notifications }) => {
+    const chimes = await countPlays(app);
     await app.tap('start');
     await app.skip(minutes(25));
+    await expect.poll(chimes).toEqual([25]);
     await app.skip(minutes(5));
-    expect(minutesOf(notifications)).toEqual([30]);
+    await expect.poll(chimes).toEqual([25, 30]);
+    expect(notifications.shown).toEqual([]);
+});
+
+test('in front with the chime refused: the alert after all', async ({ app, notifications }) => {
+    await countPlays(app, { isRefused: true });
+    await app.tap('start');
+    await app.skip(minutes(25));
+    await expect.poll(() => minutesOf(notifications)).toEqual([25]);
+});
+
+test('the title counts down through the climb and the rest of a hidden tab', async ({ app }) => {
+    await app.tap('start');
+    await app.hide();
+    await app.skip(minutes(3));
+    await expect(app.page).toHaveTitle('22:00 · Climbing');
+    await app.skip(minutes(23));
+    await expect(app.page).toHaveTitle('4:00 · Resting');
+    await app.skip(minutes(4));
+    await expect(app.page).toHaveTitle('Study Timer Climbing');
+});
+
+test('Settings sends a test alert, and says that the tab must stay open', async ({
+    app,
+    notifications,
+}) => {
+    await app.tap('open-settings', 'test-alert');
+    await expect(app.get('alerts-limits')).toContainText('tab to stay open');
+    await app.watch(seconds(5));
+    await expect.poll(() => notifications.shown.map(({ title }) => title)).toEqual(['Test alert']);
 });
 
 test('paused at 10:00 for 30 minutes: alerts 15 and 20 minutes after Resume', async ({

@@ -47,3 +47,13 @@ test('set forward a year: at most the rest of this climb', async ({ app }) => {
     await app.watch(seconds(1));
     await app.expectReadout({ altitude: '25 m', phase: 'Idle' });
 });
+
+test('after a night asleep with the page never hidden, Today empties within a minute', async ({
+    app,
+}) => {
+    await app.skip(minutes(20));
+    await expect(app.get('today')).toContainText('+25 m');
+    await app.shiftClock(hours(14));
+    await app.watch(minutes(1));
+    await expect(app.get('today')).toContainText('+0 m');
+});

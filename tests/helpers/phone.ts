@@ -1,12 +1,13 @@
 import { formatCountdown } from '@src/core/format';
 import { altitudeOf, phaseOf, secondsLeft } from '@src/core/timer/readout';
-import { createAlertMatcher } from '@src/state/alertMatcher';
+import { createSignals } from '@src/state/alerts/signals';
 import { createClimbEngine } from '@src/state/climbEngine';
 import { readAllSessions } from '@src/storage/history/historyView';
 import { createLogbook } from '@src/storage/logbook';
 
 import { createMemoryStore } from './memoryStore';
 import { idOf } from './sessions';
+import { createSystem } from './system';
 
 const onlyTab = {
     isMine: () => true,
@@ -18,20 +19,26 @@ const onlyTab = {
 let climbsStarted = 0;
 
 /** The app's engine on a memory store and Jest's fake clock. Opening one kills those before it. */
-export const openPhone = async (store = createMemoryStore()) => {
+export const openPhone = async (store = createMemoryStore(), { system = createSystem() } = {}) => {
     jest.useFakeTimers({ now: Date.now() });
-    const pendingAlerts = new Map<string, number>();
-    const notifier = {
-        schedule: async (at, { kind }) => {
-            pendingAlerts.set(kind, at);
-            return kind;
-        },
-        cancel: async (kind) => void pendingAlerts.delete(kind),
-    };
     const clock = () => Date.now();
     const logbook = createLogbook({ store, clock, turn: onlyTab });
     const cuePhaseChange = jest.fn();
     const announce = jest.fn();
+    const report = jest.fn();
+    const playChime = jest.fn(async () => true);
+    const haptics = { buzz: jest.fn(() => true) };
+    const { notifier, lockScreen } = system;
+    const signals = createSignals({
+        notifier,
+        lockScreen,
+        haptics,
+        playChime,
+        clock,
+        report,
+        canAlert: () => true,
+    });
+    void signals.register();
     const engine = createClimbEngine({
         logbook,
         clock,
@@ -39,7 +46,8 @@ export const openPhone = async (store = createMemoryStore()) => {
         isInFront: () => true,
         cuePhaseChange,
         announce,
-        matchAlerts: createAlertMatcher(notifier, ({ kind }) => ({ kind, title: '', body: '' })),
+        matchSignals: signals.match,
+        signalEnd: signals.signalEnd,
     });
     const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms);
     const send = async (command) => {
@@ -60,8 +68,11 @@ export const openPhone = async (store = createMemoryStore()) => {
         store,
         logbook,
         engine,
-        notifier,
-        pendingAlerts,
+        system,
+        signals,
+        report,
+        playChime,
+        haptics,
         cuePhaseChange,
         announce,
         view,
@@ -78,6 +89,6 @@ export const openPhone = async (store = createMemoryStore()) => {
             formatCountdown(secondsLeft(view().timer)),
         ],
         sessions: () => logbook.read(readAllSessions),
-        reopen: () => openPhone(createMemoryStore(store.values)),
+        reopen: () => openPhone(createMemoryStore(store.values), { system }),
     };
 };

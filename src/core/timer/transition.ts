@@ -1,6 +1,6 @@
-import { type PlannedAlert, plannedAlerts } from './alerts';
+import { type PlannedAlert, plannedAlerts, SIGNAL_WITHIN_MS } from './alerts';
 import { catchUp } from './catchUp';
-import { deadlineOf, phaseOf } from './readout';
+import { deadlineOf, isRunning, phaseOf } from './readout';
 import { beginRun, endRun, type NewClimb, pauseRun, resumeRun } from './run';
 import { type Gains, NO_GAINS, type TimerState } from './timerState';
 
@@ -18,7 +18,11 @@ export type TimerCommand =
 
 export type TimerEffect =
     | { type: 'save' }
-    | { type: 'matchAlerts'; alerts: PlannedAlert[] }
+    /** The pending alerts and the lock screen no longer match the timer. */
+    | { type: 'matchSignals' }
+    /** A climb or a rest ran out with the app in front, where its alert is not shown. */
+    | { type: 'signalEnd'; alert: PlannedAlert }
+    /** A command changed the phase. */
     | { type: 'cuePhaseChange' }
     | { type: 'announce'; gains: Gains; wasAway: boolean };
 
@@ -26,6 +30,9 @@ export interface TimerStep {
     timer: TimerState;
     effects: TimerEffect[];
 }
+
+/** Ticks come every second, so a longer gap is a clock set forward or a computer that slept. */
+const LONGEST_TICK_MS = 5000;
 
 const markAway = (timer: TimerState): TimerState =>
     timer.run === null || timer.away !== null ? timer : { ...timer, away: NO_GAINS };
@@ -73,24 +80,31 @@ export const transition = (before: TimerState, command: TimerCommand, now: numbe
         effects.push({ type: 'save' });
     }
 
-    // A deadline that simply passes is left alone: its alert is about to ring.
-    const wasClockSetBack = before.run !== null && now < before.run.seenAt;
+    const isInFront = current.away === null;
+    const hasRunOut = phaseOf(current) !== phaseOf(before);
+    const gapMs = now - (before.run?.seenAt ?? now);
+    // iOS counts down to an alert and ignores the clock, so a jump either way moves it.
+    const hasClockJumped = gapMs < 0 || (isInFront && isRunning(before) && gapMs > LONGEST_TICK_MS);
     const hasArrived = command.type === 'launch' || command.type === 'return';
     const hasNewPlan =
         deadlineOf(timer) !== deadlineOf(current) ||
         timer.run?.session.id !== current.run?.session.id;
-    if (wasClockSetBack || hasArrived || hasNewPlan) {
-        effects.push({ type: 'matchAlerts', alerts: plannedAlerts(timer) });
+    // A deadline that passes while away is left alone: its alert is about to ring.
+    if (hasClockJumped || hasArrived || hasNewPlan || (isInFront && hasRunOut)) {
+        effects.push({ type: 'matchSignals' });
     }
 
-    if (current.away === null && phaseOf(timer) !== phaseOf(before)) {
+    if (isInFront && hasRunOut) {
+        const alert = plannedAlerts(before).findLast(({ at }) => at <= now);
+        if (alert && now - alert.at <= SIGNAL_WITHIN_MS) effects.push({ type: 'signalEnd', alert });
+    } else if (isInFront && phaseOf(timer) !== phaseOf(current)) {
         effects.push({ type: 'cuePhaseChange' });
     }
 
     // What is gained while away is kept until the return, and told once.
-    const untold = current.away === null ? gains : command.type === 'return' && current.away;
+    const untold = isInFront ? gains : command.type === 'return' && current.away;
     if (untold && untold.meters > 0) {
-        effects.push({ type: 'announce', gains: untold, wasAway: current.away !== null });
+        effects.push({ type: 'announce', gains: untold, wasAway: !isInFront });
     }
     return { timer, effects };
 };

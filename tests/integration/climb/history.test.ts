@@ -111,6 +111,6 @@ describe('a backup that holds the running session', () => {
         await other.logbook.merge(backup);
         await other.wait(0);
         expect(other.shows()).toEqual([25, 'idle', '0:00']);
-        expect(other.pendingAlerts.size).toBe(0);
+        expect(other.system.pendingAlerts()).toEqual({});
     });
 });

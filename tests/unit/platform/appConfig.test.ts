@@ -63,8 +63,21 @@ describe('the native projects', () => {
         expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
     });
 
-    it('hold the time-sensitive entitlement and none for push', () => {
+    it('use the scene life cycle, without which the iOS 27 SDK ends an app at launch', () => {
+        const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+        expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+            { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
+        ]);
+    });
+
+    it('allow Live Activities and time-sensitive alerts, and no push', () => {
+        expect(ios.infoPlist).toMatchObject({
+            NSSupportsLiveActivities: true,
+            ExpoWidgets_EnablePushNotifications: false,
+        });
+        expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
         expect(ios.entitlements).toEqual({
+            'com.apple.security.application-groups': ['group.app.studytimerclimbing'],
             'com.apple.developer.usernotifications.time-sensitive': true,
         });
     });

@@ -2,8 +2,18 @@ import type { Notifier } from '@src/platform/notifier.types';
 
 const MINUTE = 60_000;
 const START = Date.UTC(2027, 0, 6, 9);
-const climbEnd = { kind: 'climb-end', title: 'Climb done', body: 'Rest now' } as const;
-const restEnd = { kind: 'rest-end', title: 'Rest over', body: 'Climb on' } as const;
+const climbEnd = {
+    isShownInFront: false,
+    id: 'climb-end',
+    title: 'Climb done',
+    body: 'Rest now',
+} as const;
+const restEnd = {
+    isShownInFront: false,
+    id: 'rest-end',
+    title: 'Rest over',
+    body: 'Climb on',
+} as const;
 
 let notifier: Notifier;
 let shown: FakeNotification[];
@@ -66,12 +76,13 @@ describe('showing', () => {
         expect(jest.getTimerCount()).toBe(0);
     });
 
-    it('leaves out the climb-end alert on a visible page', async () => {
+    it('shows on a visible page only what is meant for the front', async () => {
         setPage('visible');
         await startClimb();
+        await notifier.schedule(START + MINUTE, { ...restEnd, id: 'test', isShownInFront: true });
         jest.advanceTimersByTime(60 * MINUTE);
 
-        expect(timeline()).toEqual([['Rest over', 30 * MINUTE]]);
+        expect(timeline()).toEqual([['Rest over', MINUTE]]);
     });
 
     it('needs permission when the alert is due, not when it is scheduled', async () => {
@@ -84,13 +95,16 @@ describe('showing', () => {
         expect(timeline()).toEqual([['Rest over', 30 * MINUTE]]);
     });
 
-    it('replaces a pending alert of the same kind, with nothing if its time has passed', async () => {
+    it('replaces a pending alert of the same kind, and shows it at once if its time has come', async () => {
         await startClimb();
         await notifier.schedule(START + 40 * MINUTE, restEnd);
         await notifier.schedule(START - 1, climbEnd);
         jest.advanceTimersByTime(60 * MINUTE);
 
-        expect(timeline()).toEqual([['Rest over', 40 * MINUTE]]);
+        expect(timeline()).toEqual([
+            ['Climb done', 0],
+            ['Rest over', 40 * MINUTE],
+        ]);
     });
 
     it('carries on after the constructor throws', async () => {
@@ -117,6 +131,7 @@ describe('showing', () => {
 
     it('re-arms its one timer from a message while hidden, to escape throttling', async () => {
         await notifier.schedule(START + 2500, restEnd);
+        messages.length = 0;
         jest.advanceTimersByTime(1200);
         expect(messages).toHaveLength(1);
         messages[0]();

@@ -25,9 +25,13 @@ jest.mock(
 );
 jest.mock('@src/platform/randomId', () => ({ randomId: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('@src/platform/lockScreen/lockScreen', () => ({
+    lockScreen: { show: async () => undefined },
+}));
 jest.mock('@src/platform/keepAwake', () => ({ useScreenAwake: jest.fn() }));
 jest.mock('@src/platform/notifier', () => ({
     notifier: {
+        register: async () => undefined,
         schedule: async () => undefined,
         cancel: async () => undefined,
         getPermission: async () => 'askable',

@@ -7,5 +7,9 @@ export const alertChannels = {
         name: 'End of a rest',
         description: 'Tells you when your rest is over.',
     },
+    status: {
+        name: 'Timer on the lock screen',
+        description: 'Shows the phase and when it ends, without a sound.',
+    },
     startNextClimb: 'Start next climb',
 };

@@ -7,5 +7,9 @@ export const alertChannels = {
         name: '休憩の終了',
         description: '休憩が終わるとお知らせします。',
     },
+    status: {
+        name: 'ロック画面のタイマー',
+        description: '今の状態と終了時刻を、音を鳴らさずに表示します。',
+    },
     startNextClimb: '次の登りを始める',
 };

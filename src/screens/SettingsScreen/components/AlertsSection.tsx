@@ -1,10 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useAlertStanding } from '@src/components/hooks/useAlertStanding';
 import { TitledSection } from '@src/components/layout/TitledSection';
 import { PillButton } from '@src/components/ui/PillButton';
+import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { askForAlerts } from '@src/state/useAlertPermission';
+import { TEST_ALERT_SECONDS } from '@src/state/alerts/signals';
+import { signals } from '@src/state/engine';
+import { askForAlerts, useAlertPermission } from '@src/state/useAlertPermission';
+
+const SYSTEM = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
+
+const AllowedAlerts = () => {
+    const { t } = useTranslation();
+    const hindrances = useAlertPermission((standing) => standing.hindrances);
+    const hasFailed = useStore(signals.view, (view) => view.hasFailed);
+    const test = useMutation({ mutationFn: signals.sendTest });
+    return (
+        <>
+            {hindrances.map((hindrance) => (
+                <ThemedText key={hindrance} ink="danger">
+                    {t(`permission.hindrances.${hindrance}`)}
+                </ThemedText>
+            ))}
+            {(hasFailed || test.isError) && <ProblemBanner message={t('permission.failed')} />}
+            <ThemedText testID="alerts-limits" kind="note" ink="muted">
+                {t(`permission.limits.${SYSTEM}`)}
+            </ThemedText>
+            <PillButton
+                testID="test-alert"
+                rank="secondary"
+                glyph="notifications-outline"
+                label={t('permission.sendTest')}
+                isBusy={test.isPending}
+                onPress={() => test.mutate()}
+            />
+            {test.isSuccess && (
+                <ThemedText testID="test-alert-sent" kind="note" role="status">
+                    {t('permission.testSent', { seconds: TEST_ALERT_SECONDS })}
+                </ThemedText>
+            )}
+            {hindrances.length > 0 && (
+                <PillButton
+                    rank="secondary"
+                    label={t('permission.openSystem')}
+                    onPress={() => void Linking.openSettings()}
+                />
+            )}
+        </>
+    );
+};
 
 export const AlertsSection = () => {
     const { t } = useTranslation();
@@ -13,13 +61,14 @@ export const AlertsSection = () => {
     return (
         <TitledSection title={t('permission.title')}>
             <ThemedText testID="alerts-state">{t(`permission.${standing}`)}</ThemedText>
-            {(standing === 'askable' || standing === 'blocked') && (
+            {standing === 'granted' && <AllowedAlerts />}
+            {(standing === 'askable' || standing === 'blocked' || standing === 'unknown') && (
                 <PillButton
                     testID="allow-alerts"
                     rank="secondary"
                     glyph="notifications-outline"
                     label={t(
-                        standing === 'askable' ? 'permission.turnOn' : 'permission.openSystem',
+                        standing === 'blocked' ? 'permission.openSystem' : 'permission.turnOn',
                     )}
                     onPress={() => void askForAlerts()}
                 />

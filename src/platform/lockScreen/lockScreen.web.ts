@@ -1,0 +1,29 @@
+import { SECOND_MS } from '@src/core/calendar';
+import { formatCountdown } from '@src/core/format';
+import { stageAt } from '@src/core/timer/status';
+import { i18n } from '@src/i18n';
+
+import type { LockScreen, WordedStage } from './lockScreen.types';
+
+let nextSecond: ReturnType<typeof setTimeout> | undefined;
+
+const countDownInTitle = (stages: readonly WordedStage[]): void => {
+    clearTimeout(nextSecond);
+    const now = Date.now();
+    const stage = stageAt(stages, now);
+    if (!stage) {
+        document.title = i18n.t('common.appName');
+        return;
+    }
+    const msLeft = stage.endsAt === null ? stage.lengthMs : stage.endsAt - now;
+    document.title = `${formatCountdown(Math.ceil(msLeft / SECOND_MS))} · ${stage.phaseName}`;
+    if (stage.endsAt === null) return;
+    nextSecond = setTimeout(() => countDownInTitle(stages), msLeft % SECOND_MS || SECOND_MS);
+};
+
+export const lockScreen: LockScreen = {
+    show: (stages) => {
+        countDownInTitle(stages);
+        return Promise.resolve();
+    },
+};

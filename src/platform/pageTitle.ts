@@ -1,2 +1,0 @@
-/** Only a browser has a page title. */
-export const setPageTitle: (title: string) => void = () => undefined;
