@@ -1,5 +1,5 @@
 // The backend and Expo's development server, for the browser and a phone on the same network.
-import { fork } from 'node:child_process';
+import { fork, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
@@ -7,6 +7,10 @@ import { fileURLToPath } from 'node:url';
 
 // This package has no entry for `import`.
 const { lanNetwork } = createRequire(import.meta.url)('lan-network');
+
+const LOGIN_CHECK_MS = 10_000;
+
+const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 const { env } = process;
 const expoArguments = process.argv.slice(2);
@@ -28,7 +32,7 @@ const freePortFrom = async (port, address) => {
 /** Resolves to its address. Being forked, it ends when this process does. */
 const startBackend = async () => {
     const backend = fork('server/main.ts', {
-        cwd: fileURLToPath(new URL('..', import.meta.url)),
+        cwd: inProject(''),
         execArgv: ['--import', 'tsx'],
         env: { ...env, HOST: host, PORT: env.PORT || (await freePortFrom(3000, host)) },
         stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
@@ -48,7 +52,22 @@ const addressOnNetwork = async () =>
         () => '127.0.0.1',
     ));
 
+/** Expo Go on an iPhone opens only its own account's projects, and offline mode hides the login. */
+const canUseExpoLogin = async () => {
+    const check = spawn(process.execPath, [inProject('scripts/expo.mjs'), 'whoami'], {
+        env: { ...env, EXPO_OFFLINE: '0' },
+        stdio: 'ignore',
+        timeout: LOGIN_CHECK_MS,
+    });
+    const [exitCode] = await once(check, 'exit');
+    return exitCode === 0;
+};
+
 env.TEST_STORE ??= '1';
+env.EXPO_OFFLINE ??= (await canUseExpoLogin()) ? '0' : '1';
+if (env.EXPO_OFFLINE !== '0') {
+    console.log('No Expo login in use. Expo Go on an iPhone needs one: run `npx expo login`.');
+}
 const backendUrl = await startBackend();
 if (host === '0.0.0.0' || host === '::') backendUrl.hostname = await addressOnNetwork();
 env.EXPO_PUBLIC_API_URL ||= backendUrl.origin;
