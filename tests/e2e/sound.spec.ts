@@ -6,6 +6,7 @@ import { minutes, seconds } from './support/time';
 // The layers are told apart by their length in seconds.
 const FOREST = [17, 23, 59];
 const WIND = [26, 31, 38];
+const CHIME_FILES = 2;
 const FADE = seconds(4);
 
 // Runs in the page. Real audio elements play; `refusal` stands in for a browser that wants a tap.
@@ -47,11 +48,14 @@ const expectAudio = (app: AppDriver, expected: Record<string, unknown>) =>
 
 test.beforeEach(({ context }) => context.addInitScript(watchAudio));
 
-test('sound is off at first, and plays only while the timer runs in front', async ({ app }) => {
+test('sound is off at first, and plays while the timer runs, also in a hidden tab', async ({
+    app,
+}) => {
     await expect(app.page.getByRole('switch', { name: 'Sound' })).not.toBeChecked();
+    await expectAudio(app, { files: 0 });
     await app.tap('start');
     await app.watch(seconds(5));
-    await expectAudio(app, { files: 0, tried: 0 });
+    await expectAudio(app, { files: CHIME_FILES, tried: 0 });
 
     await app.tap('sound-toggle');
     await expect(app.get('sound-toggle')).toBeChecked();
@@ -62,7 +66,8 @@ test('sound is off at first, and plays only while the timer runs in front', asyn
     await app.tap('start');
     await expectAudio(app, { lengths: FOREST });
     await app.hide();
-    await expectAudio(app, { lengths: [] });
+    await app.watch(FADE);
+    await expectAudio(app, { lengths: FOREST, gains: [0.46, 0.46, 0.46] });
     await app.show();
     await app.skip(minutes(25));
     await app.expectReadout({ phase: 'Resting' });
@@ -71,8 +76,9 @@ test('sound is off at first, and plays only while the timer runs in front', asyn
     await expectAudio(app, { lengths: [] });
     await app.tap('sound-toggle');
     await expectAudio(app, { lengths: FOREST });
+    await app.hide();
     await app.skip(minutes(5));
-    await expectAudio(app, { lengths: [], files: FOREST.length });
+    await expectAudio(app, { lengths: [], files: FOREST.length + CHIME_FILES });
 });
 
 test('the forest crosses into wind at 2,500 m', async ({ app }) => {
@@ -148,4 +154,77 @@ test('sound that cannot play says so and leaves the timer alone', async ({ app }
     await expect(app.get('error')).toContainText('could not be played');
     await app.tap('sound-switch');
     await expect(app.get('error')).toHaveCount(0);
+});
+
+test('while idle, switching on or moving the volume plays a short sample', async ({ app }) => {
+    await app.tap('open-settings', 'sound-switch');
+    await expectAudio(app, { lengths: FOREST });
+    await app.watch(seconds(5));
+    await expectAudio(app, { lengths: [] });
+    await app.get('sound-volume').press('ArrowLeft');
+    await expectAudio(app, { lengths: FOREST });
+    await app.watch(seconds(5));
+    await expectAudio(app, { lengths: [] });
+    await expect(app.get('sound-switch')).toBeChecked();
+});
+
+test('a pause by the system turns the switch off', async ({ app }) => {
+    await app.tap('sound-toggle', 'start');
+    await expectAudio(app, { lengths: FOREST });
+    await app.page.evaluate(() => {
+        const [element] = (window as any).audio.elements;
+        element.pause();
+        return new Promise((resolve) => element.addEventListener('pause', () => resolve(null)));
+    });
+    await app.watch(seconds(1));
+    await expect(app.get('sound-toggle')).not.toBeChecked();
+    await expectAudio(app, { lengths: [] });
+});
+
+test('the chime is on at first, and its switch is kept', async ({ app }) => {
+    await app.tap('open-settings');
+    await expect(app.get('chime-switch')).toBeChecked();
+    await app.tap('chime-switch');
+    await app.settle();
+    await app.reload();
+    await app.tap('open-settings');
+    await expect(app.get('chime-switch')).not.toBeChecked();
+});
+
+test.describe('by touch', () => {
+    test.use({ hasTouch: true });
+
+    test('a scroll that starts on the slider leaves it; a drag or tap moves it', async ({
+        app,
+    }) => {
+        await app.tap('open-settings');
+        const slider = app.get('sound-volume');
+        const session = await app.page.context().newCDPSession(app.page);
+        const swipe = async (part: number, right: number, down: number) => {
+            await slider.hover();
+            const box = (await slider.boundingBox())!;
+            const touch = (type: 'touchStart' | 'touchMove', way: number) => {
+                const x = box.x + box.width * (part + right * way);
+                const y = box.y + box.height / 2 + down * way;
+                return session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+            };
+            await touch('touchStart', 0);
+            for (let step = 1; step <= 10; step += 1) await touch('touchMove', step / 10);
+            await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+            return box.y;
+        };
+
+        await swipe(0.6, -0.6, 0);
+        await expect(slider).toHaveValue('0');
+        await slider.tap();
+        await expect(slider).toHaveValue('50');
+        await app.settle();
+        const stored = await app.readStorage();
+
+        const top = await swipe(0.95, -0.05, -120);
+        await expect.poll(async () => (await slider.boundingBox())!.y).toBeLessThan(top);
+        await app.settle();
+        await expect(slider).toHaveValue('50');
+        expect(await app.readStorage()).toEqual(stored);
+    });
 });

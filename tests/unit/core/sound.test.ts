@@ -13,9 +13,9 @@ const { abs, cos, max, PI, sqrt } = Math;
 const NAMES = Object.keys(LAYERS) as LayerName[];
 const BANDS = { forest: 0, treeline: 2_500, summit: 8_000, space: 100_001 };
 
-const render = (name: SoundName) => {
+const render = (name: SoundName, msPerBlock = 1) => {
     let now = 0;
-    const rendering = beginRendering(name, () => (now += 1));
+    const rendering = beginRendering(name, () => (now += msPerBlock));
     let slices = 1;
     while (rendering.renderSlice()) slices += 1;
     const wave = Float32Array.from(rendering.samples, (sample) => sample / 32_768);
@@ -129,9 +129,29 @@ test.each(['forest', 'treeline', 'summit'] as const)('the %s goes on through eac
     }
 });
 
-test.each(NAMES)('%s is rendered a fraction of a second at a time', (name) => {
-    const { wave, slices } = files[name];
-    expect(wave.length / SAMPLE_RATE / slices).toBeLessThan(0.1);
+test('a slice lasts 8 ms on a device of any speed, and a stopped clock still finishes', () => {
+    const slicesAt = (msPerBlock: number) => render('climb-end', msPerBlock).slices;
+    const blocks = render('climb-end').wave.length / 256;
+    expect([8, 1, 0.25].map(slicesAt)).toEqual([1, 8, 32].map((each) => Math.ceil(blocks / each)));
+    expect(slicesAt(0)).toBe(1);
+    expect(Buffer.compare(render('climb-end', 0).bytes, render('climb-end', 8).bytes)).toBe(0);
+});
+
+test.each([
+    ['climb-end', [1, 1]],
+    ['rest-end', [-1]],
+] as const)('the %s chime is short, gentle, and has its own tune', (kind, steps) => {
+    const { wave } = render(kind);
+    expect(wave.length / SAMPLE_RATE).toBeLessThan(2);
+    expect(peak(wave)).toBeLessThan(0.7);
+    expect(rms(wave.subarray(0, SAMPLE_RATE / 2))).toBeGreaterThan(1.5 * rms(heardAt(0)));
+    expect(peak(wave.subarray(-20))).toBeLessThan(0.001);
+
+    const pitches = [0, ...steps].map((_, strike) => {
+        const bins = spectrumAt(wave, Math.round((0.2 * strike + 0.03) * SAMPLE_RATE));
+        return bins.indexOf(max(...bins));
+    });
+    expect(pitches.slice(1).map((pitch, at) => Math.sign(pitch - pitches[at]))).toEqual(steps);
 });
 
 test('a file is mono, 16-bit PCM at 22,050 Hz', () => {
@@ -147,5 +167,6 @@ test('a file is mono, 16-bit PCM at 22,050 Hz', () => {
 test('the samples are those of this revision: raise SOUND_REVISION when they change', () => {
     const hash = createHash('sha256');
     for (const name of NAMES) hash.update(files[name].bytes);
-    expect([SOUND_REVISION, hash.digest('hex').slice(0, 12)]).toEqual([1, 'c27584e76d31']);
+    hash.update(render('climb-end').bytes).update(render('rest-end').bytes);
+    expect([SOUND_REVISION, hash.digest('hex').slice(0, 12)]).toEqual([1, 'ac39132220d4']);
 });
