@@ -9,6 +9,7 @@ const LAYERS = [
     'navigation',
     'screens',
     'components',
+    'hooks',
     'state',
     'data',
     'storage',
@@ -23,6 +24,10 @@ const forbidLayers = (layers) => ({
     message: `Imports point down the layers: ${LAYERS.join(' > ')}.`,
 });
 const forbidServer = { regex: '(^|/)server/', message: 'The app never imports the backend.' };
+const forbidLogbookParts = {
+    regex: 'storage/(head|history)/',
+    message: 'Heads, indexes and pages stay behind the logbook.',
+};
 const forbidFrameworks = {
     regex: '^(react|expo|@expo|@react|zustand|i18next|node:)',
     message: 'The core is pure TypeScript.',
@@ -31,6 +36,7 @@ const forbidFrameworks = {
 const layerRules = LAYERS.map((layer, depth) => {
     const patterns = [forbidServer];
     if (depth > 0) patterns.push(forbidLayers(LAYERS.slice(0, depth)));
+    if (layer !== 'storage') patterns.push(forbidLogbookParts);
     if (layer === 'core') patterns.push(forbidFrameworks);
     return {
         files: [`src/${layer}/**`],

@@ -1,5 +1,15 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
 
 import { Root } from '@src/navigation/Root';
+import { startCrashReports } from '@src/platform/crashReports/crashReports';
+import { deviceParts } from '@src/state/appParts';
+import { createApp } from '@src/state/createApp';
 
-registerRootComponent(Root);
+startCrashReports();
+void preventAutoHideAsync();
+
+const app = createApp(deviceParts());
+
+registerRootComponent(() => createElement(Root, { app }));

@@ -20,3 +20,8 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** What a backup carries. */
+export const portableSettingsSchema = settingsSchema.omit({ hasOnboarded: true });
+
+export type PortableSettings = z.infer<typeof portableSettingsSchema>;

@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { reportError } from '@src/platform/crashReports';
+import { reportError } from '@src/platform/crashReports/crashReports';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 
 /** The timer lives outside React, so drawing the screens afresh loses nothing. */

@@ -3,16 +3,16 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { queryClient } from '@src/data/queryClient';
-import { startCrashReports } from '@src/platform/crashReports';
+import { noteReturnToFront } from '@src/components/ui/tapGuard';
+import { AppContext, useApp, useLogbook, useSettings } from '@src/hooks/useApp';
+import { i18n } from '@src/i18n';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 import { OnboardingScreen } from '@src/screens/OnboardingScreen/OnboardingScreen';
-import { startApp } from '@src/state/startApp';
-import { useClimbStore } from '@src/state/useClimbStore';
-import { usePreferences } from '@src/state/usePreferences';
+import type { App } from '@src/state/createApp';
 import { PaletteProvider, usePalette } from '@src/theme/PaletteProvider';
 import { bundledFonts } from '@src/theme/typeScale';
 
@@ -20,21 +20,17 @@ import { CrashBoundary } from './CrashBoundary';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
 import { Stack } from './Stack';
 import { useDeviceFormats } from './useDeviceFormats';
-import { usePageLanguage } from './usePageLanguage';
-
-startCrashReports();
-void SplashScreen.preventAutoHideAsync();
-
-const start = () => void startApp();
 
 const ThemedStatusBar = () => <StatusBar style={usePalette().isDark ? 'light' : 'dark'} />;
 
 const CurrentScreen = () => {
-    const status = useClimbStore((state) => state.status);
-    const hasOnboarded = usePreferences((state) => state.settings.hasOnboarded);
+    const { start } = useApp();
+    const status = useLogbook((state) => state.status);
+    const hasOnboarded = useSettings((state) => state.hasOnboarded);
 
     if (status === 'loading') return null;
-    if (status === 'unavailable') return <FaultScreen fault={status} onRetry={start} />;
+    if (status === 'unavailable')
+        return <FaultScreen fault={status} onRetry={() => void start()} />;
     if (status === 'newer') return <FaultScreen fault={status} />;
     if (!hasOnboarded) return <OnboardingScreen />;
     return (
@@ -46,16 +42,14 @@ const CurrentScreen = () => {
     );
 };
 
-export const Root = () => {
-    const theme = usePreferences((state) => state.settings.theme);
-    const hasLoaded = useClimbStore((state) => state.status !== 'loading');
+const Shell = () => {
+    const theme = useSettings((state) => state.theme);
+    const hasLoaded = useLogbook((state) => state.status !== 'loading');
     const [hasFonts, fontError] = useFonts(bundledFonts);
     // A browser swaps a font in when it arrives; a phone keeps whichever it first drew with.
     const canDraw = hasLoaded && (Platform.OS === 'web' || hasFonts || fontError !== null);
 
-    usePageLanguage();
     useDeviceFormats();
-    useEffect(start, []);
     useEffect(() => {
         if (canDraw) SplashScreen.hide();
     }, [canDraw]);
@@ -64,10 +58,25 @@ export const Root = () => {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <PaletteProvider choice={theme}>
                 <ThemedStatusBar />
-                <QueryClientProvider client={queryClient}>
-                    <CrashBoundary>{canDraw && <CurrentScreen />}</CrashBoundary>
-                </QueryClientProvider>
+                <CrashBoundary>{canDraw && <CurrentScreen />}</CrashBoundary>
             </PaletteProvider>
         </SafeAreaProvider>
+    );
+};
+
+export const Root = ({ app }: { app: App }) => {
+    useEffect(() => {
+        void app.start();
+        return app.presence.subscribe(({ isActive }) => isActive && noteReturnToFront());
+    }, [app]);
+
+    return (
+        <AppContext value={app}>
+            <QueryClientProvider client={app.queryClient}>
+                <I18nextProvider i18n={i18n}>
+                    <Shell />
+                </I18nextProvider>
+            </QueryClientProvider>
+        </AppContext>
     );
 };

@@ -8,10 +8,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
 import { AdInterstitial } from '@src/components/ads/AdInterstitial';
+import { GearScreen } from '@src/screens/GearScreen/GearScreen';
+import { KindDetailScreen } from '@src/screens/KindDetailScreen/KindDetailScreen';
+import { PurchaseScreen } from '@src/screens/PurchaseScreen/PurchaseScreen';
+import { SettingsScreen } from '@src/screens/SettingsScreen/SettingsScreen';
+import { ShareScreen } from '@src/screens/ShareScreen/ShareScreen';
+import { SignInScreen } from '@src/screens/SignInScreen/SignInScreen';
 import type { Palette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
-import { deferredScreens } from './deferredScreens';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
@@ -43,12 +48,12 @@ export const Stack = () => {
         <NavigationContainer ref={navigation} theme={theme} documentTitle={documentTitle}>
             <Navigator screenOptions={{ headerShown: false }}>
                 <Screen name="Tabs" component={Tabs} />
-                <Screen name="Settings" getComponent={deferredScreens.Settings} />
-                <Screen name="KindDetail" getComponent={deferredScreens.KindDetail} />
-                <Screen name="Gear" getComponent={deferredScreens.Gear} />
-                <Screen name="Share" getComponent={deferredScreens.Share} />
-                <Screen name="Purchase" getComponent={deferredScreens.Purchase} />
-                <Screen name="SignIn" getComponent={deferredScreens.SignIn} />
+                <Screen name="Settings" getComponent={() => SettingsScreen} />
+                <Screen name="KindDetail" getComponent={() => KindDetailScreen} />
+                <Screen name="Gear" getComponent={() => GearScreen} />
+                <Screen name="Share" getComponent={() => ShareScreen} />
+                <Screen name="Purchase" getComponent={() => PurchaseScreen} />
+                <Screen name="SignIn" getComponent={() => SignInScreen} />
             </Navigator>
             <AdInterstitial onOpenPurchase={() => navigation.navigate('Purchase')} />
         </NavigationContainer>

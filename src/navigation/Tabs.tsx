@@ -7,11 +7,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
-import { GroundBackdrop } from '@src/screens/ClimbScreen/GroundBackdrop';
+import { GroundBackdrop } from '@src/screens/ClimbScreen/ground';
+import { GuideScreen } from '@src/screens/GuideScreen/GuideScreen';
+import { RecordsScreen } from '@src/screens/RecordsScreen/RecordsScreen';
+import { RidgeScreen } from '@src/screens/RidgeScreen/RidgeScreen';
 import { darkPalette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
-import { deferredScreens } from './deferredScreens';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -61,17 +63,17 @@ export const Tabs = () => {
             />
             <Tab.Screen
                 name="Guide"
-                getComponent={deferredScreens.Guide}
+                getComponent={() => GuideScreen}
                 options={tabOptions('tab-guide', t('guide.tab'), 'book')}
             />
             <Tab.Screen
                 name="Ridge"
-                getComponent={deferredScreens.Ridge}
+                getComponent={() => RidgeScreen}
                 options={tabOptions('tab-ridge', t('ridge.tab'), 'people')}
             />
             <Tab.Screen
                 name="Records"
-                getComponent={deferredScreens.Records}
+                getComponent={() => RecordsScreen}
                 options={tabOptions('tab-records', t('records.tab'), 'stats-chart')}
             />
         </Tab.Navigator>

@@ -1,25 +1,32 @@
 import { getLocales } from 'expo-localization';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { localOffsetAt } from '@src/core/calendar';
+import { useApp } from '@src/hooks/useApp';
 import { applyLanguage } from '@src/i18n';
 import { has24HourClock } from '@src/i18n/deviceClock';
-import { usePreferences } from '@src/state/usePreferences';
 
 const readFormats = (): string =>
     [getLocales()[0].languageTag, has24HourClock(), localOffsetAt(Date.now())].join();
 
-/** Rewrites all text on a return that finds the device's language, clock setting or zone changed. */
+/** Keeps the app's text and the device in step about language, clock setting and zone. */
 export const useDeviceFormats = (): void => {
+    const { presence, settings } = useApp();
     useEffect(() => {
         let shown = readFormats();
-        const subscription = AppState.addEventListener('change', () => {
+        return presence.subscribe(() => {
             const formats = readFormats();
             // Applying the same language again also redraws whatever is translated.
-            if (formats !== shown) applyLanguage(usePreferences.getState().settings.language);
+            if (formats !== shown) applyLanguage(settings.view.getState().language);
             shown = formats;
         });
-        return () => subscription.remove();
-    }, []);
+    }, [presence, settings]);
+
+    // A browser picks its screen-reader voice and its kanji shapes by the page's language.
+    const { language } = useTranslation().i18n;
+    useEffect(() => {
+        if (Platform.OS === 'web') document.documentElement.lang = language;
+    }, [language]);
 };

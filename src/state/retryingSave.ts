@@ -1,22 +1,27 @@
 const RETRY_MS = 15_000;
 
-/** Returns a save that never rejects: it reports a failure and tries again until it succeeds. */
-export const createRetryingSave = (
-    save: () => Promise<void>,
-    report: (isFailing: boolean) => void,
-): (() => Promise<void>) => {
+interface RetryingSaveParts {
+    save: () => Promise<void>;
+    showFailing: (isFailing: boolean) => void;
+    /** Told of the first failure in a row. */
+    report: (error: unknown, place: string) => void;
+}
+
+/** Returns a save that never rejects: it shows a failure and tries again until it succeeds. */
+export const createRetryingSave = ({ save, showFailing, report }: RetryingSaveParts) => {
     let retry: ReturnType<typeof setTimeout> | undefined;
 
     const attempt = async (): Promise<void> => {
         try {
             await save();
             clearTimeout(retry);
-            report(false);
-        } catch {
+            retry = undefined;
+        } catch (error) {
+            if (retry === undefined) report(error, 'save');
             clearTimeout(retry);
             retry = setTimeout(() => void attempt(), RETRY_MS);
-            report(true);
         }
+        showFailing(retry !== undefined);
     };
     return attempt;
 };

@@ -1,12 +1,20 @@
 import type { z } from 'zod';
 
-/** The part of AsyncStorage in use. Only a single `setItem` is assumed to be atomic. */
-export interface KeyValueStore {
-    getItem: (key: string) => Promise<string | null>;
-    setItem: (key: string, value: string) => Promise<void>;
-    getAllKeys: () => Promise<readonly string[]>;
-    multiRemove: (keys: readonly string[]) => Promise<void>;
-}
+import type { KeyValueStore } from '@src/platform/stores/stores';
+
+export type { KeyValueStore };
+
+/** The same store, refusing every write while another browser tab is the one that writes. */
+export const guardWrites = (store: KeyValueStore, canWrite: () => boolean): KeyValueStore => {
+    const ifAllowed = (write: () => Promise<void>) =>
+        canWrite() ? write() : Promise.reject(new Error('Another tab is in use'));
+    return {
+        getItem: (key) => store.getItem(key),
+        getAllKeys: () => store.getAllKeys(),
+        setItem: (key, value) => ifAllowed(() => store.setItem(key, value)),
+        multiRemove: (keys) => ifAllowed(() => store.multiRemove(keys)),
+    };
+};
 
 const READ_ATTEMPTS = 3;
 

@@ -2,20 +2,21 @@ export type RecordKind = 'head' | 'index' | 'page';
 
 const RECORD_KEY = /^climb\.(head|index|page)\.(\d+)$/;
 
+export const SPARE_HEAD_KEY = 'climb.head.spare';
+export const CREDENTIALS_KEY = 'climb.credentials';
+
 /** Records are numbered so that a new one never overwrites one that is in use or unreadable. */
 export const recordKey = (kind: RecordKind, number: number): string => `climb.${kind}.${number}`;
 
-export const settingKey = (name: string): string => `climb.setting.${name}`;
-
-export const isSettingKey = (key: string): boolean => key.startsWith(settingKey(''));
-
-export const isRecordKey = (key: string): boolean => RECORD_KEY.test(key);
+export const isOfKind = (key: string, ...kinds: RecordKind[]): boolean =>
+    kinds.some((kind) => RECORD_KEY.exec(key)?.[1] === kind);
 
 const numberOf = (key: string): number => Number(RECORD_KEY.exec(key)?.[2] ?? 0);
 
-export const keysOfKind = (keys: readonly string[], kind: RecordKind): string[] =>
+/** Newest first. */
+export const keysOfKind = (keys: readonly string[], ...kinds: RecordKind[]): string[] =>
     keys
-        .filter((key) => RECORD_KEY.exec(key)?.[1] === kind)
+        .filter((key) => isOfKind(key, ...kinds))
         .sort((left, right) => numberOf(right) - numberOf(left));
 
 export const nextRecordNumber = (keys: readonly string[]): number =>
@@ -23,4 +24,4 @@ export const nextRecordNumber = (keys: readonly string[]): number =>
 
 /** Settings and caches: the climber's data outside the logbook. */
 export const isBesideLogbookKey = (key: string): boolean =>
-    key.startsWith('climb.') && !isRecordKey(key) && !key.startsWith('climb.tab.');
+    /^climb\.(?!(head|index|page|tab)\.)/.test(key);

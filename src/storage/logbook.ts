@@ -1,149 +1,255 @@
+import { createStore } from 'zustand/vanilla';
+
 import { localDayOf } from '@src/core/calendar';
-import { createSerialQueue } from '@src/core/serialQueue';
+import { createSerialQueue, type GiveWay } from '@src/core/scheduling';
 import type { Session } from '@src/core/sessions/session';
 import { unfiledSessionsOf } from '@src/core/timer/readout';
-import type { TabTurn } from '@src/platform/tabTurn.types';
+import { NewerVersionError } from '@src/core/versions';
+import type { Tabs } from '@src/platform/tabs/tabs';
 
-import { createHeadKeeper, type HeadKeeper } from './headKeeper';
-import { eraseHistory, fileSessions, summarize } from './history/fileSessions';
-import { listedMetersOf } from './history/historyIndex';
-import { type HistoryView, readPagedSessions } from './history/historyView';
-import type { Origin } from './history/mergeRows';
+import { FIRST_HEAD, timerOf } from './head/head';
+import { createHeadStore } from './head/headStore';
+import { file, type FilingTools, recordWriter, sweep, todayOf } from './history/filing';
+import { EMPTY_INDEX } from './history/historyIndex';
 import { createPageReader, DamagedRecordError } from './history/pageReader';
-import { type KeyValueStore, tryRead } from './keyValueStore';
-
-/** Everything climbed on this device: the timer, the totals and the history. */
-export interface Logbook extends Pick<HeadKeeper, 'get' | 'change' | 'subscribe'> {
-    /** Reads the head as stored, which another tab may have changed, and nothing else. */
-    load: () => Promise<void>;
-    /** Loads, then makes this the tab that writes. */
-    takeTurn: () => Promise<void>;
-    /** Stores the head, then files its finished sessions. Safe to repeat after a failure. */
-    save: () => Promise<void>;
-    /** Merges sessions from a backup or another device, all or none, and gives the metres added. */
-    merge: (sessions: readonly Session[], origin?: Origin) => Promise<number>;
-    erase: () => Promise<void>;
-    read: <Result>(query: (view: HistoryView) => Result | Promise<Result>) => Promise<Result>;
-    /** Makes the head's figures for today those of the clock's day. */
-    refreshToday: () => Promise<void>;
-    /** Takes back values that an earlier launch could not read, if they can be read now. */
-    recoverUnread: () => Promise<void>;
-}
+import * as queries from './history/queries';
+import { rebuild, recoverUnread } from './history/repair';
+import { isOfKind, keysOfKind } from './keys';
+import { guardWrites, type KeyValueStore } from './keyValueStore';
+import type { Logbook, LogbookView, TimerListener } from './logbook.types';
 
 interface LogbookParts {
+    /** For the head. */
     store: KeyValueStore;
+    /** For the index and its pages. On a phone it is the same store. */
+    historyStore: KeyValueStore;
+    tabs: Pick<Tabs, 'isWriter' | 'becomeWriter'>;
     clock: () => number;
-    turn: Pick<TabTurn, 'isMine' | 'take'>;
+    giveWay: GiveWay;
+    report: (error: unknown, place: string) => void;
 }
 
-const writingOnlyInTurn = ({ store, turn }: LogbookParts): KeyValueStore => {
-    const inTurn = (write: () => Promise<void>) =>
-        turn.isMine() ? write() : Promise.reject(new Error('Another tab is in use'));
-    return {
-        getItem: (key) => store.getItem(key),
-        getAllKeys: () => store.getAllKeys(),
-        setItem: (key, value) => inTurn(() => store.setItem(key, value)),
-        multiRemove: (keys) => inTurn(() => store.multiRemove(keys)),
-    };
-};
-
 export const createLogbook = (parts: LogbookParts): Logbook => {
-    const { clock, turn } = parts;
-    const store = writingOnlyInTurn(parts);
-    const keeper = createHeadKeeper(store, clock);
-    const reader = createPageReader(store);
-    const tools = { store, keeper, reader, clock };
+    const { tabs, clock, giveWay, report } = parts;
+    const store = guardWrites(parts.store, tabs.isWriter);
+    const historyStore =
+        parts.historyStore === parts.store ? store : guardWrites(parts.historyStore, tabs.isWriter);
+    const hasPages = async () => {
+        const keys = [...(await store.getAllKeys()), ...(await historyStore.getAllKeys())];
+        return keysOfKind(keys, 'page').length > 0;
+    };
+    const head = createHeadStore({ store, clock, hasPages, report });
+    const reader = createPageReader(historyStore);
     // Apart from the head's own queue, so that a long import never delays saving the timer.
     const inOrder = createSerialQueue();
+    const view = createStore<LogbookView>(() => ({
+        status: 'loading',
+        revision: 0,
+        queuedCount: 0,
+        hasDamageNotice: false,
+    }));
+    let timerListener: TimerListener | undefined;
     /** Sessions that could not be saved before another tab's head replaced this one's. */
-    let strays: Session[] = [];
+    let unsaved: Session[] = [];
+    let hasLoaded = false;
+    let published = head.get();
 
-    const rebuild = async () => {
-        keeper.change((head) => ({ ...head, history: null }));
-        await fileSessions(tools, []);
+    const publish = () => {
+        const { timer, history, hasDamageNotice } = head.get();
+        const hasChanged =
+            history.indexKey !== published.history.indexKey ||
+            timer.finished !== published.timer.finished ||
+            timer.run?.session !== published.timer.run?.session;
+        published = head.get();
+        const revision = view.getState().revision + (hasChanged ? 1 : 0);
+        view.setState({ revision, queuedCount: history.queuedCount, hasDamageNotice });
     };
 
-    const withRepair = <Result>(job: () => Promise<Result>): Promise<Result> =>
+    const tellTimer: FilingTools['tellTimer'] = (command) => timerListener?.onCommand(command);
+    const tools = { store, historyStore, head, reader, clock, giveWay, tellTimer, report };
+
+    /** Runs a job on a sound history, and once more after a rebuild if it meets damage. */
+    const withRepair = <Result>(job: () => Result | Promise<Result>): Promise<Result> =>
         inOrder(async () => {
             try {
+                if (head.get().history.needsRebuild) await rebuild(tools);
                 return await job();
             } catch (error) {
-                if (!(error instanceof DamagedRecordError) || !turn.isMine()) throw error;
-                await rebuild();
-                return job();
+                if (!(error instanceof DamagedRecordError) || !tabs.isWriter()) throw error;
+                await rebuild(tools);
+                return await job();
+            } finally {
+                publish();
             }
         });
 
-    const readIndex = async () => {
-        if (keeper.get().history === null) await rebuild();
-        const indexKey = keeper.get().history?.indexKey ?? null;
-        return { indexKey, index: await reader.readIndex(indexKey) };
+    const ask = <Answer>(question: (snapshot: queries.Snapshot) => Answer | Promise<Answer>) =>
+        withRepair(async () => {
+            const index = await reader.readIndex(head.get().history.indexKey);
+            const timer = timerOf(head.get());
+            const runningId = timer.run?.session.id ?? null;
+            return question({ index, reader, unfiled: unfiledSessionsOf(timer), runningId });
+        });
+
+    // Once this tab writes, what it has in memory is never behind what is stored.
+    const isCurrent = () => hasLoaded && tabs.isWriter();
+
+    const load = async (afterLoad?: () => void) => {
+        try {
+            await inOrder(async () => {
+                if (isCurrent()) return;
+                const wasFailing = head.isSaveFailing();
+                await head.load((replaced) => {
+                    if (wasFailing) unsaved.push(...timerOf(replaced).finished);
+                    hasLoaded = true;
+                    afterLoad?.();
+                    timerListener?.onLoad(timerOf(head.get()));
+                    publish();
+                });
+            });
+        } catch (error) {
+            view.setState({ status: error instanceof NewerVersionError ? 'newer' : 'unavailable' });
+            if (!(error instanceof NewerVersionError)) report(error, 'open');
+            return;
+        }
+        // Without its head, history knows no height until it is rebuilt. The save reports a failure.
+        const { needsRebuild, indexKey } = head.get().history;
+        if (needsRebuild && indexKey === null)
+            await withRepair(() => undefined).catch(() => undefined);
+        view.setState({ status: 'ready' });
     };
 
-    const load = async () => {
-        if (keeper.isSaveFailing()) strays.push(...keeper.get().timer.finished);
-        await keeper.load();
+    const open = async () => {
+        if (!isCurrent()) await load(tabs.becomeWriter);
     };
 
-    const hasUnfiled = () => {
-        const { timer, history } = keeper.get();
-        return timer.finished.length > 0 || strays.length > 0 || history === null;
+    const edit = async <Result>(job: () => Promise<Result>): Promise<Result> => {
+        await open();
+        if (view.getState().status !== 'ready') throw new Error('The logbook is not open');
+        return job();
+    };
+
+    const hasUnfiled = () => timerOf(head.get()).finished.length > 0 || unsaved.length > 0;
+
+    const fileUnfiled = async () => {
+        if (hasUnfiled()) await file(tools, { sessions: unsaved });
+        unsaved = [];
     };
 
     return {
-        get: keeper.get,
-        change: keeper.change,
-        subscribe: keeper.subscribe,
-        load: () => inOrder(load),
-        takeTurn: () =>
-            inOrder(async () => {
-                await load();
-                turn.take();
-            }),
-        save: async () => {
-            await keeper.save();
-            if (!hasUnfiled()) return;
-            await withRepair(async () => {
-                if (hasUnfiled()) await fileSessions(tools, strays);
-                strays = [];
+        view,
+        connectTimer: (listener) => {
+            timerListener = listener;
+        },
+        open,
+        isWriter: tabs.isWriter,
+        followOtherTab: async (key) => {
+            if (isOfKind(key, 'head') && !tabs.isWriter()) await load();
+        },
+        saveTimer: async (timer, options) => {
+            head.change((current) => ({ ...current, timer }), options);
+            publish();
+            if (!tabs.isWriter()) return;
+            if (hasUnfiled() || head.get().history.needsRebuild) {
+                // If the head does not fit, filing may be what makes room for it.
+                await head.save().catch(() => undefined);
+                await withRepair(fileUnfiled);
+            }
+            await head.save();
+        },
+        filedOn: (day) => {
+            const { today } = head.get().history;
+            return today.day === day ? today : FIRST_HEAD.history.today;
+        },
+        refreshToday: async () => {
+            const { today, lastDay } = head.get().history;
+            const day = localDayOf(clock());
+            // Only travel or a changed clock makes today an earlier day with climbs on it.
+            if (today.day === day || day > (lastDay ?? -Infinity)) return;
+            await ask(async ({ index }) => {
+                const fresh = await todayOf(tools, index);
+                head.change((current) => ({
+                    ...current,
+                    history: { ...current.history, today: fresh },
+                }));
             });
         },
-        merge: (sessions, origin) => withRepair(() => fileSessions(tools, sessions, origin)),
+        recoverUnread: async (sessionsLeftIn) => {
+            if (head.get().setAside.every(({ unreadAt }) => unreadAt === undefined)) return;
+            await withRepair(() => recoverUnread(tools, sessionsLeftIn));
+        },
+
+        sessionsBetween: (from, to) =>
+            ask((snapshot) => queries.sessionsBetween(snapshot, from, to)),
+        newestSessions: (count) => ask((snapshot) => queries.newestSessions(snapshot, count)),
+        allSessions: () => ask(queries.allSessions),
+        finds: () => ask(queries.findsOf),
+        timeAtHeight: (heightM) => ask((snapshot) => queries.timeAtHeight(snapshot, heightM)),
+
+        merge: (sessions, onProgress) =>
+            edit(async () => {
+                const filed = await withRepair(() => file(tools, { sessions, onProgress }));
+                const counts = { added: 0, alreadyHere: 0, staysDeleted: 0, deletedNow: 0 };
+                for (const outcome of filed.outcomes) counts[outcome]++;
+                return { counts, addedMeters: filed.addedMeters };
+            }),
         erase: () =>
-            inOrder(() => {
-                strays = [];
-                return eraseHistory(tools);
+            edit(() =>
+                withRepair(async () => {
+                    unsaved = [];
+                    // An empty index keeps the numbering going, so no key is ever used for two values.
+                    const indexKey = await (
+                        await recordWriter(tools)
+                    )('index', JSON.stringify(EMPTY_INDEX));
+                    await head.commit(
+                        () => ({ ...FIRST_HEAD, history: { ...FIRST_HEAD.history, indexKey } }),
+                        () => timerListener?.onLoad(FIRST_HEAD.timer),
+                    );
+                    await sweep(tools);
+                }),
+            ),
+        dismissDamageNotice: () =>
+            edit(() => {
+                head.change((current) => ({ ...current, hasDamageNotice: false }));
+                publish();
+                return head.save();
             }),
-        read: (query) =>
-            withRepair(async () => {
-                const { index } = await readIndex();
-                const { timer } = keeper.get();
-                return query({
-                    index,
-                    unfiled: unfiledSessionsOf(timer),
-                    runningId: timer.run?.session.id ?? null,
-                    unlistedMeters: timer.historyMeters - listedMetersOf(index),
-                    readRows: reader.readRows,
-                    readSessions: (pages) => readPagedSessions(reader, pages),
-                });
-            }),
-        refreshToday: () =>
-            withRepair(async () => {
-                const known = keeper.get().history;
-                const day = localDayOf(clock());
-                // Only travel or a changed clock makes today an earlier day with climbs on it.
-                if (!known || known.today.day === day || day > (known.lastDay ?? -Infinity)) return;
-                const { index, indexKey } = await readIndex();
-                const history = await summarize(tools, index, indexKey);
-                keeper.change((head) => ({ ...head, history }));
-            }),
-        recoverUnread: () =>
-            inOrder(async () => {
-                for (const { key, unreadAt } of keeper.get().setAside) {
-                    if (unreadAt !== undefined && (await tryRead(store, key)) !== undefined) {
-                        return rebuild();
-                    }
-                }
-            }),
+
+        lastAccount: () => head.get().sync,
+        linkAccount: async (displayName) => {
+            if (head.get().sync?.displayName === displayName) return;
+            await ask(({ index }) =>
+                file(tools, {
+                    // The index alone can queue a whole page, so none is copied.
+                    base: {
+                        ...index,
+                        pages: index.pages.map((page) => ({ ...page, queued: page.count })),
+                    },
+                    change: (current) => ({ ...current, sync: { displayName, cursor: null } }),
+                }),
+            );
+        },
+        unfiled: () => unfiledSessionsOf(timerOf(head.get())),
+        queued: async (limit) => {
+            const { queuedCount, needsRebuild } = head.get().history;
+            if (queuedCount === 0 && !needsRebuild) return [];
+            return ask((snapshot) => queries.queuedSessions(snapshot, limit));
+        },
+        acknowledge: async (sessions) => {
+            await withRepair(() => file(tools, { sessions, origin: 'server' }));
+        },
+        cursor: () => head.get().sync?.cursor ?? null,
+        receive: async (sessions, { from, to }) => {
+            await withRepair(() =>
+                file(tools, {
+                    sessions,
+                    origin: 'server',
+                    change: ({ sync, ...rest }) => ({
+                        ...rest,
+                        sync: sync?.cursor === from ? { ...sync, cursor: to } : sync,
+                    }),
+                }),
+            );
+        },
     };
 };

@@ -2,8 +2,17 @@ import { z } from 'zod';
 
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@src/core/settings';
 
-import { settingKey } from './keys';
 import { type KeyValueStore, parseStored, tryRead } from './keyValueStore';
+
+const settingKey = (name: string): string => `climb.setting.${name}`;
+
+export const isSettingKey = (key: string): boolean => key.startsWith(settingKey(''));
+
+/** A setting is stored only once it has been changed. One that fails to read counts as stored. */
+export const isSettingStored = async (
+    store: KeyValueStore,
+    name: keyof Settings,
+): Promise<boolean> => (await tryRead(store, settingKey(name))) !== null;
 
 // Each setting has its own key, so a bad one falls back alone and saving one touches no other.
 export const readSettings = async (store: KeyValueStore): Promise<Settings> => {

@@ -61,7 +61,7 @@ test('acceptance check 10: Restore brings premium back after a reinstall', async
     await buy(app);
     await expect.poll(() => verifiedAt(app)).toEqual(expect.any(String));
     await app.page.goto('/health');
-    await app.page.evaluate(() => localStorage.clear());
+    await app.clearStorage();
     await app.open();
     await expectTier(app, 'free');
 

@@ -1,4 +1,5 @@
 import { backupAtAltitude } from '../helpers/backupFiles';
+import { fixtureValues } from '../helpers/fixtures';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { minutes } from './support/time';
@@ -22,9 +23,7 @@ const reopenWith = async (app: AppDriver, prefix: string, change: (value: string
         .filter(([key]) => key.startsWith(prefix))
         .map(([key, value]) => [key, change(value)]);
     expect(changed, `values stored under ${prefix}`).not.toEqual([]);
-    await app.page.evaluate((entries) => {
-        for (const [key, value] of entries) localStorage.setItem(key, value);
-    }, changed);
+    await app.readStorage(Object.fromEntries(changed));
     await app.killAndReopen();
 };
 
@@ -55,6 +54,47 @@ test('a failed write is shown, keeps the minutes and is retried within a minute'
 
     await app.killAndReopen();
     await app.expectReadout({ altitude: '7 m', phase: 'Idle' });
+});
+
+test('with minutes unsaved, the browser asks before the tab closes', async ({ app }) => {
+    const wouldAsk = () =>
+        app.page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+    await app.tap('start');
+    expect(await wouldAsk()).toBe(false);
+    const repair = await breakWrites(app);
+    await app.skip(minutes(5));
+    await expect.poll(wouldAsk).toBe(true);
+    await repair();
+    await app.skip(minutes(1));
+    await expect.poll(wouldAsk).toBe(false);
+});
+
+test('a head cut short in mid-climb loses nothing', async ({ app }) => {
+    await app.importBackup(backupAtAltitude(500));
+    await app.tap('start');
+    await app.skip(minutes(12));
+    await reopenWith(app, 'climb.head.1', (text) => text.slice(0, 100));
+    await app.expectReadout({ altitude: '512 m', phase: 'Climbing', countdown: '13:00' });
+});
+
+test('what 1.0.0 stored opens whole in mid-climb, and its history moves to IndexedDB', async ({
+    unopenedApp: app,
+}) => {
+    await app.page.goto('/health');
+    await app.readStorage(Object.fromEntries(fixtureValues('device-v1-long.json')));
+    await app.page.addInitScript(() => {
+        navigator.storage.persist = async () => ((window as any).hasAskedToPersist = true);
+    });
+    await app.page.clock.setSystemTime('2027-01-06T01:00:00+09:00');
+    await app.page.goto('/');
+    await app.expectReadout({ altitude: '7,513 m', phase: 'Climbing', countdown: '12:00' });
+
+    expect((await app.exportBackup()).sessions).toHaveLength(301);
+    expect(await app.page.evaluate(() => Object.keys(localStorage).join())).not.toMatch(
+        /index|page/,
+    );
+    expect(await app.page.evaluate(() => (window as any).hasAskedToPersist)).toBe(true);
+    await expect(app.get('error')).toHaveCount(0);
 });
 
 test('an import that cannot be saved says so, and works when tried again', async ({ app }) => {

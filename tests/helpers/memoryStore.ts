@@ -3,8 +3,15 @@ interface Limits {
     totalChars?: number;
 }
 
-/** AsyncStorage in memory, with a phone's limits and the faults that a test switches on. */
-export const createMemoryStore = (values = new Map<string, string>(), limits: Limits = {}) => {
+/**
+ * AsyncStorage in memory, with a phone's limits and the faults that a test switches on. A
+ * second store of the same process, given as `beside`, dies with it.
+ */
+export const createMemoryStore = (
+    values = new Map<string, string>(),
+    limits: Limits = {},
+    beside?,
+) => {
     const size = () => [...values].reduce((sum, [key, text]) => sum + key.length + text.length, 0);
     const faults = {
         /** The process dies at this write, counting from 0: it and all after it never land. */
@@ -13,9 +20,10 @@ export const createMemoryStore = (values = new Map<string, string>(), limits: Li
         canRead: (_key: string) => Boolean(_key),
     };
     const log = { reads: [] as string[], writes: [] as { key: string; chars: number }[] };
-    const isDead = () => log.writes.length > faults.killAtWrite;
+    const process = beside ?? { log, faults };
+    const isDead = () => process.log.writes.length > process.faults.killAtWrite;
     const survive = async (key: string, chars: number) => {
-        log.writes.push({ key, chars });
+        process.log.writes.push({ key, chars });
         if (isDead()) throw new Error('killed');
     };
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { mergeCopies } from '@src/core/sessions/merge';
 import { encounterIdFor, type Session, SESSION_STATES } from '@src/core/sessions/session';
 
 export const SECOND = 1000;
@@ -48,6 +49,15 @@ export const historyOf = (count: number): Session[] =>
         });
     });
 
+/** What any store should hold after these copies: one merged session per id. */
+export const mergeById = (sessions: readonly Session[]): Map<string, Session> => {
+    const byId = new Map<string, Session>();
+    for (const session of sessions.filter(({ creditedMinutes }) => creditedMinutes > 0)) {
+        byId.set(session.id, mergeCopies(byId.get(session.id) ?? session, session));
+    }
+    return byId;
+};
+
 /** Copies of a few sessions that disagree in every way two devices can. */
 export const copyArbitrary = (sessionCount: number) =>
     fc
@@ -59,12 +69,27 @@ export const copyArbitrary = (sessionCount: number) =>
             daysBack: fc.constantFrom(0, 0, 1, 20, 400),
             minutesMet: fc.subarray([5, 10, 15]),
             kindId: fc.constantFrom('tanuki', 'kind-of-a-newer-version'),
+            subject: fc.option(
+                fc.record({
+                    name: fc.constantFrom(null, 'Maths', '数学 📐', '"\\</b>'),
+                    setAt: fc.constantFrom(T0 - HOUR, T0),
+                }),
+            ),
+            ownOffset: fc.constantFrom(null, null, -480, 0),
         })
-        .map(({ number, daysBack, minutesMet, kindId, ...fields }) => {
+        .map(({ number, daysBack, minutesMet, kindId, subject, ownOffset, ...fields }) => {
             const startedAt = T0 - number * HOUR - daysBack * 24 * HOUR;
             return sessionOf(number, {
                 ...fields,
+                ...(subject && { subject: { ...subject } }),
                 startedAt,
+                stretches: [
+                    {
+                        from: startedAt,
+                        to: startedAt + fields.creditedMinutes * MINUTE,
+                        ...(ownOffset !== null && { utcOffsetMinutes: ownOffset }),
+                    },
+                ],
                 encounters: minutesMet.map((minute) => ({
                     id: encounterIdFor(idOf(number), minute),
                     kindId,

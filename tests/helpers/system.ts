@@ -4,6 +4,7 @@ export const createSystem = () => {
         alerts: new Map<string, { at: number; title: string; body: string }>(),
         stages: [] as any[],
         permission: 'granted',
+        keychain: null as string | null,
         calls: [] as string[],
         /** Decides for each call, counted from 0, whether it throws. */
         fails: (() => false) as (name: string, position: number) => boolean,

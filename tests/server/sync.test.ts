@@ -6,13 +6,20 @@ import fc from 'fast-check';
 
 import { syncAnswerSchema } from '@src/core/api';
 import { dayOf, mondayOf } from '@src/core/calendar';
-import { mergeById } from '@src/core/sessions/merge';
 import { creditedMetersOf, totalOnDay } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
 import { toWireSession } from '@src/core/sessions/wire';
 import { sumOf } from '@src/core/sumOf';
 
-import { copyArbitrary, historyOf, HOUR, idOf, sessionOf, T0 } from '../helpers/sessions';
+import {
+    copyArbitrary,
+    historyOf,
+    HOUR,
+    idOf,
+    mergeById,
+    sessionOf,
+    T0,
+} from '../helpers/sessions';
 import { assertRefused, times, useBackend } from './support/backend';
 
 const climb = (number: number, creditedMinutes = 25) =>

@@ -5,18 +5,19 @@ import { View } from 'react-native';
 import { Card } from '@src/components/ui/Card';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { useAccount, useApp } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
 import { CopyableKey } from './CopyableKey';
-import { dismissNewKey, useNewKey } from './useNewKey';
 
 /** Shows the key of a new account until it is dismissed, and nothing otherwise. */
 export const NewKeyCard = ({ onDismiss }: { onDismiss?: () => void }) => {
     const { t } = useTranslation();
     const styles = useSheet();
     const isFocused = useIsFocused();
-    const key = useNewKey();
+    const { account } = useApp();
+    const key = useAccount((view) => (view.isKeyNew ? view.key : null));
     if (key === null) return null;
 
     return (
@@ -34,7 +35,7 @@ export const NewKeyCard = ({ onDismiss }: { onDismiss?: () => void }) => {
                 testID={isFocused ? 'dismiss-key' : undefined}
                 label={t('account.key.saved')}
                 onPress={() => {
-                    dismissNewKey();
+                    account.confirmKeySaved();
                     onDismiss?.();
                 }}
             />

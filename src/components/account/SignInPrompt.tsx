@@ -9,7 +9,7 @@ import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { KEY_LENGTH } from '@src/core/climberKey';
-import { useAccount } from '@src/state/useAccount';
+import { useAccount } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 
 import { KeyField } from './KeyField';

@@ -1,10 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { normalizeClimberKey } from '@src/core/climberKey';
-import { createAccount, signInWithKey } from '@src/state/accountActions';
-
-import { type AccountProblem, accountProblemOf } from './accountProblem';
-import { presentNewKey } from './useNewKey';
+import { type AccountProblem, accountProblemOf } from '@src/data/account/accountClient';
+import { useApp } from '@src/hooks/useApp';
 
 export type SignInWay = 'create' | 'key';
 
@@ -13,48 +12,53 @@ export interface SignInFailure {
     problem: AccountProblem | 'emptyKey' | 'malformedKey';
 }
 
+interface Attempt {
+    way: SignInWay;
+    typedKey?: string;
+}
+
 interface SwitchQuestion {
     way: SignInWay;
     answer: (isAgreed: boolean) => void;
 }
 
+const failureOf = ({ way, typedKey }: Attempt, error: unknown): SignInFailure => {
+    if (typedKey?.trim() === '') return { way, problem: 'emptyKey' };
+    const isMalformed = typedKey !== undefined && normalizeClimberKey(typedKey) === null;
+    return { way, problem: isMalformed ? 'malformedKey' : accountProblemOf(error) };
+};
+
 export const useSignIn = (onKeyAccepted?: () => void) => {
-    const [running, setRunning] = useState<SignInWay | null>(null);
-    const [failure, setFailure] = useState<SignInFailure | null>(null);
+    const { account } = useApp();
     const [question, setQuestion] = useState<SwitchQuestion | null>(null);
 
-    const askAboutSwitch = (way: SignInWay) =>
-        new Promise<boolean>((answer) => setQuestion({ way, answer })).finally(() =>
-            setQuestion(null),
-        );
-
-    const attempt = async (way: SignInWay, enter: typeof createAccount, onEntered?: () => void) => {
-        if (running !== null) return;
-        setRunning(way);
-        setFailure(null);
-        try {
-            if (await enter(() => askAboutSwitch(way))) onEntered?.();
-        } catch (error) {
-            setFailure({ way, problem: accountProblemOf(error) });
-        }
-        setRunning(null);
-    };
-
-    const submitKey = (typed: string) => {
-        const key = normalizeClimberKey(typed);
-        if (key === null) {
-            setFailure({ way: 'key', problem: typed.trim() === '' ? 'emptyKey' : 'malformedKey' });
-            return;
-        }
-        void attempt('key', (confirmSwitch) => signInWithKey(key, confirmSwitch), onKeyAccepted);
+    const entry = useMutation({
+        mutationFn: ({ way, typedKey }: Attempt) => {
+            const confirmSwitch = () =>
+                new Promise<boolean>((answer) => setQuestion({ way, answer })).finally(() =>
+                    setQuestion(null),
+                );
+            return typedKey === undefined
+                ? account.create(confirmSwitch)
+                : account.signIn(typedKey, confirmSwitch);
+        },
+        onSuccess: (isSignedIn, { way }) => {
+            if (isSignedIn && way === 'key') onKeyAccepted?.();
+        },
+    });
+    // The keyboard's Enter is not disabled with the buttons.
+    const attempt = (next: Attempt) => {
+        if (!entry.isPending) entry.mutate(next);
     };
 
     return {
-        running,
-        failure,
         question,
-        submitKey,
-        create: () => void attempt('create', createAccount, presentNewKey),
-        clearFailure: () => setFailure(null),
+        running: entry.isPending ? entry.variables.way : null,
+        failure: entry.isError ? failureOf(entry.variables, entry.error) : null,
+        create: () => attempt({ way: 'create' }),
+        submitKey: (typedKey: string) => attempt({ way: 'key', typedKey }),
+        clearFailure: () => {
+            if (entry.isError) entry.reset();
+        },
     };
 };

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAreAdsAllowed, useTrackingAnswer } from '@src/state/adsAllowed';
+import { useAreAdsAllowed, useTrackingAnswer } from '@src/hooks/useAds';
 import { space } from '@src/theme/metrics';
 
 import { adSlot } from './adSlot';

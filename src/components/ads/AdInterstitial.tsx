@@ -1,18 +1,19 @@
-import { useAdBreak } from '@src/state/adBreak';
-import { useAreAdsAllowed, useTrackingAnswer } from '@src/state/adsAllowed';
+import { useAreAdsAllowed, useIsAdBreak, useTrackingAnswer } from '@src/hooks/useAds';
+import { useApp } from '@src/hooks/useApp';
 
 import { adSlot } from './adSlot';
 
 export const AdInterstitial = ({ onOpenPurchase }: { onOpenPurchase: () => void }) => {
-    const { isOpen, close } = useAdBreak();
-    const isDue = useAreAdsAllowed() && isOpen;
+    const { news } = useApp();
+    const isAdBreak = useIsAdBreak();
+    const isDue = useAreAdsAllowed() && isAdBreak;
     const isPersonalised = useTrackingAnswer(isDue);
 
     if (!isDue || isPersonalised === null) return null;
     return (
         <adSlot.Interstitial
             isPersonalised={isPersonalised}
-            onClose={close}
+            onClose={news.closeAdBreak}
             onOpenPurchase={onOpenPurchase}
         />
     );

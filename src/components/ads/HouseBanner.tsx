@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import type { AdProps } from '@src/platform/ads.types';
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
 import { AdMark } from './AdMark';
+import type { AdProps } from './adSlot';
 import { PremiumVista } from './PremiumVista';
 
 // The banner stays on screen, so large text must not let it crowd out the content.

@@ -6,11 +6,11 @@ import { Card } from '@src/components/ui/Card';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import type { InterstitialProps } from '@src/platform/ads.types';
 import { space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
 import { AdMark } from './AdMark';
+import type { InterstitialProps } from './adSlot';
 import { Overlay } from './Overlay';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumVista } from './PremiumVista';

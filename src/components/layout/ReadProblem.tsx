@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,7 @@ import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 /** Shows nothing unless this reading of history has failed. */
 export const ReadProblem = ({ query }: { query: UseQueryResult }) => {
     const { t } = useTranslation();
-    if (!query.isError) return null;
+    if (!useIsFocused() || !query.isError) return null;
     return (
         <>
             <ProblemBanner message={t('records.readFailed')} />

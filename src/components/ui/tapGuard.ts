@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect, useRef } from 'react';
-import { AppState, type GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 /** How long a tap is still taken to be aimed at what was there before. */
 const GUARD_MS = 400;
@@ -20,9 +20,9 @@ interface Tap {
 /** The user's last act: an accepted tap, or bringing the app to the front. */
 let lastAct: { at: number; tap?: Tap } = { at: -Infinity };
 
-AppState.addEventListener('change', (state) => {
-    if (state === 'active') lastAct = { at: Date.now() };
-});
+export const noteReturnToFront = (): void => {
+    lastAct = { at: Date.now() };
+};
 
 const isWithin = (duration: number, since: number): boolean => {
     const elapsed = Date.now() - since;

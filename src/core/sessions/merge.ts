@@ -1,4 +1,11 @@
-import { type Encounter, MAX_ENCOUNTERS, type Session, SESSION_STATES } from './session';
+import {
+    type Encounter,
+    MAX_ENCOUNTERS,
+    type NoOtherField,
+    type Session,
+    SESSION_STATES,
+    type Subject,
+} from './session';
 
 type SortKey = readonly (number | string)[];
 
@@ -11,17 +18,35 @@ const compareKeys = (left: SortKey, right: SortKey): number => {
     return left.length - right.length;
 };
 
-// The earlier start wins a tie because a clock set back moves a running session earlier.
-const precedenceOf = (session: Session): SortKey => [
-    -session.creditedMinutes,
-    -SESSION_STATES.indexOf(session.state),
-    session.startedAt,
-    session.endedAt ?? Infinity,
-    session.utcOffsetMinutes,
-    session.plannedMinutes,
-    session.backgroundMinutesCredited,
-    ...session.stretches.flatMap(({ from, to }) => [from, to]),
-];
+/** A session's fields by how they merge. Those of the climb itself come whole from one copy. */
+const partsOf = (session: Session) => {
+    const { id, creditedMinutes, state, startedAt, endedAt, utcOffsetMinutes, ...more } = session;
+    const { plannedMinutes, backgroundMinutesCredited, stretches, ...rest } = more;
+    const { deleted, subject, encounters, ...unhandled } = rest;
+    // The earlier start wins a tie because a clock set back moves a running session earlier.
+    const precedence: SortKey = [
+        -creditedMinutes,
+        -SESSION_STATES.indexOf(state),
+        startedAt,
+        endedAt ?? Infinity,
+        utcOffsetMinutes,
+        plannedMinutes,
+        backgroundMinutesCredited,
+        ...stretches.flatMap(({ from, to }) => [from, to]),
+        // Ends the times, so that the shorter list of them sorts first.
+        -Infinity,
+        // Version 1.0.0 drops a stretch's offset, so a copy that has it wins.
+        ...stretches.map((stretch) => stretch.utcOffsetMinutes ?? Infinity),
+    ];
+    return { id, precedence, deleted, subject, encounters, ...(unhandled satisfies NoOtherField) };
+};
+
+/** The later edit sorts last, and a copy with no subject first. */
+const compareSubjects = (left?: Subject, right?: Subject): number =>
+    compareKeys(
+        left ? [left.setAt, left.name ?? ''] : [],
+        right ? [right.setAt, right.name ?? ''] : [],
+    );
 
 const compareEncounters = (left: Encounter, right: Encounter): number =>
     compareKeys(
@@ -38,26 +63,27 @@ const uniteEncounters = (encounters: Encounter[]): Encounter[] => {
 };
 
 /** Joins two copies of one session. Repeating it, or doing it in another order, changes nothing. */
-export const mergeCopies = (left: Session, right: Session): Session => ({
-    ...(compareKeys(precedenceOf(left), precedenceOf(right)) <= 0 ? left : right),
-    deleted: left.deleted || right.deleted,
-    encounters: uniteEncounters([...left.encounters, ...right.encounters]),
-});
+export const mergeCopies = (left: Session, right: Session): Session => {
+    const [one, other] = [partsOf(left), partsOf(right)];
+    const subject = compareSubjects(one.subject, other.subject) >= 0 ? one.subject : other.subject;
+    return {
+        ...(compareKeys(one.precedence, other.precedence) <= 0 ? left : right),
+        deleted: one.deleted || other.deleted,
+        ...(subject && { subject }),
+        encounters: uniteEncounters([...one.encounters, ...other.encounters]),
+    };
+};
 
-export const isSameCopy = (left: Session, right: Session): boolean =>
-    left.deleted === right.deleted &&
-    compareKeys(precedenceOf(left), precedenceOf(right)) === 0 &&
-    left.encounters.length === right.encounters.length &&
-    left.encounters.every((encounter) =>
-        right.encounters.some((other) => compareEncounters(encounter, other) === 0),
+export const isSameCopy = (left: Session, right: Session): boolean => {
+    const [one, other] = [partsOf(left), partsOf(right)];
+    return (
+        one.id === other.id &&
+        one.deleted === other.deleted &&
+        compareKeys(one.precedence, other.precedence) === 0 &&
+        compareSubjects(one.subject, other.subject) === 0 &&
+        one.encounters.length === other.encounters.length &&
+        one.encounters.every((encounter) =>
+            other.encounters.some((met) => compareEncounters(encounter, met) === 0),
+        )
     );
-
-/** One merged copy per id. A session with no full minute leaves no record. */
-export const mergeById = (sessions: readonly Session[]): Map<string, Session> => {
-    const byId = new Map<string, Session>();
-    for (const session of sessions) {
-        if (session.creditedMinutes === 0) continue;
-        byId.set(session.id, mergeCopies(byId.get(session.id) ?? session, session));
-    }
-    return byId;
 };

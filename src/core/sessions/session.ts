@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const MAX_SESSION_MINUTES = 50;
 export const MAX_STRETCHES = 200;
 export const MAX_ENCOUNTERS = 50;
+export const MAX_SUBJECT_LENGTH = 30;
 
 /** From least to most finished. Stored rows hold the position, so new states go last. */
 export const SESSION_STATES = ['climbing', 'paused', 'resting', 'stopped', 'done'] as const;
@@ -13,7 +14,19 @@ const LATEST_TIME = Date.UTC(9999, 0, 1);
 export const timeSchema = z.int().min(EARLIEST_TIME).max(LATEST_TIME);
 
 const idSchema = z.guid().toLowerCase();
+const offsetSchema = z.int().min(-1080).max(1080);
 const minutesSchema = z.int().min(0).max(MAX_SESSION_MINUTES);
+
+// Counted in code points. PostgreSQL cannot store a NUL or half of a surrogate pair.
+const SUBJECT_NAME = new RegExp(`^[^\\0-\\x1f\\ud800-\\udfff]{0,${MAX_SUBJECT_LENGTH}}$`, 'u');
+
+/** Null, as is a blank name, where the subject has been cleared. */
+const subjectNameSchema = z
+    .string()
+    .trim()
+    .regex(SUBJECT_NAME, `A subject is one line of at most ${MAX_SUBJECT_LENGTH} characters`)
+    .nullable()
+    .transform((name) => (name === '' ? null : name));
 
 /** One set of rules for storage, backup and API, which differ only in how they spell a time. */
 export const sessionSchemaWith = <Spelling>(time: z.ZodType<number, Spelling>) =>
@@ -23,12 +36,18 @@ export const sessionSchemaWith = <Spelling>(time: z.ZodType<number, Spelling>) =
             state: z.enum(SESSION_STATES),
             startedAt: time,
             endedAt: time.nullable(),
-            utcOffsetMinutes: z.int().min(-1080).max(1080),
+            utcOffsetMinutes: offsetSchema,
             plannedMinutes: minutesSchema.min(1),
             creditedMinutes: minutesSchema,
             backgroundMinutesCredited: minutesSchema,
             deleted: z.boolean(),
-            stretches: z.array(z.object({ from: time, to: time })).max(MAX_STRETCHES),
+            subject: z.object({ name: subjectNameSchema, setAt: time }).optional(),
+            /** A stretch has an offset of its own only if it was climbed in another zone. */
+            stretches: z
+                .array(
+                    z.object({ from: time, to: time, utcOffsetMinutes: offsetSchema.optional() }),
+                )
+                .max(MAX_STRETCHES),
             encounters: z
                 .array(
                     z.object({
@@ -65,7 +84,11 @@ export const sessionSchema = sessionSchemaWith(timeSchema);
 
 export type Session = z.infer<typeof sessionSchema>;
 export type Stretch = Session['stretches'][number];
+export type Subject = NonNullable<Session['subject']>;
 export type Encounter = Session['encounters'][number];
+
+/** What is left once code has taken each field that it handles. A new field then fails to compile. */
+export type NoOtherField = Record<string, never>;
 
 /** Derived, not random, so that every copy of a session names its encounters alike. */
 export const encounterIdFor = (sessionId: string, minute: number): string => {

@@ -31,7 +31,7 @@ export const beginRun = (climb: NewClimb, now: number): Run => ({
 
 export const extendLastStretch = (stretches: Stretch[], to: number): Stretch[] =>
     stretches.map((stretch, position) =>
-        position === stretches.length - 1 ? { from: stretch.from, to } : stretch,
+        position === stretches.length - 1 ? { ...stretch, to } : stretch,
     );
 
 export const pauseRun = (run: Run): Run => ({
@@ -48,10 +48,10 @@ export const pauseRun = (run: Run): Run => ({
 const withRoomForOneMore = (stretches: Stretch[]): Stretch[] => {
     const [first, second, ...rest] = stretches;
     if (stretches.length < MAX_STRETCHES || !first || !second) return stretches;
-    return [{ from: second.from - (first.to - first.from), to: second.to }, ...rest];
+    return [{ ...second, from: second.from - (first.to - first.from) }, ...rest];
 };
 
-export const resumeRun = (run: Run): Run => ({
+export const resumeRun = (run: Run, utcOffsetMinutes: number): Run => ({
     ...run,
     phaseEndsAt: run.seenAt + msLeftOf(run),
     session: {
@@ -59,7 +59,11 @@ export const resumeRun = (run: Run): Run => ({
         state: 'climbing',
         stretches: [
             ...withRoomForOneMore(run.session.stretches),
-            { from: run.seenAt, to: run.seenAt },
+            {
+                from: run.seenAt,
+                to: run.seenAt,
+                ...(utcOffsetMinutes !== run.session.utcOffsetMinutes && { utcOffsetMinutes }),
+            },
         ],
     },
 });
@@ -75,9 +79,10 @@ export const shiftRun = (run: Run, byMs: number): Run => {
             ...session,
             startedAt: session.startedAt + byMs,
             endedAt: session.endedAt === null ? null : session.endedAt + byMs,
-            stretches: session.stretches.map(({ from, to }) => ({
-                from: from + byMs,
-                to: to + byMs,
+            stretches: session.stretches.map((stretch) => ({
+                ...stretch,
+                from: stretch.from + byMs,
+                to: stretch.to + byMs,
             })),
             encounters: session.encounters.map((met) => ({ ...met, metAt: met.metAt + byMs })),
         },

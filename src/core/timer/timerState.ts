@@ -31,14 +31,15 @@ export const timerStateSchema = z.object({
     historyMeters: z.int().min(0),
     /** What has happened since the app left the front; null while it is in front. */
     away: gainsSchema.nullable(),
-    /** The alert whose "Start next climb" was last obeyed, because a phone may deliver it again. */
+    /** Gains that the student has yet to see. */
+    news: z.array(gainsSchema),
+    /** The alert whose "Start next climb" was last carried out, because a phone may deliver it again. */
     answeredAlertKey: z.string().nullable(),
 });
 
 export type Run = z.infer<typeof runSchema>;
 /** What a span of climbing brought. */
 export type Gains = z.infer<typeof gainsSchema>;
-export type AwaySummary = Gains;
 export type TimerState = z.infer<typeof timerStateSchema>;
 
 export const NO_GAINS: Gains = { meters: 0, climbEndedAt: null, kindIds: [], milestoneIds: [] };
@@ -48,5 +49,6 @@ export const TRAILHEAD: TimerState = {
     finished: [],
     historyMeters: 0,
     away: null,
+    news: [],
     answeredAlertKey: null,
 };

@@ -1,6 +1,8 @@
+import type { Session } from '../sessions/session';
 import { type PlannedAlert, plannedAlerts, SIGNAL_WITHIN_MS } from './alerts';
 import { catchUp } from './catchUp';
-import { deadlineOf, isRunning, phaseOf } from './readout';
+import { adoptCopy, type Filed, markFiled } from './history';
+import { altitudeOf, deadlineOf, isRunning, phaseOf } from './readout';
 import { beginRun, endRun, type NewClimb, pauseRun, resumeRun } from './run';
 import { type Gains, NO_GAINS, type TimerState } from './timerState';
 
@@ -14,10 +16,14 @@ export type TimerCommand =
     | { type: 'leave' }
     | { type: 'return' }
     /** The app was not running, so all time since the last save was time away. */
-    | { type: 'launch' };
+    | { type: 'launch' }
+    /** History has changed, by taking over finished sessions or by sessions from elsewhere. */
+    | { type: 'filed'; filed: Filed }
+    | { type: 'adoptCopy'; copy: Session };
 
 export type TimerEffect =
-    | { type: 'save' }
+    /** `isProgressOnly`: the last save would come to the same state by catching up. */
+    | { type: 'save'; isProgressOnly: boolean }
     /** The pending alerts and the lock screen no longer match the timer. */
     | { type: 'matchSignals' }
     /** A climb or a rest ran out with the app in front, where its alert is not shown. */
@@ -37,7 +43,7 @@ const LONGEST_TICK_MS = 5000;
 const markAway = (timer: TimerState): TimerState =>
     timer.run === null || timer.away !== null ? timer : { ...timer, away: NO_GAINS };
 
-const obey = (timer: TimerState, command: TimerCommand, now: number): TimerState => {
+const applyCommand = (timer: TimerState, command: TimerCommand, now: number): TimerState => {
     const { run } = timer;
     const phase = phaseOf(timer);
     switch (command.type) {
@@ -46,19 +52,24 @@ const obey = (timer: TimerState, command: TimerCommand, now: number): TimerState
             return timer;
         case 'start':
             if (phase === 'climbing') return timer;
-            if (run && phase === 'paused') return { ...timer, run: resumeRun(run) };
+            if (run && phase === 'paused')
+                return { ...timer, run: resumeRun(run, command.climb.utcOffsetMinutes) };
             return { ...endRun(timer), run: beginRun(command.climb, now) };
         case 'startFromAlert': {
             if (command.alertKey === timer.answeredAlertKey) return timer;
             const answered = { ...timer, answeredAlertKey: command.alertKey };
             return phase === 'paused'
                 ? answered
-                : obey(answered, { ...command, type: 'start' }, now);
+                : applyCommand(answered, { ...command, type: 'start' }, now);
         }
         case 'pause':
             return run && phase === 'climbing' ? { ...timer, run: pauseRun(run) } : timer;
         case 'stop':
             return endRun(timer);
+        case 'filed':
+            return markFiled(timer, command.filed);
+        case 'adoptCopy':
+            return adoptCopy(timer, command.copy);
         case 'leave':
             return markAway(timer);
         case 'return':
@@ -72,23 +83,25 @@ export const transition = (before: TimerState, command: TimerCommand, now: numbe
         command.type === 'launch' ? markAway(before) : before,
         now,
     );
-    const timer = obey(current, command, now);
+    const timer = applyCommand(current, command, now);
     const effects: TimerEffect[] = [];
-
-    // A tick inside a minute changes only the clock reading, which is not worth a write.
-    if (timer !== current || current.run?.session !== before.run?.session) {
-        effects.push({ type: 'save' });
-    }
 
     const isInFront = current.away === null;
     const hasRunOut = phaseOf(current) !== phaseOf(before);
     const gapMs = now - (before.run?.seenAt ?? now);
+
+    // A tick inside a minute changes only the clock reading, which is not worth a write.
+    if (timer !== current || current.run?.session !== before.run?.session) {
+        effects.push({ type: 'save', isProgressOnly: timer === current && gapMs >= 0 });
+    }
+
     // iOS counts down to an alert and ignores the clock, so a jump either way moves it.
     const hasClockJumped = gapMs < 0 || (isInFront && isRunning(before) && gapMs > LONGEST_TICK_MS);
     const hasArrived = command.type === 'launch' || command.type === 'return';
     const hasNewPlan =
         deadlineOf(timer) !== deadlineOf(current) ||
-        timer.run?.session.id !== current.run?.session.id;
+        timer.run?.session.id !== current.run?.session.id ||
+        (timer.run !== null && altitudeOf(timer) !== altitudeOf(current));
     // A deadline that passes while away is left alone: its alert is about to ring.
     if (hasClockJumped || hasArrived || hasNewPlan || (isInFront && hasRunOut)) {
         effects.push({ type: 'matchSignals' });
@@ -108,3 +121,7 @@ export const transition = (before: TimerState, command: TimerCommand, now: numbe
     }
     return { timer, effects };
 };
+
+/** The sessions of a timer that nothing runs any more. Its climb went on until `endedAt`. */
+export const sessionsLeftIn = (timer: TimerState, endedAt: number): Session[] =>
+    endRun(catchUp(markAway(timer), endedAt).timer).finished;

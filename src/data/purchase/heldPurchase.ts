@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
-import { entitlementSchema, storePurchaseSchema } from '@src/core/purchase';
-import { deviceStore } from '@src/storage/deviceStorage';
-import { parseStored, tryRead } from '@src/storage/keyValueStore';
+import {
+    type Entitlement,
+    entitlementSchema,
+    storePurchaseSchema,
+    type StoreReceipt,
+} from '@src/core/purchase';
+import { type KeyValueStore, parseStored, tryRead } from '@src/storage/keyValueStore';
+
+import { ApiError, type ApiRequest } from '../api/apiRequest';
 
 /** Not under `climb.`: it belongs to the store account, so deleting the app's account keeps it. */
 export const HELD_PURCHASE_KEY = 'purchase.entitlement';
@@ -12,8 +18,29 @@ const heldPurchaseSchema = z.object({ ...entitlementSchema.shape, ...storePurcha
 
 export type HeldPurchase = z.infer<typeof heldPurchaseSchema>;
 
-export const readHeldPurchase = async (): Promise<HeldPurchase | undefined> =>
-    parseStored(await tryRead(deviceStore, HELD_PURCHASE_KEY), heldPurchaseSchema);
+export const readHeldPurchase = async (store: KeyValueStore): Promise<HeldPurchase | undefined> =>
+    parseStored(await tryRead(store, HELD_PURCHASE_KEY), heldPurchaseSchema);
 
-export const writeHeldPurchase = (held: HeldPurchase): Promise<void> =>
-    deviceStore.setItem(HELD_PURCHASE_KEY, JSON.stringify(held));
+export const writeHeldPurchase = (store: KeyValueStore, held: HeldPurchase): Promise<void> =>
+    store.setItem(HELD_PURCHASE_KEY, JSON.stringify(held));
+
+type Verdict = Pick<Entitlement, 'premium' | 'verifiedAt'>;
+
+/** Null when the server gave no verdict: it is out of reach, or cannot check this store. */
+export const verifyReceipt = async (
+    request: ApiRequest,
+    { store, receipt }: StoreReceipt,
+): Promise<Verdict | null> => {
+    try {
+        const { premium, verifiedAt } = await request({
+            method: 'POST',
+            path: '/purchase/verify',
+            body: { store, receipt },
+            answer: entitlementSchema,
+        });
+        return premium ? { premium, verifiedAt } : null;
+    } catch (error) {
+        const isInvalid = error instanceof ApiError && error.status === 422;
+        return isInvalid ? { premium: false, verifiedAt: null } : null;
+    }
+};

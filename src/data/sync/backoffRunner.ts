@@ -7,7 +7,7 @@ const LONGEST_DELAY_MS = 300_000;
  */
 export const createBackoffRunner = (
     job: () => Promise<void>,
-    onFailure: (error: unknown, isFirstInARow: boolean) => void,
+    onFailure: (error: unknown) => void,
 ): (() => Promise<void>) => {
     let running: Promise<void> | undefined;
     let isWanted = false;
@@ -22,9 +22,9 @@ export const createBackoffRunner = (
                 await job();
                 failures = 0;
             } catch (error) {
-                const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures);
+                const delay = Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures++);
                 retry = setTimeout(() => void run(), delay * (0.5 + Math.random() / 2));
-                onFailure(error, failures++ === 0);
+                onFailure(error);
             }
         }
         running = undefined;

@@ -12,7 +12,7 @@ const countDownInTitle = (stages: readonly WordedStage[]): void => {
     const now = Date.now();
     const stage = stageAt(stages, now);
     if (!stage) {
-        document.title = i18n.t('common.appName');
+        document.title = i18n.t('ui.appName');
         return;
     }
     const msLeft = stage.endsAt === null ? stage.lengthMs : stage.endsAt - now;

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAlertStanding } from '@src/components/hooks/useAlertStanding';
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { StorageProblem } from '@src/components/layout/StorageProblem';
 import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
 import { Notice } from '@src/components/ui/Notice';
 import { isRunning, phaseOf } from '@src/core/timer/readout';
-import { useScreenAwake } from '@src/platform/keepAwake';
-import { askForAlerts } from '@src/state/useAlertPermission';
-import { usePreferences } from '@src/state/usePreferences';
+import { useAlerts } from '@src/hooks/useAlerts';
+import { useSettings } from '@src/hooks/useApp';
+import { useIsWatched, useTimer } from '@src/hooks/useTimer';
+import { useScreenAwake } from '@src/platform/device/keepAwake';
 import { centredColumn, space } from '@src/theme/metrics';
 import { vistaAt } from '@src/theme/vista';
 
@@ -28,8 +27,8 @@ import { MilestoneBanner } from './components/MilestoneBanner';
 import { NextMilestoneLine } from './components/NextMilestoneLine';
 import { NoticeSlot } from './components/NoticeSlot';
 import { TodayLine } from './components/TodayLine';
+import { useSceneryMeters } from './ground';
 import { useClimbSizes } from './hooks/useClimbSizes';
-import { useSceneryMeters } from './hooks/useSceneryMeters';
 
 /**
  * Three bands: sky, scenery and ground. Text sits only on the first and last, which are dark at
@@ -38,15 +37,16 @@ import { useSceneryMeters } from './hooks/useSceneryMeters';
 export const ClimbScreen = () => {
     const { t } = useTranslation();
     const isFocused = useIsFocused();
+    const isWatched = useIsWatched();
     const { top } = useSafeAreaInsets();
     const { gap } = useClimbSizes();
-    const phase = useClimbValue(({ timer }) => phaseOf(timer));
-    const isTicking = useClimbValue(({ timer }) => isRunning(timer));
-    const shouldKeepAwake = usePreferences((state) => state.settings.shouldKeepAwake);
-    const alerts = useAlertStanding();
+    const phase = useTimer(({ timer }) => phaseOf(timer));
+    const isTicking = useTimer(({ timer }) => isRunning(timer));
+    const shouldKeepAwake = useSettings((state) => state.shouldKeepAwake);
+    const { standing: alerts, ask } = useAlerts();
     const [hasAskedForHelp, setHasAskedForHelp] = useState(false);
 
-    useScreenAwake(isTicking && isFocused && shouldKeepAwake);
+    useScreenAwake(isTicking && isWatched && shouldKeepAwake);
 
     const sceneryMeters = useSceneryMeters();
     const { tints } = vistaAt(sceneryMeters);
@@ -66,7 +66,7 @@ export const ClimbScreen = () => {
                         <Dial phase={phase} />
                         <TodayLine />
                         {(alerts === 'askable' || alerts === 'blocked') && (
-                            <AlertsLink onPress={() => void askForAlerts()} />
+                            <AlertsLink onPress={ask} />
                         )}
                         {alerts === 'blockedInBrowser' && (
                             <AlertsLink onPress={() => setHasAskedForHelp(true)} />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useAltitude } from '@src/components/hooks/useAltitude';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { FREE_GEAR_LIMIT_M, GEAR, gearStanding } from '@src/core/catalogue/gear';
 import { formatHeight } from '@src/core/guide/heightText';
-import { useEntitlement } from '@src/state/useEntitlement';
+import { useEntitlement } from '@src/hooks/useApp';
+import { useAltitude } from '@src/hooks/useTimer';
 
 import { GearRow } from './components/GearRow';
 

@@ -5,16 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AdBanner } from '@src/components/ads/AdBanner';
-import { useAltitude } from '@src/components/hooks/useAltitude';
-import { FindsProblem } from '@src/components/layout/FindsProblem';
+import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { ChoicePills } from '@src/components/ui/ChoicePills';
 import { KINDS } from '@src/core/catalogue/kinds';
 import type { Milestone } from '@src/core/catalogue/milestones';
 import { GUIDE_FILTERS, passesFilter } from '@src/core/guide/layout';
 import { altitudeOf } from '@src/core/timer/readout';
-import { useFinds } from '@src/data/history/useFinds';
-import { useClimbStore } from '@src/state/useClimbStore';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useApp } from '@src/hooks/useApp';
+import { useHistory } from '@src/hooks/useHistory';
+import { useAltitude } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
 
 import { CrossSection, type Sight } from './components/CrossSection';
@@ -24,8 +25,9 @@ import { Standing } from './components/Standing';
 export const GuideScreen = () => {
     const { t } = useTranslation();
     const navigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+    const { engine } = useApp();
     const altitudeM = useAltitude();
-    const finds = useFinds();
+    const finds = useHistory(historyQueries.finds());
     const [sight, setSight] = useState<Sight>({ filter: 'all', nearM: altitudeM });
     const [milestone, setMilestone] = useState<Milestone>();
 
@@ -33,10 +35,10 @@ export const GuideScreen = () => {
     useEffect(
         () =>
             navigation.addListener('tabPress', () => {
-                const nearM = altitudeOf(useClimbStore.getState().timer);
+                const nearM = altitudeOf(engine.view.getState().timer);
                 setSight(({ filter }) => ({ filter, nearM }));
             }),
-        [navigation],
+        [navigation, engine],
     );
 
     const countOf = (kindId: string) => finds.data?.get(kindId)?.count ?? 0;
@@ -68,7 +70,7 @@ export const GuideScreen = () => {
                         nameOf={(filter) => t(`guide.filters.${filter}`)}
                         onChoose={(filter) => setSight({ filter, nearM: altitudeM })}
                     />
-                    {finds.isError && <FindsProblem onRetry={finds.refetch} />}
+                    <ReadProblem query={finds} />
                 </View>
                 <CrossSection
                     sight={sight}

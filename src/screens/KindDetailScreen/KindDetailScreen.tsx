@@ -2,15 +2,16 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useBandText } from '@src/components/hooks/useBandText';
-import { FindsProblem } from '@src/components/layout/FindsProblem';
+import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { type Kind, kindById, type KindId } from '@src/core/catalogue/kinds';
 import { formatCount } from '@src/core/format';
-import { useFinds } from '@src/data/history/useFinds';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useBandText } from '@src/hooks/useBandText';
+import { useHistory } from '@src/hooks/useHistory';
 import { formatDate } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
@@ -72,11 +73,11 @@ const Entry = ({ kind, find }: EntryProps) => {
 export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: KindId }>) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const finds = useFinds();
+    const finds = useHistory(historyQueries.finds());
     const kind = kindById(route.params.kindId);
     return (
         <ScreenFrame title={t('guide.tab')} onBack={() => navigation.goBack()}>
-            {finds.isError && <FindsProblem onRetry={finds.refetch} />}
+            <ReadProblem query={finds} />
             {kind && finds.data && <Entry kind={kind} find={finds.data.get(kind.id)} />}
         </ScreenFrame>
     );

@@ -8,8 +8,8 @@ import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { askForAlerts, useAlertPermission } from '@src/state/useAlertPermission';
-import { changeSetting } from '@src/state/usePreferences';
+import { useAlerts } from '@src/hooks/useAlerts';
+import { useApp } from '@src/hooks/useApp';
 import { centredColumn, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
@@ -21,21 +21,22 @@ const PANELS = [
     { name: 'alerts', meters: 13000, Drawing: AlertsDrawing },
 ] as const;
 
-const finish = () => changeSetting('hasOnboarded', true);
-
 export const OnboardingScreen = () => {
     const { t } = useTranslation();
     const styles = useSheet();
     const { top, bottom } = useSafeAreaInsets();
-    const permission = useAlertPermission((state) => state.permission);
+    const { settings } = useApp();
+    const { standing, ask } = useAlerts();
     const [step, setStep] = useState(0);
     const { name, meters, Drawing } = PANELS[step] ?? PANELS[0];
     const isLast = step === PANELS.length - 1;
-    const willAsk = isLast && (permission === 'askable' || permission === null);
+    const willAsk =
+        isLast && (standing === 'askable' || standing === 'unknown' || standing === null);
 
+    const finish = () => settings.change('hasOnboarded', true);
     const advance = () => {
         // The answer may never come, and the timer works without it.
-        if (willAsk) void askForAlerts();
+        if (willAsk) ask();
         if (isLast) finish();
         else setStep(step + 1);
     };

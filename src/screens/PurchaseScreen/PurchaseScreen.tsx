@@ -8,8 +8,7 @@ import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { Card } from '@src/components/ui/Card';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { billing } from '@src/platform/billing';
-import { useEntitlement } from '@src/state/useEntitlement';
+import { useApp, useEntitlement } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 
 import { OutcomeNotice } from './components/OutcomeNotice';
@@ -21,12 +20,13 @@ const HEIGHT_FOR_PICTURE = 700;
 
 export const PurchaseScreen = () => {
     const { t } = useTranslation();
+    const { storeName } = useApp().purchases;
     const navigation = useNavigation();
     const { height, fontScale } = useWindowDimensions();
     const isPremium = useEntitlement((state) => state.isPremium);
     const { pending, outcome, send } = useStoreRequest();
-    const isTestStore = billing?.store === 'test';
-    const isDisabled = billing === null || pending !== undefined;
+    const isTestStore = storeName === 'test';
+    const isDisabled = storeName === null || pending !== undefined;
 
     return (
         <ScreenFrame title={t('purchase.title')} onBack={() => navigation.goBack()}>

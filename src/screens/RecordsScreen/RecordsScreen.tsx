@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,12 +9,12 @@ import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import type { Session } from '@src/core/sessions/session';
-import { deleteSession } from '@src/state/deleteSession';
+import { useDeleteSession } from '@src/hooks/useHistory';
+import { useToday } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
 
 import { ClimbList } from './components/ClimbList';
 import { startText } from './dayText';
-import { useToday } from './hooks/useToday';
 
 export const RecordsScreen = () => {
     const { t } = useTranslation();
@@ -23,7 +22,7 @@ export const RecordsScreen = () => {
     const isFocused = useIsFocused();
     const today = useToday();
     const [toDelete, setToDelete] = useState<Session | null>(null);
-    const deletion = useMutation({ mutationFn: deleteSession, onSettled: () => setToDelete(null) });
+    const deletion = useDeleteSession();
 
     return (
         <ScreenFrame
@@ -58,7 +57,9 @@ export const RecordsScreen = () => {
                     confirmLabel={t('records.delete.confirm')}
                     isDestructive
                     isBusy={deletion.isPending}
-                    onConfirm={() => deletion.mutate(toDelete)}
+                    onConfirm={() =>
+                        deletion.mutate(toDelete, { onSettled: () => setToDelete(null) })
+                    }
                     onCancel={() => setToDelete(null)}
                 />
             )}

@@ -5,7 +5,7 @@ import { KeyboardRoom } from '@src/components/account/KeyboardRoom';
 import { SignInPrompt } from '@src/components/account/SignInPrompt';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { useAccount } from '@src/state/useAccount';
+import { useAccount } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 
 import { NightRidge } from './components/NightRidge';

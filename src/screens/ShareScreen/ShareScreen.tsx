@@ -10,10 +10,10 @@ import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import type { KindId } from '@src/core/catalogue/kinds';
 import { mostMetOf } from '@src/core/records/mostMet';
-import { altitudeOf } from '@src/core/timer/readout';
-import { useFinds } from '@src/data/history/useFinds';
-import { shareImageOf } from '@src/platform/shareImage';
-import { useClimbStore } from '@src/state/useClimbStore';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useHistory } from '@src/hooks/useHistory';
+import { useAltitude } from '@src/hooks/useTimer';
+import { shareImageOf } from '@src/platform/files/shareImage';
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
@@ -26,8 +26,8 @@ export const ShareScreen = () => {
     const styles = useSheet();
     const navigation = useNavigation();
     const room = Math.min(useWindowDimensions().width - 2 * space.l, WIDEST_CARD);
-    const altitudeM = useClimbStore(({ timer }) => altitudeOf(timer));
-    const finds = useFinds();
+    const altitudeM = useAltitude();
+    const finds = useHistory(historyQueries.finds());
     const mostMet = finds.data && mostMetOf(finds.data);
 
     const card = useRef<ViewInstance>(null);

@@ -6,7 +6,7 @@ import { NewKeyCard } from '@src/components/account/NewKeyCard';
 import { SignInPrompt } from '@src/components/account/SignInPrompt';
 import { EmptyState } from '@src/components/layout/EmptyState';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
-import { useAccount } from '@src/state/useAccount';
+import { useAccount } from '@src/hooks/useApp';
 
 export const SignInScreen = () => {
     const { t } = useTranslation();

@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AlertHindrance, AlertPermission, Notifier } from '@src/platform/notifier.types';
+import type {
+    AlertHindrance,
+    AlertPermission,
+    Notifier,
+} from '@src/platform/alerts/notifier.types';
 
 export interface AlertStanding {
     /** Null until the system has been asked, `unknown` if it did not answer. */

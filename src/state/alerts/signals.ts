@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SECOND_MS } from '@src/core/calendar';
-import { createSerialQueue } from '@src/core/serialQueue';
+import { createSerialQueue } from '@src/core/scheduling';
 import {
     ALERT_KINDS,
     type AlertKind,
@@ -10,9 +10,9 @@ import {
 } from '@src/core/timer/alerts';
 import { statusOf } from '@src/core/timer/status';
 import type { TimerState } from '@src/core/timer/timerState';
-import type { Haptics } from '@src/platform/haptics';
+import type { Haptics } from '@src/platform/alerts/haptics';
+import type { Notifier } from '@src/platform/alerts/notifier.types';
 import type { LockScreen } from '@src/platform/lockScreen/lockScreen.types';
-import type { Notifier } from '@src/platform/notifier.types';
 
 import { wordAlert, wordStage, wordTestAlert } from './wording';
 

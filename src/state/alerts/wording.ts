@@ -5,8 +5,8 @@ import type { PlannedAlert } from '@src/core/timer/alerts';
 import type { StatusStage } from '@src/core/timer/status';
 import { i18n } from '@src/i18n';
 import { formatTime } from '@src/i18n/dates';
+import type { AlertText } from '@src/platform/alerts/notifier.types';
 import type { WordedStage } from '@src/platform/lockScreen/lockScreen.types';
-import type { AlertText } from '@src/platform/notifier.types';
 
 const bodyOf = (alert: PlannedAlert): string => {
     if (alert.kind === 'rest-end') return i18n.t('alerts.rest-end.body');

@@ -3,21 +3,26 @@ import { z } from 'zod';
 import type { Day } from '@src/core/calendar';
 import { sumOf } from '@src/core/sumOf';
 
+import { gapSchema } from './gaps';
 import { type PageEntry, pageEntrySchema } from './page';
 
+/** All but the gaps and the queue is derived, so an index of another shape is simply rebuilt. */
 export const historyIndexSchema = z.object({
     /** In order of start time. */
     pages: z.array(pageEntrySchema),
     /** The entries of a `Finds`, so that the guide reads no page. */
     finds: z.array(z.tuple([z.string(), z.object({ count: z.int(), firstMetAt: z.int() })])),
+    gaps: z.array(gapSchema),
 });
 
 export type HistoryIndex = z.infer<typeof historyIndexSchema>;
 
-export const EMPTY_INDEX: HistoryIndex = { pages: [], finds: [] };
+export const EMPTY_INDEX: HistoryIndex = { pages: [], finds: [], gaps: [] };
 
-export const listedMetersOf = ({ pages }: HistoryIndex): number =>
-    sumOf(pages, ({ meters }) => meters);
+export const gapMetersOf = ({ gaps }: HistoryIndex): number => sumOf(gaps, ({ meters }) => meters);
+
+export const metersOf = (index: HistoryIndex): number =>
+    gapMetersOf(index) + sumOf(index.pages, ({ meters }) => meters);
 
 export const pagesOnDays = ({ pages }: HistoryIndex, from: Day, to: Day): PageEntry[] =>
     pages.filter(({ firstDay, lastDay }) => firstDay <= to && lastDay >= from);

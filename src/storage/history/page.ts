@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
-import { dayOfMinute } from '@src/core/sessions/minutes';
+import { type GiveWay, mapInSlices } from '@src/core/scheduling';
+import { creditedMetersOf, metersByDay } from '@src/core/sessions/minutes';
 import { sumOf } from '@src/core/sumOf';
 
+import { fingerprintOf } from './gaps';
 import { decodeRow, encodeRow, type HistoryRow } from './row';
 
 // Far below Android's 2 MB a value, and small enough to rewrite after every climb.
@@ -16,36 +18,42 @@ export const pageEntrySchema = z.object({
     lastDay: z.int(),
     count: z.int().min(1),
     meters: z.int().min(0),
+    /** If it equals the count, every row is queued, whatever the rows themselves say. */
     queued: z.int().min(0),
+    /** Joined. They tell where a copy may be, and which sessions a damaged page held. */
+    fingerprints: z.string(),
 });
 
 export type PageEntry = z.infer<typeof pageEntrySchema>;
 
 export const describePage = (key: string, rows: readonly HistoryRow[]): PageEntry => {
     const sessions = rows.map(({ session }) => session);
+    const days = sessions.flatMap((session) => [...metersByDay(session).keys()]);
     return {
         key,
         firstStart: Math.min(...sessions.map(({ startedAt }) => startedAt)),
-        firstDay: Math.min(...sessions.map((session) => dayOfMinute(session, 1))),
-        lastDay: Math.max(
-            ...sessions.map((session) => dayOfMinute(session, session.creditedMinutes)),
-        ),
+        firstDay: Math.min(...days),
+        lastDay: Math.max(...days),
         count: sessions.length,
         queued: rows.filter(({ isQueued }) => isQueued).length,
-        meters: sumOf(sessions, ({ creditedMinutes }) => creditedMinutes),
+        meters: creditedMetersOf(sessions),
+        fingerprints: sessions.map(({ id }) => fingerprintOf(id)).join(''),
     };
 };
 
-export const linesOf = (text: string): string[] => text.split('\n');
+export const withQueueOf = (
+    rows: HistoryRow[],
+    { queued, count }: Pick<PageEntry, 'queued' | 'count'>,
+): HistoryRow[] => (queued === count ? rows.map((row) => ({ ...row, isQueued: true })) : rows);
 
 /** One session a line, so a damaged line costs only that session. */
 export const decodePage = (text: string): { rows: HistoryRow[]; isIntact: boolean } => {
-    const lines = linesOf(text);
+    const lines = text.split('\n');
     const rows = lines.flatMap((line) => decodeRow(line) ?? []);
     return { rows, isIntact: rows.length === lines.length };
 };
 
-export interface EncodedPage {
+interface EncodedPage {
     rows: HistoryRow[];
     text: string;
 }
@@ -54,8 +62,12 @@ const byStart = ({ session: left }: HistoryRow, { session: right }: HistoryRow):
     left.startedAt - right.startedAt || (left.id < right.id ? -1 : 1);
 
 /** Sorts rows by start and splits them evenly, which leaves each page room to grow. */
-export const encodePages = (rows: HistoryRow[]): EncodedPage[] => {
-    const encoded = rows.sort(byStart).map((row) => ({ row, line: encodeRow(row) }));
+export const encodePages = async (rows: HistoryRow[], giveWay: GiveWay): Promise<EncodedPage[]> => {
+    const encoded = await mapInSlices(
+        rows.sort(byStart),
+        (row) => ({ row, line: encodeRow(row) }),
+        giveWay,
+    );
     const totalChars = sumOf(encoded, ({ line }) => line.length);
     const charsPerPage = totalChars / Math.ceil(totalChars / PAGE_CHARS);
 

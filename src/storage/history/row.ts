@@ -1,6 +1,7 @@
 import {
     encounterIdFor,
     MAX_SESSION_MINUTES,
+    type NoOtherField,
     type Session,
     SESSION_STATES,
     sessionSchema,
@@ -18,7 +19,7 @@ const QUEUED = 2;
 
 const PACKED_ID_LENGTH = 22;
 
-export const packId = (id: string): string => {
+const packId = (id: string): string => {
     const bytes = (id.replaceAll('-', '').match(/../g) ?? []).map((pair) => parseInt(pair, 16));
     return btoa(String.fromCharCode(...bytes)).slice(0, PACKED_ID_LENGTH);
 };
@@ -35,8 +36,6 @@ const unpackId = (packed: string): string => {
     return id;
 };
 
-export const packedIdOfLine = (line: string): string => line.slice(2, 2 + PACKED_ID_LENGTH);
-
 /** An id that derives from a minute of the session is stored as that minute. */
 const packEncounterId = (sessionId: string, id: string): string | number => {
     if (id.endsWith(sessionId.slice(8))) {
@@ -47,7 +46,10 @@ const packEncounterId = (sessionId: string, id: string): string | number => {
     return packId(id);
 };
 
-// Times are offsets from the start, and 0 stands for one unbroken stretch.
+type Span = [from: number, to: number, utcOffsetMinutes?: number];
+
+// Times are offsets from the start, and 0 stands for one unbroken stretch. New fields go last and
+// are optional, so that no stored page needs rewriting.
 type Line = [
     packedId: string,
     state: number,
@@ -58,39 +60,49 @@ type Line = [
     creditedMinutes: number,
     backgroundMinutesCredited: number,
     flags: number,
-    stretches: 0 | [from: number, to: number][],
+    stretches: 0 | Span[],
     encounters: [idOrMinute: string | number, kindId: string, metAt: number, altitudeM: number][],
+    subject?: [name: string | null, setAt: number],
 ];
 
 export const encodeRow = ({ session, isQueued }: HistoryRow): string => {
-    const { id, startedAt, endedAt, stretches } = session;
-    const isUnbroken =
-        stretches.length === 1 && stretches[0]?.from === startedAt && stretches[0].to === endedAt;
-    return JSON.stringify([
+    const { id, state, startedAt, endedAt, utcOffsetMinutes, deleted, ...more } = session;
+    const { plannedMinutes, creditedMinutes, backgroundMinutesCredited, ...rest } = more;
+    const { stretches, encounters, subject, ...unhandled } = rest;
+    unhandled satisfies NoOtherField;
+
+    const length = endedAt === null ? null : endedAt - startedAt;
+    const spans = stretches.map(({ from, to, utcOffsetMinutes: offset }): Span => {
+        const times = [from - startedAt, to - startedAt] as const;
+        return offset === undefined ? [...times] : [...times, offset];
+    });
+    const line: Line = [
         packId(id),
-        SESSION_STATES.indexOf(session.state),
+        SESSION_STATES.indexOf(state),
         startedAt,
-        endedAt === null ? null : endedAt - startedAt,
-        session.utcOffsetMinutes,
-        session.plannedMinutes,
-        session.creditedMinutes,
-        session.backgroundMinutesCredited,
-        (session.deleted ? DELETED : 0) | (isQueued ? QUEUED : 0),
-        isUnbroken ? 0 : stretches.map(({ from, to }) => [from - startedAt, to - startedAt]),
-        session.encounters.map((met) => [
+        length,
+        utcOffsetMinutes,
+        plannedMinutes,
+        creditedMinutes,
+        backgroundMinutesCredited,
+        (deleted ? DELETED : 0) | (isQueued ? QUEUED : 0),
+        spans.length === 1 && spans[0]?.join() === [0, length].join() ? 0 : spans,
+        encounters.map((met) => [
             packEncounterId(id, met.id),
             met.kindId,
             met.metAt - startedAt,
             met.altitudeM,
         ]),
-    ] satisfies Line);
+    ];
+    if (subject) line.push([subject.name, subject.setAt - startedAt]);
+    return JSON.stringify(line);
 };
 
 const rowOfLine = (line: Line): HistoryRow => {
-    const [packedId, state, startedAt, length, utcOffsetMinutes, ...rest] = line;
-    const [plannedMinutes, creditedMinutes, backgroundMinutesCredited, flags, spans, finds] = rest;
+    const [packedId, state, startedAt, length, utcOffsetMinutes, plannedMinutes, ...rest] = line;
+    const [creditedMinutes, backgroundMinutesCredited, flags, spans, finds, subject] = rest;
     const id = unpackId(packedId);
-    const offsets: [number, number][] = spans === 0 ? [[0, length ?? NaN]] : spans;
+    const offsets: Span[] = spans === 0 ? [[0, length ?? NaN]] : spans;
     const session = sessionSchema.parse({
         id,
         state: SESSION_STATES[state],
@@ -101,7 +113,12 @@ const rowOfLine = (line: Line): HistoryRow => {
         creditedMinutes,
         backgroundMinutesCredited,
         deleted: (flags & DELETED) !== 0,
-        stretches: offsets.map(([from, to]) => ({ from: startedAt + from, to: startedAt + to })),
+        ...(subject && { subject: { name: subject[0], setAt: startedAt + subject[1] } }),
+        stretches: offsets.map(([from, to, offset]) => ({
+            from: startedAt + from,
+            to: startedAt + to,
+            ...(offset !== undefined && { utcOffsetMinutes: offset }),
+        })),
         encounters: finds.map(([idOrMinute, kindId, offset, altitudeM]) => ({
             id:
                 typeof idOrMinute === 'number'

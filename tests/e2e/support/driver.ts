@@ -176,8 +176,37 @@ export class AppDriver {
         return JSON.parse(text);
     }
 
-    readStorage() {
-        return this.page.evaluate(() => ({ ...localStorage }) as Record<string, string>);
+    /** Everything stored, in localStorage and IndexedDB, after these changes. Null removes a key. */
+    readStorage(changes: Record<string, string | null> = {}) {
+        return this.page.evaluate(async (values) => {
+            const answer = <Result>(request: IDBRequest<Result>) =>
+                new Promise<Result>(
+                    (resolve) => (request.onsuccess = () => resolve(request.result)),
+                );
+            const [{ name = '' } = {}] = await indexedDB.databases();
+            const database = name ? await answer(indexedDB.open(name)) : null;
+            const history = database?.transaction('history', 'readwrite').objectStore('history');
+            for (const [key, value] of Object.entries(values)) {
+                if (history && /index|page/.test(key))
+                    void (value === null ? history.delete(key) : history.put(value, key));
+                else if (value === null) localStorage.removeItem(key);
+                else localStorage.setItem(key, value);
+            }
+            const stored: Record<string, string> = { ...localStorage };
+            if (!history) return stored;
+            const [keys, texts] = await Promise.all([
+                answer(history.getAllKeys()),
+                answer(history.getAll()),
+            ]);
+            database.close();
+            return { ...stored, ...Object.fromEntries(keys.map((key, at) => [key, texts[at]])) };
+        }, changes);
+    }
+
+    /** As clearing the site's data does, but for its cookies. */
+    async clearStorage() {
+        const keys = Object.keys(await this.readStorage());
+        await this.readStorage(Object.fromEntries(keys.map((key) => [key, null])));
     }
 
     private async setVisibility(state: DocumentVisibilityState) {

@@ -1,12 +1,18 @@
 import fc from 'fast-check';
 
 import { addToFinds } from '@src/core/encounters/finds';
-import { mergeById } from '@src/core/sessions/merge';
-import { findsOf } from '@src/storage/history/historyView';
 
 import { createMemoryStore } from '../../helpers/memoryStore';
 import { openPhone } from '../../helpers/phone';
-import { copyArbitrary, historyOf, HOUR, MINUTE, T0 } from '../../helpers/sessions';
+import {
+    copyArbitrary,
+    historyOf,
+    HOUR,
+    mergeById,
+    MINUTE,
+    sessionOf,
+    T0,
+} from '../../helpers/sessions';
 
 const MB = 1024 * 1024;
 
@@ -22,25 +28,40 @@ test("ten years fit Android's limits, reopen whole, and cost a launch or a minut
 
     const phone = await openPhone(createMemoryStore(first.store.values, android));
     expect(phone.altitude()).toBe(1_750_000);
-    expect(phone.store.log.reads).toEqual([expect.stringContaining('head')]);
+    expect(phone.store.log.reads).not.toContainEqual(expect.stringMatching(/index|page/));
 
     await phone.start();
+    phone.store.log.writes.length = 0;
     await phone.wait(24 * MINUTE);
-    expect(phone.store.log.writes).toHaveLength(25);
+    expect(phone.store.log.writes).toHaveLength(24);
     expect(Math.max(...phone.store.log.writes.map(({ chars }) => chars))).toBeLessThan(2000);
 
     await phone.wait(6 * MINUTE);
-    expect(phone.store.log.reads.length).toBeLessThan(6);
+    expect(phone.store.log.reads.filter((key) => key.includes('page')).length).toBeLessThan(6);
     const sessions = await phone.sessions();
     expect(sessions).toHaveLength(70_001);
     const inOrder = tenYears.sort((a, b) => a.startedAt - b.startedAt);
     expect(JSON.stringify(sessions.slice(0, -1)) === JSON.stringify(inOrder)).toBe(true);
+
+    // Every page is copied for this, and the copies still fit beside them.
+    const scattered = inOrder
+        .filter((_, position) => position % 100 === 0)
+        .map(({ startedAt }, position) => sessionOf(position, { startedAt: startedAt + 1 }));
+    expect((await phone.logbook.merge(scattered)).addedMeters).toBe(700 * 25);
 }, 180_000);
 
-test("10,000 sessions fit a browser's 5 MB at two bytes a character, and import again", async () => {
-    const phone = await openPhone(createMemoryStore(new Map(), { totalChars: 2.5 * MB }));
-    expect(await phone.logbook.merge(historyOf(10_000))).toBe(250_000);
-    expect(await phone.logbook.merge(historyOf(10_000))).toBe(0);
+test('switching accounts queues everything and copies no page', async () => {
+    const phone = await openPhone();
+    await phone.logbook.merge(historyOf(1000));
+    await phone.logbook.linkAccount('First Account 001');
+    await phone.logbook.acknowledge(await phone.logbook.queued(1000));
+    expect(phone.view().queuedCount).toBe(0);
+
+    phone.store.log.writes.length = 0;
+    await phone.logbook.linkAccount('Second Account 002');
+    expect(phone.store.log.writes.filter(({ key }) => key.includes('page'))).toEqual([]);
+    await phone.logbook.acknowledge(await phone.logbook.queued(10));
+    expect(await (await phone.reopen()).logbook.queued(1000)).toHaveLength(990);
 });
 
 test('imports in any order give the merge of all their copies, across pages', async () => {
@@ -60,10 +81,8 @@ test('imports in any order give the merge of all their copies, across pages', as
                 for (const { encounters } of expected) addToFinds(finds, encounters);
                 const counts = (all) =>
                     new Map([...all].map(([kindId, { count }]) => [kindId, count]));
-                expect(counts(await reopened.logbook.read(findsOf))).toEqual(counts(finds));
-                expect(JSON.stringify(byId(await reopened.sessions()))).toBe(
-                    JSON.stringify(byId(expected)),
-                );
+                expect(counts(await reopened.logbook.finds())).toEqual(counts(finds));
+                expect(byId(await reopened.sessions())).toEqual(byId(expected));
                 expect(reopened.altitude()).toBe(
                     expected.reduce((sum, s) => sum + s.creditedMinutes, 0),
                 );

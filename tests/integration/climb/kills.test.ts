@@ -19,14 +19,14 @@ test('killed at every single write of a climb, a rest and an import, no minute i
         jest.setSystemTime(T0);
         const store = createMemoryStore(new Map(seeded.store.values));
         const dying = await openPhone(store);
-        store.faults.killAtWrite = write;
+        store.faults.killAtWrite = store.log.writes.length + write;
 
         await dying.start();
         const wasStartSaved = !store.isDead();
         let minutes = 0;
         for (; minutes < 30 && !store.isDead(); minutes++) {
             dying.sleep(MINUTE);
-            await dying.send({ type: 'tick' });
+            await dying.tick();
         }
         const wasImported =
             !store.isDead() &&
@@ -47,7 +47,7 @@ test('killed at every single write of a climb, a rest and an import, no minute i
         expect(phone.view()).toMatchObject({ hasDamageNotice: false, isSaveFailing: false });
 
         phone.sleep(30 * MINUTE);
-        await phone.send({ type: 'tick' });
+        await phone.tick();
         await phone.logbook.merge(backup);
         const total = 2 * EARLIER_METERS + (wasStartSaved ? 25 : 0);
         const last = await phone.reopen();

@@ -10,7 +10,7 @@ import { createSystem } from '../../helpers/system';
 
 beforeEach(() => jest.useFakeTimers({ now: T0 }));
 
-const ACTIONS = ['start', 'start', 'pause', 'stop', 'leave', 'return', 'kill', 'import'];
+const ACTIONS = ['start', 'start', 'pause', 'stop', 'leave', 'comeBack', 'kill', 'import'];
 const stepsArbitrary = fc.array(
     fc.record({
         action: fc.constantFrom(...ACTIONS),
@@ -58,12 +58,9 @@ const play = async (steps, fails, pick = (all) => all) => {
     for (const [position, { action, gap }] of [{ action: 'start', gap: 0 }, ...steps].entries()) {
         phone.sleep(gap);
         if (action === 'kill') phone = await phone.reopen();
-        else if (action === 'start') await phone.start();
-        else if (action === 'import') {
-            await phone.send({ type: 'tick' });
-            await phone.logbook.merge([sessionOf(position)]);
-            await phone.wait(0);
-        } else await phone.send({ type: action });
+        else if (action === 'import') await phone.logbook.merge([sessionOf(position)]);
+        else await phone[action]();
+        await phone.tick();
         expect(pick(shownOf(phone))).toEqual(pick(expectedOf(phone)));
     }
     return system.calls.length;
@@ -98,13 +95,14 @@ test('a call that keeps failing is reported once, and shown until one works', as
     const phone = await openPhone();
     phone.system.fails = (name) => name === 'schedule';
     await phone.start();
-    await phone.send({ type: 'pause' });
+    await phone.pause();
     await phone.start();
     expect(phone.report.mock.calls).toEqual([[new Error('schedule failed'), 'alerts']]);
     expect(phone.signals.view.getState().hasFailed).toBe(true);
 
     phone.system.fails = () => false;
-    await phone.send({ type: 'return' });
+    await phone.leave();
+    await phone.comeBack();
     expect(phone.signals.view.getState().hasFailed).toBe(false);
 });
 
@@ -112,7 +110,7 @@ test('a lock screen that hangs holds up no alert', async () => {
     const phone = await openPhone();
     phone.system.lockScreen.show = () => new Promise(() => undefined);
     await phone.start();
-    await phone.send({ type: 'pause' });
+    await phone.pause();
     expect(phone.system.pendingAlerts()).toEqual({});
 });
 
@@ -129,7 +127,7 @@ test('the lock screen names the goal as a goal, and as reached only from the dea
     expect(wordsAt(top)).toBe(`Reached 1,525 m. Rest until ${formatTime(top + 5 * MINUTE)}`);
 
     await phone.wait(3 * MINUTE + 20 * SECOND);
-    await phone.send({ type: 'pause' });
+    await phone.pause();
     expect(wordsAt(top)).toBe('Paused at 1,503 m. 21:40 left');
 });
 
@@ -153,7 +151,7 @@ test("the climb's alert tells in advance just what the climb then brings", async
 
 describe('each end gives one signal', () => {
     const signalsOf = (phone) => ({
-        chimes: phone.playChime.mock.calls.flat(),
+        chimes: phone.audio.playChime.mock.calls.flat(),
         buzzes: phone.haptics.buzz.mock.calls.length,
         alerts: [...phone.system.alerts].filter(([, { at }]) => at <= Date.now()).map(([id]) => id),
     });
@@ -174,20 +172,20 @@ describe('each end gives one signal', () => {
     test('away, the alert, and the return replays nothing', async () => {
         const phone = await openPhone();
         await phone.start();
-        await phone.send({ type: 'leave' });
+        await phone.leave();
         await phone.wait(30 * MINUTE);
         expect(signalsOf(phone)).toEqual({
             chimes: [],
             buzzes: 0,
             alerts: ['climb-end', 'rest-end'],
         });
-        await phone.send({ type: 'return' });
+        await phone.comeBack();
         expect(signalsOf(phone)).toEqual({ chimes: [], buzzes: 0, alerts: [] });
     });
 
     test('in front with nothing heard or felt, the alert after all', async () => {
         const phone = await openPhone();
-        phone.playChime.mockResolvedValue(false);
+        phone.audio.playChime.mockResolvedValue(false);
         phone.haptics.buzz.mockReturnValue(false);
         await phone.start();
         await phone.wait(25 * MINUTE);
@@ -197,11 +195,11 @@ describe('each end gives one signal', () => {
     test('Stop and End rest are no ends, and an end slept through is no longer news', async () => {
         const phone = await openPhone();
         await phone.start();
-        await phone.send({ type: 'stop' });
+        await phone.stop();
         await phone.start();
         phone.sleep(28 * MINUTE);
         await phone.wait(SECOND);
-        await phone.send({ type: 'stop' });
+        await phone.stop();
         expect(signalsOf(phone)).toEqual({ chimes: [], buzzes: 0, alerts: [] });
     });
 });

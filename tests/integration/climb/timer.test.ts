@@ -10,9 +10,9 @@ beforeEach(async () => {
 });
 
 const lockFor = async (ms: number) => {
-    await phone.send({ type: 'leave' });
+    await phone.leave();
     phone.sleep(ms);
-    await phone.send({ type: 'return' });
+    await phone.comeBack();
 };
 
 const minutesToAlerts = () =>
@@ -49,7 +49,7 @@ describe('a 25-minute climb with a 5-minute rest', () => {
             meters: 25,
             climbEndedAt: T0 + 25 * MINUTE,
         });
-        expect(phone.cuePhaseChange).toHaveBeenCalledTimes(1);
+        expect(phone.haptics.tick).toHaveBeenCalledTimes(1);
     });
 
     test.each(['locked', 'killed'])(
@@ -69,26 +69,26 @@ describe('a 25-minute climb with a 5-minute rest', () => {
     );
 
     test('a tick and a return together at 25:00 credit 25 m once', async () => {
-        await phone.send({ type: 'leave' });
+        await phone.leave();
         phone.sleep(25 * MINUTE);
-        await Promise.all([phone.send({ type: 'tick' }), phone.send({ type: 'return' })]);
+        await Promise.all([phone.tick(), phone.comeBack()]);
         expect(phone.shows()).toEqual([25, 'resting', '5:00']);
         expect((await phone.reopen()).altitude()).toBe(25);
     });
 
     test('seconds carry across a pause and a kill, and are dropped at Stop', async () => {
         await phone.wait(40 * SECOND);
-        await phone.send({ type: 'pause' });
+        await phone.pause();
         phone = await phone.reopen();
         await phone.start();
         await phone.wait(79 * SECOND);
-        await phone.send({ type: 'stop' });
+        await phone.stop();
         expect(await phone.sessions()).toMatchObject([{ state: 'stopped', creditedMinutes: 1 }]);
     });
 
     test('stopped within its first minute leaves no record', async () => {
         await phone.wait(59 * SECOND);
-        await phone.send({ type: 'stop' });
+        await phone.stop();
         expect(await phone.sessions()).toEqual([]);
     });
 
@@ -104,7 +104,7 @@ describe('a 25-minute climb with a 5-minute rest', () => {
 describe('alerts', () => {
     test('paused at 10:00 for 30 minutes: none meanwhile, new ones 15 and 20 minutes after Resume', async () => {
         await phone.wait(10 * MINUTE);
-        await phone.send({ type: 'pause' });
+        await phone.pause();
         expect(minutesToAlerts()).toEqual({});
         await phone.wait(30 * MINUTE);
         expect(phone.shows()).toEqual([10, 'paused', '15:00']);
@@ -113,14 +113,14 @@ describe('alerts', () => {
     });
 
     test('a scheduling call that finishes after Stop leaves nothing pending', async () => {
-        await phone.send({ type: 'pause' });
+        await phone.pause();
         const { schedule } = phone.system.notifier;
         phone.system.notifier.schedule = async (at, text) => {
             await new Promise((resolve) => setTimeout(resolve, 3 * SECOND));
             return schedule(at, text);
         };
         await phone.start();
-        await phone.send({ type: 'stop' });
+        await phone.stop();
         await phone.wait(10 * SECOND);
         expect(minutesToAlerts()).toEqual({});
     });
@@ -132,8 +132,10 @@ describe('alerts', () => {
     });
 
     test('"Start next climb" works once, even if a later launch delivers it again', async () => {
-        const press = () =>
-            phone.send({ type: 'startFromAlert', alertKey: 'a', climb: phone.newClimb() });
+        const press = async () => {
+            phone.system.notifier.onStartNextClimb.mock.lastCall[0]('a');
+            await phone.wait(0);
+        };
         phone.sleep(HOUR);
         phone = await phone.reopen();
         await press();
@@ -149,7 +151,7 @@ describe('the clock changed at 10:00', () => {
     const changeClock = {
         'in front': async (ms: number) => {
             phone.sleep(ms);
-            await phone.send({ type: 'tick' });
+            await phone.tick();
         },
         away: lockFor,
         dead: async (ms: number) => {
@@ -183,7 +185,7 @@ describe('the clock changed at 10:00', () => {
 test("today's figures empty when the date changes, and return if the clock does", async () => {
     await phone.wait(31 * MINUTE);
     phone.sleep(-Date.now() + Date.parse('2027-01-06T12:00:00'));
-    await phone.send({ type: 'tick' });
+    await phone.tick();
     expect(phone.view().today).toEqual({ meters: 25, climbs: 1 });
 
     await phone.wait(12 * HOUR);
@@ -201,4 +203,20 @@ test("today's figures empty within a minute of waking from a sleep that stopped 
     phone.sleep(24 * HOUR);
     await phone.wait(MINUTE);
     expect(phone.view().today).toEqual({ meters: 0, climbs: 0 });
+});
+
+test('paused in Tokyo and resumed two days later in Los Angeles, the minutes are that day’s there', async () => {
+    const offset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-540);
+    await phone.stop();
+    await phone.start();
+    await phone.wait(5 * MINUTE);
+    await phone.pause();
+    offset.mockReturnValue(480);
+    phone.sleep(48 * HOUR);
+    await phone.start();
+    await phone.wait(10 * MINUTE);
+    expect(phone.view().today).toEqual({ meters: 10, climbs: 1 });
+    await phone.stop();
+    expect((await phone.reopen()).view().today).toEqual({ meters: 10, climbs: 1 });
+    offset.mockRestore();
 });

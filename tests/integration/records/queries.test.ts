@@ -1,12 +1,16 @@
 import { dayOf } from '@src/core/calendar';
 import { barsOf, trendOf } from '@src/core/records/figures';
 import { trendEndingOn } from '@src/core/records/periods';
-import { readNewestClimbs, readPeriod, readTrend } from '@src/data/records/recordQueries';
+import { historyQueries } from '@src/data/history/historyQueries';
 
 import { openPhone } from '../../helpers/phone';
 import { historyOf, HOUR, MINUTE, sessionOf, T0 } from '../../helpers/sessions';
 
 const TODAY = dayOf(T0, 540);
+
+const readTrend = (logbook, day) => historyQueries.trend(day).read(logbook);
+const readPeriod = (logbook, kind, day) => historyQueries.period(kind, day).read(logbook);
+const readNewestClimbs = (logbook, count) => historyQueries.newestClimbs(count).read(logbook);
 
 const phoneWith = async (sessions) => {
     jest.useFakeTimers({ now: T0 });
@@ -17,7 +21,7 @@ const phoneWith = async (sessions) => {
 
 const pagesReadBy = async (phone, query) => {
     phone.store.log.reads.length = 0;
-    await phone.logbook.read(query);
+    await query(phone.logbook);
     return phone.store.log.reads.filter((key: string) => key.includes('page')).length;
 };
 
@@ -30,23 +34,21 @@ test('figures from a few pages equal those from the whole history, on any day', 
     }));
     const { logbook } = await phoneWith(sessions);
     for (let day = TODAY - 120; day <= TODAY + 35; day += 5) {
-        expect(await logbook.read((view) => readTrend(view, day))).toEqual(
-            trendOf(sessions, trendEndingOn(day), 0),
-        );
-        const { bars } = await logbook.read((view) => readPeriod(view, 'month', day));
+        expect(await readTrend(logbook, day)).toEqual(trendOf(sessions, trendEndingOn(day), 0));
+        const { bars } = await readPeriod(logbook, 'month', day);
         expect(bars).toEqual(barsOf(sessions, bars));
     }
 });
 
 test('opening reads a handful of pages, each once, however long the history is', async () => {
-    const open = async (view) => {
-        await readNewestClimbs(view, 80);
-        await readPeriod(view, 'week', TODAY);
-        await readPeriod(view, 'month', TODAY);
-        await readTrend(view, TODAY);
+    const open = async (logbook) => {
+        await readNewestClimbs(logbook, 80);
+        await readPeriod(logbook, 'week', TODAY);
+        await readPeriod(logbook, 'month', TODAY);
+        await readTrend(logbook, TODAY);
     };
     const phone = await phoneWith(historyOf(6000));
-    expect(await phone.logbook.read(({ index }) => index.pages.length)).toBeGreaterThan(20);
+    expect(phone.store.values.size).toBeGreaterThan(20);
 
     const pagesRead = await pagesReadBy(phone, open);
     expect(pagesRead).toBeGreaterThan(0);
@@ -62,7 +64,7 @@ test('the list reaches past whole pages of deleted climbs, to the very first', a
     const { logbook } = await phoneWith(sessions);
 
     for (const count of [10, 80, 109, 110, 160]) {
-        const { climbs, hasMore } = await logbook.read((view) => readNewestClimbs(view, count));
+        const { climbs, hasMore } = await readNewestClimbs(logbook, count);
         expect(climbs.map(({ session }) => session.id)).toEqual(keptIds.slice(0, count));
         expect(hasMore).toBe(count < keptIds.length);
     }
@@ -73,12 +75,12 @@ test('deleting lowers the week and the month, and leaves the line', async () => 
     const phone = await phoneWith([kept, dropped]);
     await phone.start();
     await phone.wait(3 * MINUTE);
-    const figures = () =>
-        phone.logbook.read(async (view) => [
-            (await readPeriod(view, 'week', TODAY)).totalMinutes,
-            (await readPeriod(view, 'month', TODAY)).totalMinutes,
-            (await readTrend(view, TODAY)).at(-1).altitudeM,
-        ]);
+    const { logbook } = phone;
+    const figures = async () => [
+        (await readPeriod(logbook, 'week', TODAY)).totalMinutes,
+        (await readPeriod(logbook, 'month', TODAY)).totalMinutes,
+        (await readTrend(logbook, TODAY)).at(-1).altitudeM,
+    ];
 
     expect(await figures()).toEqual([53, 53, 53]);
     await phone.logbook.merge([{ ...dropped, deleted: true }]);

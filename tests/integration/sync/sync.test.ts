@@ -1,8 +1,8 @@
 import { seededRandom } from '@src/core/seededRandom';
 
 import { startApiServer } from '../../helpers/apiServer';
+import { openPhone } from '../../helpers/phone';
 import { historyOf, HOUR, MINUTE, sessionOf, T0 } from '../../helpers/sessions';
-import { openSyncedPhone } from '../../helpers/syncedPhone';
 
 let server: Awaited<ReturnType<typeof startApiServer>>;
 
@@ -18,19 +18,78 @@ afterAll(async () => {
 const yes = async () => true;
 const isUpload = ({ path }) => path === '/sessions/sync';
 
+const offline = () => 'requestLost' as const;
+const online = () => 'delivered' as const;
+const keyOf = (phone) => phone.account.view.getState().key;
+const waiting = (phone) => phone.view().queuedCount;
+
+const serverMeters = async (phone): Promise<number> => {
+    const headers = { authorization: `Bearer ${JSON.parse(phone.system.keychain).token}` };
+    const response = await fetch(`${server.url}/rankings?scope=cumulative`, { headers });
+    return (await response.json()).own.meters;
+};
+
+/** Signed in, with nothing uploaded yet and no sync under way. */
 const newClimber = async (sessions = []) => {
-    const phone = await openSyncedPhone(server.url);
+    const decide = ({ path }) => (path === '/auth/sign-in' ? online() : offline());
+    const phone = await openPhone(undefined, { serverUrl: server.url, decide });
     await phone.logbook.merge(sessions);
     await phone.account.create(yes);
+    await phone.sync();
+    Object.assign(phone.network, { decide: online, calls: [] });
     return phone;
 };
 
 const secondPhoneOf = async (first) => {
-    const phone = await openSyncedPhone(server.url);
-    await phone.account.signIn(first.key().toLowerCase(), yes);
+    const phone = await openPhone(undefined, { serverUrl: server.url });
+    await phone.account.signIn(keyOf(first).toLowerCase(), yes);
     await phone.sync();
     return phone;
 };
+
+/** The old process stops writing and sending first, as a killed one does. */
+const restart = async (phone, changes?) => {
+    phone.store.faults.killAtWrite = -1;
+    await phone.sync();
+    return phone.reopen(changes);
+};
+
+test('a climb reaches the server with nobody asking for a sync', async () => {
+    const phone = await newClimber();
+    const uploaded = new Promise((resolve) => {
+        phone.network.decide = ({ body }) => {
+            if (body?.sessions?.[0]?.creditedMinutes === 25) resolve(body.climbingSecondsLeft);
+            return 'delivered';
+        };
+    });
+    await phone.start();
+    phone.sleep(25 * MINUTE);
+    await phone.tick();
+    expect(await uploaded).toBe(0);
+    await phone.sync();
+});
+
+test('a launch reads no history while signed in, in mid-climb too', async () => {
+    let phone = await newClimber(historyOf(300));
+    await phone.start();
+    await phone.sync();
+    phone.sleep(5 * MINUTE);
+    phone = await restart(phone);
+    await phone.sync();
+    expect(await serverMeters(phone)).toBe(7505);
+    expect(phone.store.log.reads.filter((key) => /index|page/.test(key))).toEqual([]);
+});
+
+test("a subject and a stretch's offset reach the other device", async () => {
+    const { stretches, startedAt } = sessionOf(1);
+    const session = sessionOf(1, {
+        subject: { name: '<b>数学</b> 📐', setAt: startedAt },
+        stretches: [{ ...stretches[0], utcOffsetMinutes: -480 }],
+    });
+    const first = await newClimber([session]);
+    await first.sync();
+    expect(await (await secondPhoneOf(first)).sessions()).toEqual([session]);
+});
 
 test.each(['a', 'b', 'c'])(
     'two devices with lost requests, lost replies and kills end at the true sum (seed %s)',
@@ -48,7 +107,7 @@ test.each(['a', 'b', 'c'])(
             const isKilled = random() < 0.4;
             if (isKilled) store.faults.killAtWrite = store.log.writes.length + below(6);
             await sync();
-            if (isKilled) phones[which] = await phones[which].reopen();
+            if (isKilled) phones[which] = await restart(phones[which]);
         };
 
         for (let round = 0; round < 15; round++) {
@@ -57,11 +116,11 @@ test.each(['a', 'b', 'c'])(
             const minutes = [below(20), below(20)];
             for (const span of minutes) {
                 phones[which].sleep(span * MINUTE);
-                await phones[which].send({ type: 'tick' });
+                await phones[which].tick();
                 await shakySync(which);
                 await shakySync(1 - which);
             }
-            await phones[which].send({ type: 'stop' });
+            await phones[which].stop();
             trueMeters += Math.min(25, minutes[0] + minutes[1]);
 
             const doomed = (await phones[1 - which].sessions()).at(-1 - below(3));
@@ -72,9 +131,9 @@ test.each(['a', 'b', 'c'])(
             await shakySync(which);
         }
 
-        const [one, other] = [await phones[0].reopen(), await phones[1].reopen()];
+        const [one, other] = [await restart(phones[0]), await restart(phones[1])];
         for (const phone of [one, other, one]) await phone.sync();
-        expect([one.altitude(), other.altitude(), await one.serverMeters()]).toEqual(
+        expect([one.altitude(), other.altitude(), await serverMeters(one)]).toEqual(
             Array(3).fill(trueMeters),
         );
         const sessions = await one.sessions();
@@ -82,7 +141,7 @@ test.each(['a', 'b', 'c'])(
         expect(new Set(sessions.filter(({ deleted }) => deleted).map(({ id }) => id))).toEqual(
             deletedIds,
         );
-        expect([await one.waiting(), await other.waiting()]).toEqual([0, 0]);
+        expect([waiting(one), waiting(other)]).toEqual([0, 0]);
     },
     180_000,
 );
@@ -93,14 +152,15 @@ describe('the queue', () => {
         phone.network.decide = () =>
             phone.network.calls.filter(isUpload).length > 1 ? 'requestLost' : 'delivered';
         await phone.sync();
-        expect(await phone.waiting()).toBe(250);
+        expect(waiting(phone)).toBe(250);
 
-        phone = await phone.reopen();
+        phone = await restart(phone);
         await phone.sync();
-        expect(
-            phone.network.calls.filter(isUpload).map(({ body }) => body.sessions.length),
-        ).toEqual([200, 50]);
-        expect([await phone.serverMeters(), await phone.waiting()]).toEqual([450 * 25, 0]);
+        const batchSizes = phone.network.calls
+            .filter(isUpload)
+            .map(({ body }) => body.sessions.length);
+        expect(batchSizes.filter(Boolean)).toEqual([200, 50]);
+        expect([await serverMeters(phone), waiting(phone)]).toEqual([450 * 25, 0]);
     });
 
     test('keeps a revision made while the last one was on its way', async () => {
@@ -111,7 +171,7 @@ describe('the queue', () => {
             return 'delivered' as const;
         };
         await phone.sync();
-        expect([await phone.serverMeters(), await phone.waiting()]).toEqual([25, 1]);
+        expect([await serverMeters(phone), waiting(phone)]).toEqual([25, 1]);
     });
 
     const profile = {
@@ -131,7 +191,7 @@ describe('the queue', () => {
             phone.network.decide = () => new Response(body);
             await phone.sync();
             await phone.sync();
-            expect(await phone.waiting()).toBe(1);
+            expect(waiting(phone)).toBe(1);
             expect(phone.report).toHaveBeenCalledTimes(1);
         },
     );
@@ -142,12 +202,13 @@ describe('the queue', () => {
         phone.network.decide = (call) =>
             isUpload(call) ? Response.json({ profile, results }, { status: 422 }) : 'delivered';
         await phone.sync();
-        expect([await phone.waiting(), phone.altitude()]).toEqual([0, 25]);
+        expect([waiting(phone), phone.altitude()]).toEqual([0, 25]);
         expect(phone.report.mock.calls[0][0].message).toContain('too_long');
     });
 
     test('is retried ever more slowly while offline, without a report', async () => {
         const phone = await newClimber([sessionOf(1)]);
+        await phone.sync();
         const times: number[] = [];
         phone.network.decide = () => {
             times.push(Date.now());
@@ -169,7 +230,7 @@ test('sync brings back the sessions of a damaged page, and counts them once', as
     await phone.sync();
     const key = [...phone.store.values.keys()].find((name) => name.includes('page'));
     phone.store.values.set(key, 'rubbish');
-    phone = await phone.reopen();
+    phone = await restart(phone);
     expect(await phone.sessions()).toEqual([]);
     await phone.sync();
     expect([phone.altitude(), (await phone.sessions()).length]).toEqual([500, 20]);
@@ -178,14 +239,14 @@ test('sync brings back the sessions of a damaged page, and counts them once', as
 describe('the account', () => {
     test('a 401 signs out and leaves the climb and the queue alone', async () => {
         const phone = await newClimber([sessionOf(1)]);
-        await phone.start();
         phone.network.decide = () => new Response('', { status: 401 });
+        await phone.start();
         await phone.sync();
-        expect(phone.account.credentials.getState()).toMatchObject({
+        expect(JSON.parse(phone.system.keychain)).toMatchObject({
             token: null,
             key: expect.any(String),
         });
-        expect([phone.shows(), await phone.waiting()]).toEqual([[25, 'climbing', '25:00'], 1]);
+        expect([phone.shows(), waiting(phone)]).toEqual([[25, 'climbing', '25:00'], 1]);
     });
 
     test("another account gets this device's climbs only with consent", async () => {
@@ -195,13 +256,13 @@ describe('the account', () => {
         await phone.sync();
         await phone.account.signOut();
 
-        expect(await phone.account.signIn(other.key(), async () => false)).toBe(false);
+        expect(await phone.account.signIn(keyOf(other), async () => false)).toBe(false);
         await phone.sync();
-        expect([phone.altitude(), await other.serverMeters()]).toEqual([25, 7]);
+        expect([phone.altitude(), await serverMeters(other)]).toEqual([25, 7]);
 
-        await phone.account.signIn(other.key(), yes);
+        await phone.account.signIn(keyOf(other), yes);
         await phone.sync();
-        expect([phone.altitude(), await other.serverMeters()]).toEqual([32, 32]);
+        expect([phone.altitude(), await serverMeters(other)]).toEqual([32, 32]);
     });
 
     test('after a deletion that never arrived, a later 401 still signs out', async () => {
@@ -212,7 +273,7 @@ describe('the account', () => {
         await phone.sync();
         phone.network.decide = () => new Response('', { status: 401 });
         await phone.sync();
-        expect(phone.account.credentials.getState().token).toBeNull();
+        expect(JSON.parse(phone.system.keychain).token).toBeNull();
     });
 
     test.each(['requestLost', 'replyLost'] as const)(
@@ -220,17 +281,17 @@ describe('the account', () => {
         async (outcome) => {
             let phone = await newClimber(historyOf(3));
             await phone.sync();
-            const key = phone.key();
+            const key = keyOf(phone);
             phone.network.decide = () => outcome;
             await expect(phone.account.remove()).rejects.toThrow('unreachable');
 
-            phone = await phone.reopen();
+            phone = await restart(phone);
             await phone.sync();
             expect(phone.altitude()).toBe(75);
             await phone.account.remove();
 
-            phone = await phone.reopen();
-            expect([phone.altitude(), await phone.sessions(), phone.keychain.text]).toEqual([
+            phone = await restart(phone);
+            expect([phone.altitude(), await phone.sessions(), phone.system.keychain]).toEqual([
                 0,
                 [],
                 null,

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { BackupError, parseBackup, serializeBackup } from '@src/core/backup';
 import { dayOf } from '@src/core/calendar';
 import { formatAltitude, formatCountdown } from '@src/core/format';
-import { mergeCopies } from '@src/core/sessions/merge';
+import { isSameCopy, mergeCopies } from '@src/core/sessions/merge';
 import { metersByDay } from '@src/core/sessions/minutes';
+import { sessionSchema } from '@src/core/sessions/session';
 import { decodeRow, encodeRow } from '@src/storage/history/row';
 
 import { copyArbitrary, historyOf, HOUR, MINUTE, sessionOf } from '../../helpers/sessions';
@@ -41,6 +42,17 @@ describe('merging copies', () => {
         );
     });
 
+    test('a copy from 1.0.0, which drops what it does not know, erases nothing', () => {
+        fc.assert(
+            fc.property(copyArbitrary(1), (copy) => {
+                const stretches = copy.stretches.map(({ from, to }) => ({ from, to }));
+                const stripped = { ...copy, subject: undefined, stretches, deleted: true };
+                expect(mergeCopies(stripped, copy)).toEqual({ ...copy, deleted: true });
+            }),
+            SEEDED,
+        );
+    });
+
     test('prefers the more finished of two with equal credit', () => {
         expect(mergeCopies(sessionOf(1, { state: 'resting' }), sessionOf(1)).state).toBe('done');
     });
@@ -70,54 +82,116 @@ describe('days', () => {
     });
 });
 
-test('a stored row and a backup both give back the session they were made from', () => {
-    fc.assert(
-        fc.property(fc.oneof(copyArbitrary(50), fc.constantFrom(...historyOf(5))), (session) => {
-            for (const row of [true, false].map((isQueued) => ({ session, isQueued })))
-                expect(decodeRow(encodeRow(row))).toEqual(row);
-            expect(parseBackup(serializeBackup([session]))).toEqual([session]);
-        }),
-        SEEDED,
-    );
+const giveWay = async () => undefined;
+const sessionsIn = async (text: string) => (await parseBackup(text, giveWay)).sessions;
+
+describe('every field of a session', () => {
+    const fieldsOf = (schema, path = ''): string[] => {
+        const inner = schema.element ?? schema.def.innerType;
+        if (inner) return fieldsOf(inner, path);
+        if (!schema.shape) return [path];
+        return Object.entries(schema.shape).flatMap(([name, field]) =>
+            fieldsOf(field, `${path}.${name}`),
+        );
+    };
+    const filledIn = (value, path = ''): string[] => {
+        if (Array.isArray(value)) return value.flatMap((item) => filledIn(item, path));
+        if (value === null || typeof value !== 'object') return [path];
+        return Object.entries(value).flatMap(([name, field]) => filledIn(field, `${path}.${name}`));
+    };
+
+    test('is in the copies that these properties are tried on', () => {
+        const filled = fc.sample(copyArbitrary(50), SEEDED).flatMap((copy) => filledIn(copy));
+        expect(new Set(filled)).toEqual(new Set(fieldsOf(sessionSchema)));
+    });
+
+    test('comes back from a stored row and from a backup', () =>
+        fc.assert(
+            fc.asyncProperty(
+                fc.oneof(copyArbitrary(50), fc.constantFrom(...historyOf(5))),
+                async (session) => {
+                    for (const row of [true, false].map((isQueued) => ({ session, isQueued })))
+                        expect(decodeRow(encodeRow(row))).toEqual(row);
+                    const text = await serializeBackup({ sessions: [session] }, giveWay);
+                    expect(await sessionsIn(text)).toEqual([session]);
+                },
+            ),
+            SEEDED,
+        ));
+
+    test('counts when two copies are compared', () => {
+        fc.assert(
+            fc.property(copyArbitrary(2), copyArbitrary(2), (copy, other) => {
+                for (const field of Object.keys(sessionSchema.shape)) {
+                    const isEqual = JSON.stringify(copy[field]) === JSON.stringify(other[field]);
+                    expect([field, isSameCopy(copy, { ...copy, [field]: other[field] })]).toEqual([
+                        field,
+                        isEqual,
+                    ]);
+                }
+            }),
+            SEEDED,
+        );
+    });
+});
+
+test.each([
+    ['  Maths ', 'Maths'],
+    [' ', null],
+    ['📐'.repeat(30), '📐'.repeat(30)],
+    ['あ'.repeat(31), undefined],
+    ['a\u0000b', undefined],
+    ['\ud83d', undefined],
+])('a subject named %j is read as %j', (name, expected) => {
+    const parsed = sessionSchema.safeParse(sessionOf(1, { subject: { name, setAt: 0 } }));
+    expect(parsed.data?.subject.name).toBe(expected);
 });
 
 describe('a backup file', () => {
     const sessions = historyOf(2);
-    const text = serializeBackup(sessions);
-    const problemOf = (fileText: string) => {
-        try {
-            return parseBackup(fileText);
-        } catch (error) {
-            return error instanceof BackupError ? error.message : error;
-        }
-    };
+    let text: string;
+    const problemOf = (fileText: string) =>
+        sessionsIn(fileText).catch((error) =>
+            error instanceof BackupError ? error.message : error,
+        );
 
-    test('re-saved by an editor reads the same', () => {
-        const indented = JSON.stringify(JSON.parse(text), null, '\t');
-        expect(parseBackup(`\uFEFF${indented.replaceAll('\n', '\r\n')}\r\n`)).toEqual(sessions);
+    beforeAll(async () => {
+        text = await serializeBackup({ sessions }, giveWay);
     });
 
-    test('cut anywhere is named as cut off', () => {
+    test('re-saved by an editor reads the same', async () => {
+        const indented = JSON.stringify(JSON.parse(text), null, '\t');
+        expect(await sessionsIn(`\uFEFF${indented.replaceAll('\n', '\r\n')}\r\n`)).toEqual(
+            sessions,
+        );
+    });
+
+    test('with a space in place of each T reads the same', async () => {
+        const spaced = text.replace(/(\d)T(\d)/g, '$1 $2');
+        expect(spaced).not.toBe(text);
+        expect(await sessionsIn(spaced)).toEqual(sessions);
+    });
+
+    test('with settings that make no sense still gives its climbs', async () => {
+        expect(await sessionsIn(text.replace('{', '{"settings":7,'))).toEqual(sessions);
+    });
+
+    test('cut anywhere is named as cut off', async () => {
         for (let length = 1; length < text.length; length++) {
-            expect(problemOf(text.slice(0, length))).toBe('cutOff');
+            expect(await problemOf(text.slice(0, length))).toBe('cutOff');
         }
     });
 
     test.each([
-        [' \n', 'empty'],
-        ['day,minutes\n2027-01-05,25', 'notJson'],
-        ['{"name":"package"}', 'notABackup'],
-        ['[]', 'notABackup'],
-        [text.replace('"version":1', '"version":2'), 'newerVersion'],
-        [
-            text.replace('"creditedMinutes":25', '"creditedMinutes":51'),
-            'invalidSession sessions[0].creditedMinutes',
-        ],
-        [
-            text.replace(/"startedAt":"[^"]+"/, '"startedAt":"2027-02-30T00:00:00Z"'),
-            'invalidSession sessions[0].startedAt',
-        ],
-    ])('that is wrong names the cause (%#)', (fileText, problem) => {
-        expect(problemOf(fileText)).toBe(problem);
+        [/.*/, ' \n', 'empty'],
+        [/.*/, 'day,minutes\n2027-01-05,25', 'notJson'],
+        [/.*/, '{"name":"package"}', 'notABackup'],
+        [/.*/, '[]', 'notABackup'],
+        ['"version":2', '"version":3', 'newerVersion'],
+        ['"creditedMinutes":25', '"creditedMinutes":51', 'invalidSession 1 creditedMinutes'],
+        [/"startedAt":"[^"]+"/, '"startedAt":"2027-02-30T00:00:00Z"', 'invalidSession 1 startedAt'],
+        [/]}$/, ',null]}', 'invalidSession 3'],
+    ])('that is wrong names the cause (%#)', async (right, wrong, problem) => {
+        expect(await problemOf(text.replace(right, wrong))).toBe(problem);
     });
 });

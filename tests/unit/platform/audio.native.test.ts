@@ -1,4 +1,4 @@
-import type { AudioOutput } from '@src/platform/audio.types';
+import type { AudioOutput } from '@src/platform/audio/audio.types';
 
 const mockCalls: unknown[][] = [];
 const mockDisk = new Map<string, number>();
@@ -66,7 +66,7 @@ jest.mock('expo-audio', () => {
 
 const FILE = 'file:///cache/sound/brook-1.wav';
 
-const output = (): AudioOutput => require('@src/platform/audio').audioOutput;
+const output = (): AudioOutput => require('@src/platform/audio/audio').audioOutput;
 
 const report = (status: { playing: boolean; error?: string }, isPaused = !status.playing) => {
     mockPlayer.isPaused = isPaused;
@@ -102,7 +102,7 @@ afterEach(() => {
 });
 
 test('a launch does not load the audio library', () => {
-    require('@src/platform/audio');
+    require('@src/platform/audio/audio');
     expect(mockCalls).toEqual([]);
 });
 

@@ -27,7 +27,7 @@ const fetchThroughNode = (url: string, { method, body }: any) =>
             .end(body);
     });
 
-const reports = require('@src/platform/crashReports');
+const reports = require('@src/platform/crashReports/crashReports');
 
 const deliveredEvents = async () => {
     await require('@sentry/react-native').getClient().flush();

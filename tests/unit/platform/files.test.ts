@@ -6,8 +6,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import * as phone from '@src/platform/files';
-import * as web from '@src/platform/files.web';
+import { files as phone } from '@src/platform/files/files';
+import { files as web } from '@src/platform/files/files.web';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -25,7 +25,7 @@ jest.mock('expo-file-system', () => {
         }
         create = ({ intermediates }) =>
             intermediates && fs.mkdirSync(path.dirname(this.uri), { recursive: true });
-        write = (text: string) => fs.writeFileSync(this.uri, text);
+        write = (text: string) => fs.promises.writeFile(this.uri, text);
         text = () => fs.promises.readFile(this.uri, 'utf8');
         delete = () => fs.rmSync(this.uri, { recursive: true });
     }
@@ -40,7 +40,7 @@ it.each([
     ['the web', web],
 ])('gives null for a cancelled choice on %s', async (_name, files) => {
     picker.mockResolvedValue({ canceled: true, assets: null });
-    expect(await files.pickTextFile()).toBeNull();
+    expect(await files.pickText()).toBeNull();
 });
 
 describe('on a phone', () => {
@@ -54,7 +54,7 @@ describe('on a phone', () => {
             fs.writeFileSync(uri, TEXT);
             return { canceled: false, assets: [{ uri }] };
         });
-        return phone.pickTextFile();
+        return phone.pickText();
     };
 
     beforeEach(() => {
@@ -80,8 +80,8 @@ describe('on a phone', () => {
     });
 
     it('shares the written file and keeps only the latest export', async () => {
-        await phone.saveTextFile('monday.json', '{}');
-        await phone.saveTextFile('tuesday.json', TEXT);
+        await phone.saveText('monday.json', '{}');
+        await phone.saveText('tuesday.json', TEXT);
 
         const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
         expect(fs.readFileSync(uri, 'utf8')).toBe(TEXT);
@@ -98,7 +98,7 @@ describe('on the web', () => {
         const read = jest.spyOn(file, 'text');
         picker.mockResolvedValue({ assets: [{ file, uri: URL.createObjectURL(file) }] });
 
-        const picked = await web.pickTextFile();
+        const picked = await web.pickText();
 
         expect(picker).toHaveBeenLastCalledWith({ type: '*/*', base64: false });
         expect(picked!.size).toBe(Buffer.byteLength(TEXT));
@@ -112,7 +112,7 @@ describe('on the web', () => {
         const link = { href: '', download: '', click: jest.fn() };
         Object.assign(globalThis, { document: { createElement: () => link } });
 
-        await web.saveTextFile('backup.json', TEXT);
+        await web.saveText('backup.json', TEXT);
         const download = resolveObjectURL(link.href);
         jest.runAllTimers();
         jest.useRealTimers();

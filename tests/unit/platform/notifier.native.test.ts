@@ -43,7 +43,7 @@ for (const name of ['setNotificationChannelAsync', 'getNotificationChannelAsync'
 jest.doMock('expo-notifications/build/PushTokenManager', () => {
     throw new Error('The push half of the library was loaded.');
 });
-const { notifier } = require('@src/platform/notifier');
+const { notifier } = require('@src/platform/alerts/notifier');
 const { lockScreen } = require('@src/platform/lockScreen/lockScreen.ts');
 
 const NOW = Date.UTC(2027, 0, 6, 9);

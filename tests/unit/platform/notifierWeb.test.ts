@@ -1,4 +1,4 @@
-import type { Notifier } from '@src/platform/notifier.types';
+import type { Notifier } from '@src/platform/alerts/notifier.types';
 
 const MINUTE = 60_000;
 const START = Date.UTC(2027, 0, 6, 9);
@@ -54,7 +54,7 @@ beforeEach(() => {
     FakeNotification.permission = 'granted';
     setGlobals({ Notification: FakeNotification, MessageChannel: FakeMessageChannel });
     setPage('hidden');
-    ({ notifier } = require('@src/platform/notifier.web'));
+    ({ notifier } = require('@src/platform/alerts/notifier.web'));
 });
 afterEach(() => jest.useRealTimers());
 

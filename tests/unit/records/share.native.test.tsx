@@ -1,32 +1,35 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
 import { ShareScreen } from '@src/screens/ShareScreen/ShareScreen';
 
-let mockFinds = new Map();
+import { openPhone } from '../../helpers/phone';
+import { renderInApp } from '../../helpers/renderInApp';
+import { idOf, sessionOf, T0 } from '../../helpers/sessions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
-jest.mock('@react-navigation/native', () => ({ useNavigation: () => ({}) }));
+jest.mock('@react-navigation/native', () => ({
+    useNavigation: () => ({}),
+    useIsFocused: () => true,
+}));
 jest.mock('@src/components/layout/ScreenFrame', () => ({
     ScreenFrame: ({ children }) => children,
 }));
-jest.mock('@src/data/history/useFinds', () => ({ useFinds: () => ({ data: mockFinds }) }));
-jest.mock('@src/state/useClimbStore', () => ({
-    useClimbStore: (select) => select({ timer: { historyMeters: 1200, finished: [], run: null } }),
-}));
 
-const open = () => {
-    const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
-    render(
-        <QueryClientProvider client={client}>
-            <ShareScreen />
-        </QueryClientProvider>,
+/** At 1,200 m. */
+const open = async ({ deerCount = 0 } = {}) => {
+    const phone = await openPhone();
+    const deer = (nth: number) => ({ id: idOf(nth), kindId: 'sika-deer', metAt: T0, altitudeM: 5 });
+    await phone.logbook.merge(
+        Array.from({ length: 48 }, (_, nth) =>
+            sessionOf(nth, { encounters: nth < deerCount ? [deer(nth)] : [] }),
+        ),
     );
+    await renderInApp(phone, <ShareScreen />);
 };
 
 const share = async () => {
@@ -36,7 +39,6 @@ const share = async () => {
 };
 
 beforeEach(() => {
-    mockFinds = new Map();
     jest.mocked(shareAsync).mockReset();
     jest.mocked(captureRef).mockReset().mockResolvedValue('/tmp/ReactNative/card.png');
 });
@@ -46,7 +48,7 @@ test.each([
     ['Android', 'file:///data/cache/card.png', 'file:///data/cache/card.png'],
 ])('the path that %s gives reaches the sheet as a PNG file URL', async (_, path, uri) => {
     jest.mocked(captureRef).mockResolvedValue(path);
-    open();
+    await open();
     await share();
 
     const [{ current: view }, options] = jest.mocked(captureRef).mock.calls[0] as any;
@@ -56,9 +58,8 @@ test.each([
     expect(screen.queryByTestId('error')).toBeNull();
 });
 
-test("sharing waits for the kind's picture", () => {
-    mockFinds = new Map([['sika-deer', { count: 4, firstMetAt: 1 }]]);
-    open();
+test("sharing waits for the kind's picture", async () => {
+    await open({ deerCount: 4 });
     expect(screen.getByTestId('share-card')).toHaveTextContent(/1,200 m.*Sika Deer4 times/);
     expect(screen.getByTestId('share')).toBeDisabled();
     fireEvent(screen.UNSAFE_getByType(Image), 'load');
@@ -67,7 +68,7 @@ test("sharing waits for the kind's picture", () => {
 
 test('a failed capture is shown, and the next try clears it', async () => {
     jest.mocked(captureRef).mockRejectedValueOnce(new Error('out of memory'));
-    open();
+    await open();
     await share();
     expect(await screen.findByTestId('error')).toHaveTextContent(/could not be shared/);
     expect(shareAsync).not.toHaveBeenCalled();

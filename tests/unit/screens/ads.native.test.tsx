@@ -1,58 +1,52 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { AdBanner } from '@src/components/ads/AdBanner';
 import { AdInterstitial } from '@src/components/ads/AdInterstitial';
 import { adSlot } from '@src/components/ads/adSlot';
-import { tellOfRestStart } from '@src/state/restStart';
-import { useClimbStore } from '@src/state/useClimbStore';
-import { useEntitlement } from '@src/state/useEntitlement';
+
+import { openPhone } from '../../helpers/phone';
+import { renderInApp } from '../../helpers/renderInApp';
+import { MINUTE } from '../../helpers/sessions';
 
 jest.mock('expo-tracking-transparency', () => ({ requestTrackingPermissionsAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true, useNavigation() {} }));
-jest.mock('@src/state/useClimbStore', () => ({
-    useClimbStore: require('zustand').create(() => ({})),
-}));
 
 const ask = jest.mocked<any>(requestTrackingPermissionsAsync);
-const setPhase = (state: string) => {
-    const run = { session: { state }, phaseEndsAt: state === 'paused' ? null : 1 };
-    useClimbStore.setState({ timer: { run } } as any);
-};
-const settle = (change = () => {}) => act(async () => change());
-const showAds = async () => {
-    render(
+let phone: Awaited<ReturnType<typeof openPhone>>;
+
+const settle = (change: () => unknown) => act(async () => void (await change()));
+const showAds = () =>
+    renderInApp(
+        phone,
         <>
             <AdBanner />
             <AdInterstitial />
         </>,
     );
-    await settle();
-};
 const startRest = () =>
-    settle(() => {
-        setPhase('resting');
-        tellOfRestStart();
+    settle(async () => {
+        await phone.start();
+        phone.sleep(25 * MINUTE);
+        await phone.tick();
     });
 const shownAds = () =>
     screen.queryAllByTestId(/^ad-(banner|interstitial)$/, { includeHiddenElements: true });
 
-beforeEach(() => {
+beforeEach(async () => {
     ask.mockReset().mockResolvedValue({ granted: true });
     Platform.OS = 'ios';
-    AppState.currentState = 'active';
-    useEntitlement.setState({ isLoaded: true, isPremium: false });
-    setPhase('resting');
+    phone = await openPhone();
 });
 
 test('the question waits for the climb to end, and the ads wait for its answer', async () => {
     let answer = (permission: unknown) => void permission;
     ask.mockReturnValue(new Promise((resolve) => (answer = resolve)));
-    setPhase('climbing');
+    await phone.start();
     await showAds();
-    await settle(() => setPhase('paused'));
+    await settle(phone.pause);
     expect(ask).not.toHaveBeenCalled();
 
     await startRest();
@@ -63,9 +57,9 @@ test('the question waits for the climb to end, and the ads wait for its answer',
 });
 
 test.each([
-    ['for premium', () => useEntitlement.setState({ isPremium: true })],
-    ['before the entitlement is loaded', () => useEntitlement.setState({ isLoaded: false })],
-    ['while iOS could not prompt', () => (AppState.currentState = 'inactive')],
+    ['for premium', () => phone.purchases.view.setState({ isPremium: true })],
+    ['before the entitlement is loaded', () => phone.purchases.view.setState({ isLoaded: false })],
+    ['while iOS could not prompt', () => phone.setPresence(true, false)],
 ])('there is no question and no first ad %s', async (_name, arrange) => {
     arrange();
     await showAds();
@@ -97,12 +91,11 @@ test("Android's back button closes the interstitial and nothing else", async () 
 
 test('the interstitial makes way for the purchase sheet', async () => {
     const onOpenPurchase = jest.fn();
-    render(<AdInterstitial onOpenPurchase={onOpenPurchase} />);
+    await renderInApp(phone, <AdInterstitial onOpenPurchase={onOpenPurchase} />);
     await startRest();
     // The ad ignores a tap in its first moment.
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+    phone.sleep(1000);
     fireEvent.press(screen.getByTestId('ad-open'));
-    clock.mockRestore();
     expect(onOpenPurchase).toHaveBeenCalledTimes(1);
     expect(shownAds()).toHaveLength(0);
 });

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
@@ -6,44 +5,26 @@ import { AccessibilityInfo, Text } from 'react-native';
 import { NO_GAINS } from '@src/core/timer/timerState';
 import { CrashBoundary } from '@src/navigation/CrashBoundary';
 import { Root } from '@src/navigation/Root';
-import { useScreenAwake } from '@src/platform/keepAwake';
-import { notifier } from '@src/platform/notifier';
-import { stopClimb } from '@src/state/climbActions';
-import { startApp } from '@src/state/startApp';
-import { useClimbStore } from '@src/state/useClimbStore';
-import { changeSetting } from '@src/state/usePreferences';
-import { logbook } from '@src/storage/deviceStorage';
+import { useScreenAwake } from '@src/platform/device/keepAwake';
 
+import { openPhone } from '../../helpers/phone';
 import { historyOf } from '../../helpers/sessions';
+import { createSystem } from '../../helpers/system';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@src/platform/randomId', () => ({ randomId: require('node:crypto').randomUUID }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('@src/platform/lockScreen/lockScreen', () => ({
-    lockScreen: { show: async () => undefined },
-}));
-jest.mock('@src/platform/keepAwake', () => ({ useScreenAwake: jest.fn() }));
-jest.mock('@src/platform/notifier', () => ({
-    notifier: {
-        register: async () => undefined,
-        schedule: async () => undefined,
-        cancel: async () => undefined,
-        getPermission: async () => 'askable',
-        // The system's question is left unanswered.
-        requestPermission: jest.fn(() => new Promise(() => undefined)),
-        onStartNextClimb: () => () => undefined,
-    },
-}));
+jest.mock('@src/platform/device/keepAwake', () => ({ useScreenAwake: jest.fn() }));
 
 const MINUTE = 60_000;
 const TAP_GUARD_MS = 400;
 const onCommit = jest.fn();
+let phone: Awaited<ReturnType<typeof openPhone>>;
 
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const press = async (testID: string) => {
@@ -55,7 +36,7 @@ const expectText = (testID: string, text: string | RegExp) =>
 const open = async () => {
     render(
         <Profiler id="app" onRender={onCommit}>
-            <Root />
+            <Root app={phone.app} />
         </Profiler>,
     );
     await wait(1000);
@@ -73,35 +54,36 @@ const commitsDuring = async (ms: number) => {
     return onCommit.mock.calls.length;
 };
 
-beforeAll(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 9) }));
-
 beforeEach(async () => {
-    await startApp();
-    stopClimb();
-    changeSetting('hasOnboarded', true);
-    await jest.advanceTimersByTimeAsync(0);
+    jest.useFakeTimers({ now: new Date(2027, 0, 6, 9) });
+    const system = Object.assign(createSystem(), { permission: 'askable' });
+    // The system's question is left unanswered.
+    system.notifier.requestPermission = jest.fn(() => new Promise(() => undefined));
+    phone = await openPhone(undefined, { system });
+    phone.settings.change('hasOnboarded', true);
+    await phone.wait(0);
     jest.clearAllMocks();
 });
 
 test('onboarding asks for alerts and finishes without waiting for the answer', async () => {
-    changeSetting('hasOnboarded', false);
+    phone.settings.change('hasOnboarded', false);
     await open();
     await turnToLastPanel();
     expect(screen.getByText(/when the climb ends and when the rest ends/)).toBeOnTheScreen();
-    expect(notifier.requestPermission).not.toHaveBeenCalled();
+    expect(phone.notifier.requestPermission).not.toHaveBeenCalled();
     await press('onboarding-next');
-    expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
+    expect(phone.notifier.requestPermission).toHaveBeenCalledTimes(1);
     expectText('phase', 'Idle');
 });
 
 test('“Not now” asks nothing and leaves a link on Climb', async () => {
-    changeSetting('hasOnboarded', false);
+    phone.settings.change('hasOnboarded', false);
     await open();
     await turnToLastPanel();
     await press('onboarding-skip');
-    expect(notifier.requestPermission).not.toHaveBeenCalled();
+    expect(phone.notifier.requestPermission).not.toHaveBeenCalled();
     await press('turn-on-alerts');
-    expect(notifier.requestPermission).toHaveBeenCalledTimes(1);
+    expect(phone.notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('a double tap undoes neither Start nor Pause, and a clock set back locks nothing', async () => {
@@ -143,6 +125,7 @@ test('phases are announced and seconds are not', async () => {
     expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()).toEqual([
         'The climb is under way.',
         'The climb is over. Time to rest.',
+        'Ad',
         'The timer is ready for the next climb.',
     ]);
 });
@@ -160,6 +143,11 @@ test('it redraws and keeps the screen on only while running with Climb in front'
     await press('back');
     expectText('countdown', '22:56');
 
+    await act(phone.leave);
+    expect(useScreenAwake).toHaveBeenLastCalledWith(false);
+    await act(phone.comeBack);
+    expect(useScreenAwake).toHaveBeenLastCalledWith(true);
+
     await press('pause');
     expect(await commitsDuring(2 * MINUTE)).toBe(0);
     expect(useScreenAwake).toHaveBeenLastCalledWith(false);
@@ -169,7 +157,7 @@ test('the away summary names the day only when it is not today', async () => {
     await open();
     const summarise = (end: Date) =>
         act(() =>
-            useClimbStore.setState({
+            phone.news.view.setState({
                 awaySummary: { ...NO_GAINS, meters: 23, climbEndedAt: +end },
             }),
         );
@@ -183,7 +171,9 @@ test('the away summary names the day only when it is not today', async () => {
 
 test('a failed save shows one error, on the screen in front, until it is retried', async () => {
     await open();
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+    jest.spyOn(phone.store, 'setItem')
+        .mockRejectedValueOnce(new Error('Disk full'))
+        .mockRejectedValueOnce(new Error('Disk full'));
     await press('start');
     expectText('error', /Saving failed/);
     await press('open-settings');
@@ -194,7 +184,7 @@ test('a failed save shows one error, on the screen in front, until it is retried
 
 test("every tab and sheet draws with the phone's own components", async () => {
     const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
-    await logbook.merge(historyOf(60));
+    await phone.logbook.merge(historyOf(60));
     await open();
     const visit = async (testID: string, ...expectedIds: string[]) => {
         await press(testID);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { keepRidge, readKeptRidge } from '@src/data/ridge/keptRidge';
+import { keepRidge, readKeptRidge } from '@src/data/ridge/ridgeQueries';
 import { switchbacksOf } from '@src/screens/RidgeScreen/trail';
 
 describe('the trail', () => {

@@ -1,24 +1,25 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { VolumeSlider } from '@src/screens/SettingsScreen/components/VolumeSlider';
-import { useSound } from '@src/state/sound';
-import { usePreferences } from '@src/state/usePreferences';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@src/platform/notifier', () => ({ notifier: {} }));
-jest.mock('@src/platform/crashReports', () => ({}));
+import { openPhone } from '../../helpers/phone';
+import { renderInApp } from '../../helpers/renderInApp';
+
+let phone: Awaited<ReturnType<typeof openPhone>>;
+
+beforeEach(async () => {
+    phone = await openPhone();
+    await renderInApp(phone, <VolumeSlider />);
+});
 
 const send = (event: string, value: number) =>
     fireEvent(screen.getByTestId('sound-volume'), `RNCSlider${event}`, { nativeEvent: { value } });
 const volumes = () => ({
-    held: useSound.getState().heldVolume,
-    saved: usePreferences.getState().settings.volume,
+    held: phone.sound.view.getState().heldVolume,
+    saved: phone.settings.view.getState().volume,
 });
 
 test("a drag is saved when it ends, and a screen reader's step at once", () => {
-    render(<VolumeSlider />);
     send('SlidingStart', 60);
     send('ValueChange', 30);
     expect(volumes()).toEqual({ held: 0.3, saved: 0.6 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { blendAt } from '@src/core/sound/bands';
-import { createSoundMixer } from '@src/state/soundMixer';
+import { createSoundMixer } from '@src/state/sound/soundMixer';
 
 const [FOREST, WIND, SPACE] = [0, 8_000, 200_000].map(blendAt);
 const FADE_MS = 3_000;

@@ -1,13 +1,40 @@
 export const backup = {
     title: 'Backup',
-    about: 'Save your climbs to a file, or bring them from another device. An import adds to what is here.',
+    about: 'Save your climbs and settings to a file, or bring them from another device. An import merges with what is here, and a climb deleted on either side stays deleted.',
     export: 'Export a backup',
     import: 'Import a backup',
-    imported_one: 'Imported {{climbs}} climb',
-    imported_other: 'Imported {{climbs}} climbs',
+    progress: 'Importing… {{percent}}%',
+    nothingNew: 'No new climbs',
+    outcomes: {
+        added_one: 'Imported {{climbs}} new climb',
+        added_other: 'Imported {{climbs}} new climbs',
+        alreadyHere_one: '{{climbs}} climb was already here.',
+        alreadyHere_other: '{{climbs}} climbs were already here.',
+        staysDeleted_one: '{{climbs}} deleted climb stays deleted.',
+        staysDeleted_other: '{{climbs}} deleted climbs stay deleted.',
+        deletedNow_one:
+            '{{climbs}} climb is deleted in the file, and now here too. Its metres stay.',
+        deletedNow_other:
+            '{{climbs}} climbs are deleted in the file, and now here too. Their metres stay.',
+    },
     added: 'Your altitude rose by {{meters}} m.',
     addedNothing: 'There were no new metres to add.',
     exportFailed: 'The backup could not be saved. Free some space and try again.',
+    parts: {
+        whole: 'contents',
+        id: 'id',
+        state: 'state',
+        startedAt: 'start time',
+        endedAt: 'end time',
+        utcOffsetMinutes: 'time zone',
+        plannedMinutes: 'planned length',
+        creditedMinutes: 'minutes climbed',
+        backgroundMinutesCredited: 'minutes away from the app',
+        deleted: 'mark for deletion',
+        subject: 'subject',
+        stretches: 'times of climbing and pausing',
+        encounters: 'finds',
+    },
     problems: {
         tooLarge: 'This file is too large: a backup is 100 MB at most. Nothing was changed.',
         empty: 'This file is empty. Export the backup again. Nothing was changed.',
@@ -16,7 +43,8 @@ export const backup = {
         notABackup: 'This file is not a backup from this app. Nothing was changed.',
         newerVersion:
             'This backup is from a newer version. Update the app to import it. Nothing was changed.',
-        invalidSession: 'A climb in this backup is not valid ({{detail}}). Nothing was changed.',
+        invalidSession:
+            'Climb {{climb}} in this backup has a fault in its {{part}}. Nothing was changed.',
         storage: 'The import could not be saved. Free some space and import the file again.',
         unreadable: 'This file could not be read. Choose it again. Nothing was changed.',
     },

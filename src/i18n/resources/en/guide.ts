@@ -25,5 +25,4 @@ export const guide = {
     reachedOn: 'Reached on {{date}}.',
     toGo: '{{distance}} to go.',
     separator: ', ',
-    unreadable: 'Your finds could not be read from this device.',
 };

@@ -4,7 +4,6 @@ import { alertChannels } from './alertChannels';
 import { alerts } from './alerts';
 import { backup } from './backup';
 import { climb } from './climb';
-import { common } from './common';
 import { faults } from './faults';
 import { gear } from './gear';
 import { guide } from './guide';
@@ -28,7 +27,6 @@ export const english = {
     alerts,
     backup,
     climb,
-    common,
     faults,
     gear,
     guide,

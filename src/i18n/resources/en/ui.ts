@@ -1,4 +1,5 @@
 export const ui = {
+    appName: 'Study Timer Climbing',
     back: 'Back',
     cancel: 'Cancel',
     dismiss: 'Dismiss',

@@ -25,5 +25,4 @@ export const guide = {
     reachedOn: '{{date}}に到達しました。',
     toGo: 'あと{{distance}}です。',
     separator: '、',
-    unreadable: '発見の記録をこの端末から読み込めませんでした。',
 };

@@ -5,7 +5,6 @@ import { alertChannels } from './alertChannels';
 import { alerts } from './alerts';
 import { backup } from './backup';
 import { climb } from './climb';
-import { common } from './common';
 import { faults } from './faults';
 import { gear } from './gear';
 import { guide } from './guide';
@@ -29,7 +28,6 @@ export const japanese: typeof english = {
     alerts,
     backup,
     climb,
-    common,
     faults,
     gear,
     guide,

@@ -1,4 +1,5 @@
 export const ui = {
+    appName: 'Study Timer Climbing',
     back: '戻る',
     cancel: 'キャンセル',
     dismiss: '閉じる',

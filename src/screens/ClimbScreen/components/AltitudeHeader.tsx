@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAltitude } from '@src/components/hooks/useAltitude';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
+import { useAltitude } from '@src/hooks/useTimer';
 import { centredColumn, space, TOUCH_TARGET } from '@src/theme/metrics';
 
 import { useClimbSizes } from '../hooks/useClimbSizes';

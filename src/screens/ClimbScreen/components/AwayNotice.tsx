@@ -1,18 +1,18 @@
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { Notice } from '@src/components/ui/Notice';
 import { kindById } from '@src/core/catalogue/kinds';
 import { formatCount } from '@src/core/format';
+import { useApp, useNews } from '@src/hooks/useApp';
 import { formatDate, formatTime } from '@src/i18n/dates';
-import { dismissAwaySummary } from '@src/state/climbActions';
 
 const MOST_NAMES = 2;
 
 export const AwayNotice = () => {
     const { t } = useTranslation();
-    const summary = useClimbValue((state) => state.awaySummary);
+    const { news } = useApp();
+    const summary = useNews((state) => state.awaySummary);
     if (!summary) return null;
 
     const describeEnd = (at: number) => {
@@ -42,7 +42,7 @@ export const AwayNotice = () => {
             glyph="trending-up"
             title={t('climb.away.gain', { meters: formatCount(summary.meters) })}
             message={sentences.filter(Boolean).join(' ')}
-            onDismiss={dismissAwaySummary}
+            onDismiss={news.dismissAwaySummary}
         />
     );
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimerPhase } from '@src/core/timer/readout';
-import { pauseClimb, startClimb } from '@src/state/climbActions';
+import { useApp } from '@src/hooks/useApp';
 import { centredColumn, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 
@@ -12,7 +12,12 @@ import { StopControl } from './StopControl';
 
 export const Controls = ({ phase }: { phase: TimerPhase }) => {
     const { t } = useTranslation();
+    const { engine, news } = useApp();
     const isClimbing = phase === 'climbing';
+    const start = () => {
+        news.dismissAwaySummary();
+        void engine.start();
+    };
 
     return (
         <View style={styles.row}>
@@ -23,7 +28,7 @@ export const Controls = ({ phase }: { phase: TimerPhase }) => {
                 label={t(`climb.mainAction.${phase}`)}
                 mainColour={skyPalette.phase[phase]}
                 meaning={phase}
-                onPress={isClimbing ? pauseClimb : startClimb}
+                onPress={isClimbing ? () => void engine.pause() : start}
             />
             <SoundControl />
         </View>

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { formatCountdown } from '@src/core/format';
 import { secondsLeft } from '@src/core/timer/readout';
-import { usePreferences } from '@src/state/usePreferences';
+import { useSettings } from '@src/hooks/useApp';
+import { useTimer } from '@src/hooks/useTimer';
 import { skyPalette } from '@src/theme/palette';
 import { typeScale } from '@src/theme/typeScale';
 
 /** All that renders each second: a bare string, so no style is worked out again. */
 const Digits = () => {
-    const climbMinutes = usePreferences((state) => state.settings.climbMinutes);
+    const climbMinutes = useSettings((state) => state.climbMinutes);
     return formatCountdown(
-        useClimbValue(({ timer }) => (timer.run ? secondsLeft(timer) : climbMinutes * 60)),
+        useTimer(({ timer }) => (timer.run ? secondsLeft(timer) : climbMinutes * 60)),
     );
 };
 

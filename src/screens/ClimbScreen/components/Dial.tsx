@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { TimerPhase } from '@src/core/timer/readout';
+import { useSettings } from '@src/hooks/useApp';
+import { useTimer } from '@src/hooks/useTimer';
 import { formatTime } from '@src/i18n/dates';
-import { usePreferences } from '@src/state/usePreferences';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 
@@ -16,8 +16,8 @@ import { ProgressArc } from './ProgressArc';
 export const Dial = ({ phase }: { phase: TimerPhase }) => {
     const { t } = useTranslation();
     const { dial } = useClimbSizes();
-    const restMinutes = usePreferences((state) => state.settings.restMinutes);
-    const endTime = useClimbValue(({ timer }) => timer.run?.phaseEndsAt ?? null);
+    const restMinutes = useSettings((state) => state.restMinutes);
+    const endTime = useTimer(({ timer }) => timer.run?.phaseEndsAt ?? null);
     const colour = skyPalette.phase[phase];
 
     return (

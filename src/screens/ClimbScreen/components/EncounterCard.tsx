@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useBandText } from '@src/components/hooks/useBandText';
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { FadeIn } from '@src/components/ui/FadeIn';
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { type Kind, kindById } from '@src/core/catalogue/kinds';
-import { dismissEncounter, useNews } from '@src/state/useNews';
+import { useApp, useNews } from '@src/hooks/useApp';
+import { useBandText } from '@src/hooks/useBandText';
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
@@ -18,6 +18,7 @@ const SECONDS_IN_SIGHT = 20;
 
 const KindCard = ({ kind, isNew }: { kind: Kind; isNew: boolean }) => {
     const { t } = useTranslation();
+    const { dismissEncounter } = useApp().news;
     const navigation = useNavigation();
     const styles = useSheet();
     const name = t(`kinds.${kind.id}.name`);

@@ -8,7 +8,7 @@ import { Glyph } from '@src/components/ui/Glyph';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { MilestoneId } from '@src/core/catalogue/milestones';
-import { dismissMilestone, useNews } from '@src/state/useNews';
+import { useApp, useNews } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
@@ -19,6 +19,7 @@ const SECONDS_WITH_MORE_WAITING = 12;
 
 const Banner = ({ id, hasMoreWaiting }: { id: MilestoneId; hasMoreWaiting: boolean }) => {
     const { t } = useTranslation();
+    const { dismissMilestone } = useApp().news;
     const navigation = useNavigation();
     const { text } = usePalette();
     useLeaveAfter(hasMoreWaiting ? SECONDS_WITH_MORE_WAITING : SECONDS_ALONE, dismissMilestone);

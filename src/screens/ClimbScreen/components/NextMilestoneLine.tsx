@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAltitude } from '@src/components/hooks/useAltitude';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { nextMilestone } from '@src/core/catalogue/milestones';
 import { formatAltitude } from '@src/core/format';
+import { useAltitude } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
 
 export const NextMilestoneLine = () => {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { phaseProgress } from '@src/core/timer/readout';
+import { useTimer } from '@src/hooks/useTimer';
 import { skyPalette } from '@src/theme/palette';
 
 const SWEEP_DEGREES = 240;
@@ -22,7 +22,7 @@ const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as 
 
 /** Moves in whole degrees, about two points, so most seconds leave it alone. */
 const Sweep = ({ colour }: { colour: string }) => {
-    const degrees = useClimbValue(({ timer }) =>
+    const degrees = useTimer(({ timer }) =>
         Math.max(DOT_DEGREES, Math.round(phaseProgress(timer) * SWEEP_DEGREES)),
     );
     return <Path d={arcTo(degrees)} stroke={colour} {...stroke} />;

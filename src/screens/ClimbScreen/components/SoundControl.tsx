@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { switchSound, useSound } from '@src/state/sound';
-import { usePreferences } from '@src/state/usePreferences';
+import { useApp, useSettings, useSound } from '@src/hooks/useApp';
 
 import { RoundControl } from './RoundControl';
 
 export const SoundControl = () => {
     const { t } = useTranslation();
-    const isOn = usePreferences((state) => state.settings.soundOn);
+    const { switchSound } = useApp().sound;
+    const isOn = useSettings((state) => state.soundOn);
     const hasFailed = useSound((state) => state.hasFailed);
     const glyphWhenOn = hasFailed ? 'alert' : 'volume-high';
     return (

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
 import type { TimerPhase } from '@src/core/timer/readout';
-import { stopClimb } from '@src/state/climbActions';
+import { useApp } from '@src/hooks/useApp';
+import { useTimer } from '@src/hooks/useTimer';
 
 import { RoundControl } from './RoundControl';
 
 export const StopControl = ({ phase }: { phase: TimerPhase }) => {
     const { t } = useTranslation();
-    const sessionId = useClimbValue(({ timer }) => timer.run?.session.id);
+    const { engine } = useApp();
+    const sessionId = useTimer(({ timer }) => timer.run?.session.id);
     // The question is about one climb, so it goes away when that climb ends by itself.
     const [askedAbout, setAskedAbout] = useState<string>();
     const isResting = phase === 'resting';
@@ -24,7 +25,7 @@ export const StopControl = ({ phase }: { phase: TimerPhase }) => {
                 label={t(isResting ? 'climb.endRest' : 'climb.stop')}
                 meaning={isResting ? 'endRest' : 'stop'}
                 isDisabled={phase === 'idle'}
-                onPress={() => (isResting ? stopClimb() : setAskedAbout(sessionId))}
+                onPress={() => (isResting ? void engine.stop() : setAskedAbout(sessionId))}
             />
             {isAsking && (
                 <ConfirmPrompt
@@ -32,7 +33,7 @@ export const StopControl = ({ phase }: { phase: TimerPhase }) => {
                     message={t('climb.stopPrompt.message')}
                     confirmLabel={t('climb.stopPrompt.confirm')}
                     cancelLabel={t('climb.stopPrompt.cancel')}
-                    onConfirm={() => stopClimb()}
+                    onConfirm={() => void engine.stop()}
                     onCancel={() => setAskedAbout(undefined)}
                 />
             )}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useClimbValue } from '@src/components/hooks/useClimbValue';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatCount } from '@src/core/format';
+import { useTimer } from '@src/hooks/useTimer';
 
 export const TodayLine = () => {
     const { t } = useTranslation();
-    const meters = useClimbValue(({ today }) => today.meters);
-    const climbs = useClimbValue(({ today }) => today.climbs);
+    const meters = useTimer(({ today }) => today.meters);
+    const climbs = useTimer(({ today }) => today.climbs);
     const gain = t('climb.today', { meters: formatCount(meters) });
     return (
         <ThemedText testID="today" kind="strong" ink="onSky" isCentred>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useIsWatched } from '@src/components/hooks/useIsWatched';
+import { useIsWatched } from '@src/hooks/useTimer';
 
 /** Calls `leave` once the screen has been in sight for this long at a stretch. */
 export const useLeaveAfter = (seconds: number, leave: () => void): void => {

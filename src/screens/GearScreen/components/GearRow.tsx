@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GearPicture } from '@src/components/pictures/GearPicture';
+import { GEAR_DRAWINGS } from '@src/components/pictures/gearDrawings';
+import { Picture } from '@src/components/pictures/Picture';
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -29,7 +30,12 @@ export const GearRow = ({ gear, standing }: { gear: Gear; standing: GearStanding
 
     const content = (
         <>
-            <GearPicture gearId={gear.id} size={56} isSilhouette={standing !== 'unlocked'} />
+            <Picture
+                drawing={GEAR_DRAWINGS[gear.id]}
+                light="day"
+                size={56}
+                isSilhouette={standing !== 'unlocked'}
+            />
             <View style={styles.words}>
                 <ThemedText kind="strong">{name}</ThemedText>
                 <ThemedText kind="note" ink={standing === 'premium' ? 'accent' : 'muted'}>

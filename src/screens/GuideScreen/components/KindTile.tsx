@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useBandText } from '@src/components/hooks/useBandText';
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Tappable } from '@src/components/ui/Tappable';
 import type { Kind } from '@src/core/catalogue/kinds';
 import { formatCount } from '@src/core/format';
 import { type Box, TILE } from '@src/core/guide/layout';
+import { useBandText } from '@src/hooks/useBandText';
 import { sectionTints } from '@src/theme/guideTints';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';

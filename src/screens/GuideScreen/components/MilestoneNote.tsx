@@ -4,7 +4,8 @@ import { Notice } from '@src/components/ui/Notice';
 import type { Milestone } from '@src/core/catalogue/milestones';
 import { formatAltitude } from '@src/core/format';
 import { formatHeight } from '@src/core/guide/heightText';
-import { useReachedAt } from '@src/data/history/useReachedAt';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useHistory } from '@src/hooks/useHistory';
 import { formatDate } from '@src/i18n/dates';
 
 interface MilestoneNoteProps {
@@ -17,7 +18,7 @@ interface MilestoneNoteProps {
 export const MilestoneNote = ({ milestone, altitudeM, onDismiss }: MilestoneNoteProps) => {
     const { t } = useTranslation();
     const { id, heightM } = milestone;
-    const reachedAt = useReachedAt(heightM).data;
+    const reachedAt = useHistory(historyQueries.reachedAt(heightM)).data;
     const isReached = altitudeM >= heightM;
     const lines = isReached
         ? [t(`milestones.${id}.message`)]

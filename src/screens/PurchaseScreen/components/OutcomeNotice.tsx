@@ -2,17 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@src/components/ui/Notice';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
-import { billing } from '@src/platform/billing';
-import { useEntitlement } from '@src/state/useEntitlement';
+import { useApp, useEntitlement } from '@src/hooks/useApp';
 
 import type { StoreOutcome } from '../hooks/useStoreRequest';
 
 /** The one thing most worth saying about the purchase right now. */
-export const OutcomeNotice = ({ outcome }: { outcome?: StoreOutcome | null }) => {
+export const OutcomeNotice = ({ outcome }: { outcome: StoreOutcome | null }) => {
     const { t } = useTranslation();
-    const { isRefused, isSaveFailing } = useEntitlement();
+    const { storeName } = useApp().purchases;
+    const { isRefused, isSaveFailing } = useEntitlement((view) => view);
 
-    if (!billing) return <Notice glyph="information-circle" message={t('purchase.unavailable')} />;
+    if (!storeName)
+        return <Notice glyph="information-circle" message={t('purchase.unavailable')} />;
     if (outcome && 'detail' in outcome) {
         return (
             <ProblemBanner message={t(`purchase.${outcome.kind}`, { detail: outcome.detail })} />

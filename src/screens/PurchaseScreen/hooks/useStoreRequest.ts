@@ -1,32 +1,25 @@
-import { useState } from 'react';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { askStore, type StoreRequest } from '@src/state/purchases';
+import { useApp } from '@src/hooks/useApp';
+import type { StoreRequest } from '@src/state/purchase/purchases';
 
 export type StoreOutcome =
     | { kind: 'bought' | 'restored' | 'nothingToRestore' }
     | { kind: 'buyFailed' | 'restoreFailed'; detail: string };
 
-const outcomeOf = async (request: StoreRequest): Promise<StoreOutcome | null> => {
-    try {
-        const isOwned = await askStore(request);
-        if (request === 'restore') return { kind: isOwned ? 'restored' : 'nothingToRestore' };
-        // Cancelling is no error, and needs no comment.
-        return isOwned ? { kind: 'bought' } : null;
-    } catch (error) {
-        return { kind: `${request}Failed`, detail: error instanceof Error ? error.message : '' };
-    }
+const outcomeOf = (
+    asking: UseMutationResult<boolean, Error, StoreRequest>,
+): StoreOutcome | null => {
+    if (asking.isError) return { kind: `${asking.variables}Failed`, detail: asking.error.message };
+    if (!asking.isSuccess) return null;
+    if (asking.variables === 'restore')
+        return { kind: asking.data ? 'restored' : 'nothingToRestore' };
+    // Cancelling is no error, and needs no comment.
+    return asking.data ? { kind: 'bought' } : null;
 };
 
 export const useStoreRequest = () => {
-    const [{ pending, outcome }, setProgress] = useState<{
-        pending?: StoreRequest;
-        outcome?: StoreOutcome | null;
-    }>({});
-
-    const send = (request: StoreRequest) => {
-        setProgress({ pending: request });
-        void outcomeOf(request).then((result) => setProgress({ outcome: result }));
-    };
-
-    return { pending, outcome, send };
+    const asking = useMutation({ mutationFn: useApp().purchases.askStore });
+    const pending = asking.isPending ? asking.variables : undefined;
+    return { pending, outcome: outcomeOf(asking), send: asking.mutate };
 };

@@ -9,7 +9,8 @@ import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { Day } from '@src/core/calendar';
 import type { Session } from '@src/core/sessions/session';
-import { useNewestClimbs } from '@src/data/records/useRecords';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useHistory } from '@src/hooks/useHistory';
 import { space } from '@src/theme/metrics';
 
 import { ClimbRow } from './ClimbRow';
@@ -47,7 +48,7 @@ const NoClimbs = () => {
 export const ClimbList = ({ today, onDelete }: ClimbListProps) => {
     const { t } = useTranslation();
     const [count, setCount] = useState(CLIMBS_A_LOAD);
-    const query = useNewestClimbs(count);
+    const query = useHistory(historyQueries.newestClimbs(count));
     const { climbs = [], hasMore = false, hasHistory = false } = query.data ?? {};
 
     return (

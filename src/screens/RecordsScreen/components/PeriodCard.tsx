@@ -7,7 +7,8 @@ import { ThemedText } from '@src/components/ui/ThemedText';
 import { dateOfDay, type Day } from '@src/core/calendar';
 import { formatCount } from '@src/core/format';
 import { type DayRange, holdsDay, PERIOD_KINDS, type PeriodKind } from '@src/core/records/periods';
-import { usePeriodRecord } from '@src/data/records/useRecords';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useHistory } from '@src/hooks/useHistory';
 import { formatDay } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
@@ -42,7 +43,7 @@ const Period = ({ kind, today }: { kind: PeriodKind; today: Day }) => {
     const { t } = useTranslation();
     // Null follows today, also over midnight.
     const [earlierDay, setEarlierDay] = useState<Day | null>(null);
-    const query = usePeriodRecord(kind, earlierDay ?? today);
+    const query = useHistory(historyQueries.period(kind, earlierDay ?? today));
     if (!query.data) return <ChartStandIn query={query} />;
 
     const { period, bars, totalMinutes, hasEarlier } = query.data;

@@ -6,7 +6,8 @@ import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { Day } from '@src/core/calendar';
 import { formatAltitude } from '@src/core/format';
-import { useTrend } from '@src/data/records/useRecords';
+import { historyQueries } from '@src/data/history/historyQueries';
+import { useHistory } from '@src/hooks/useHistory';
 import { formatDay } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
@@ -16,7 +17,7 @@ import { ChartStandIn } from './ChartStandIn';
 
 const Trend = ({ today }: { today: Day }) => {
     const { t } = useTranslation();
-    const query = useTrend(today);
+    const query = useHistory(historyQueries.trend(today));
     const points = query.data ?? [];
     const [first, last] = [points[0], points.at(-1)];
     if (!first || !last) return <ChartStandIn query={query} />;

@@ -2,10 +2,10 @@ import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { accountProblemOf } from '@src/components/account/accountProblem';
 import { Glyph } from '@src/components/ui/Glyph';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { accountProblemOf } from '@src/data/account/accountClient';
 import { formatDate, formatTime } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';

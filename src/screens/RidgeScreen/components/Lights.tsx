@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { RidgeLight } from '@src/core/api';
-import { altitudeOf, phaseOf } from '@src/core/timer/readout';
-import { useClimbStore } from '@src/state/useClimbStore';
+import { phaseOf } from '@src/core/timer/readout';
+import { useAltitude, useTimer } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
 
 import { switchbacksOf } from '../trail';
@@ -14,8 +14,8 @@ import { SwitchbackRow } from './SwitchbackRow';
 /** The others as the server last told, and the user at the altitude that Climb shows. */
 export const Lights = ({ lights, ownName }: { lights: RidgeLight[]; ownName: string }) => {
     const { t } = useTranslation();
-    const cumulativeMeters = useClimbStore(({ timer }) => altitudeOf(timer));
-    const isClimbing = useClimbStore(({ timer }) => phaseOf(timer) === 'climbing');
+    const cumulativeMeters = useAltitude();
+    const isClimbing = useTimer(({ timer }) => phaseOf(timer) === 'climbing');
     const own = { displayName: ownName, cumulativeMeters, isClimbing };
 
     return (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { accountProblemOf } from '@src/components/account/accountProblem';
 import { EmptyState } from '@src/components/layout/EmptyState';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { accountProblemOf } from '@src/data/account/accountClient';
 import { space } from '@src/theme/metrics';
 import { nightTints } from '@src/theme/nightTints';
 

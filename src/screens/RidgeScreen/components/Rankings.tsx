@@ -7,7 +7,7 @@ import { ChoicePills } from '@src/components/ui/ChoicePills';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { RANKING_SCOPES, type RankingScope } from '@src/core/api';
 import { formatAltitude, formatCount } from '@src/core/format';
-import type { RidgeLists } from '@src/data/ridge/keptRidge';
+import type { RidgeLists } from '@src/data/ridge/ridgeQueries';
 import { space } from '@src/theme/metrics';
 
 import { RankRow } from './RankRow';

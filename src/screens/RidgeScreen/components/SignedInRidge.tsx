@@ -10,10 +10,10 @@ import {
 } from 'react-native';
 
 import { NewKeyCard } from '@src/components/account/NewKeyCard';
-import { useIsWatched } from '@src/components/hooks/useIsWatched';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { PillButton } from '@src/components/ui/PillButton';
-import { useRidgeLists } from '@src/data/ridge/useRidgeLists';
+import { useRidgeLists } from '@src/hooks/useRidgeLists';
+import { useIsWatched } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 

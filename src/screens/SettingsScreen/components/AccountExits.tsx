@@ -1,51 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type AccountProblem, accountProblemOf } from '@src/components/account/accountProblem';
 import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
-import { deleteAccount, signOut } from '@src/state/accountActions';
-import { useAccount } from '@src/state/useAccount';
+import { accountProblemOf } from '@src/data/account/accountClient';
+import { useAccount, useApp } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
 const EXITS = [
-    { name: 'signOut', testID: 'sign-out', isDestructive: false, take: signOut },
-    { name: 'delete', testID: 'delete-account', isDestructive: true, take: deleteAccount },
+    { name: 'signOut', testID: 'sign-out', isDestructive: false, action: 'signOut' },
+    { name: 'delete', testID: 'delete-account', isDestructive: true, action: 'remove' },
 ] as const;
 
 type Exit = (typeof EXITS)[number];
-
-type Step =
-    | { exit: Exit; stage: 'asking' | 'running' }
-    | { exit: Exit; stage: 'failed'; problem: AccountProblem };
 
 /** Sign out and delete, each behind a question. */
 export const AccountExits = () => {
     const { t } = useTranslation();
     const styles = useSheet();
     const isFocused = useIsFocused();
-    const key = useAccount((account) => account.key);
-    const [step, setStep] = useState<Step | null>(null);
-
-    const take = (exit: Exit) => {
-        setStep({ exit, stage: 'running' });
-        exit.take().then(
-            () => setStep(null),
-            (error: unknown) =>
-                setStep({ exit, stage: 'failed', problem: accountProblemOf(error) }),
-        );
-    };
+    const key = useAccount((view) => view.key);
+    const { account } = useApp();
+    const [asked, setAsked] = useState<Exit | null>(null);
+    const leaving = useMutation({ mutationFn: ({ action }: Exit) => account[action]() });
 
     return (
         <View style={styles.exits}>
-            {isFocused && step?.stage === 'failed' && (
+            {isFocused && leaving.isError && (
                 <ProblemBanner
-                    message={t(`account.${step.exit.name}.failed`, {
-                        reason: t(`account.problems.${step.problem}`),
+                    message={t(`account.${leaving.variables.name}.failed`, {
+                        reason: t(`account.problems.${accountProblemOf(leaving.error)}`),
                     })}
                 />
             )}
@@ -55,19 +44,25 @@ export const AccountExits = () => {
                     testID={exit.testID}
                     rank={exit.isDestructive ? 'danger' : 'secondary'}
                     label={t(`account.${exit.name}.action`)}
-                    isBusy={step?.stage === 'running' && step.exit === exit}
-                    isDisabled={step?.stage === 'running'}
-                    onPress={() => setStep({ exit, stage: 'asking' })}
+                    isBusy={leaving.isPending && leaving.variables === exit}
+                    isDisabled={leaving.isPending}
+                    onPress={() => {
+                        leaving.reset();
+                        setAsked(exit);
+                    }}
                 />
             ))}
-            {isFocused && step?.stage === 'asking' && (
+            {isFocused && asked && (
                 <ConfirmPrompt
-                    title={t(`account.${step.exit.name}.title`)}
-                    message={t(`account.${step.exit.name}.message`, { key })}
-                    confirmLabel={t(`account.${step.exit.name}.action`)}
-                    isDestructive={step.exit.isDestructive}
-                    onConfirm={() => take(step.exit)}
-                    onCancel={() => setStep(null)}
+                    title={t(`account.${asked.name}.title`)}
+                    message={t(`account.${asked.name}.message`, { key })}
+                    confirmLabel={t(`account.${asked.name}.action`)}
+                    isDestructive={asked.isDestructive}
+                    onConfirm={() => {
+                        setAsked(null);
+                        leaving.mutate(asked);
+                    }}
+                    onCancel={() => setAsked(null)}
                 />
             )}
         </View>

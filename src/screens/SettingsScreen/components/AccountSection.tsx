@@ -8,7 +8,7 @@ import { Glyph } from '@src/components/ui/Glyph';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatCount } from '@src/core/format';
-import { useAccount } from '@src/state/useAccount';
+import { useAccount, useLogbook } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
@@ -22,7 +22,7 @@ const SYNC_LOOKS = {
 
 const SyncState = ({ isSignedIn }: { isSignedIn: boolean }) => {
     const { t } = useTranslation();
-    const waitingCount = useAccount((account) => account.waitingCount);
+    const waitingCount = useLogbook((view) => view.queuedCount);
     const queueState = waitingCount === 0 ? 'synced' : 'waiting';
     const state = isSignedIn ? queueState : 'local';
     const { glyph, ink } = SYNC_LOOKS[state];
@@ -44,7 +44,7 @@ const SyncState = ({ isSignedIn }: { isSignedIn: boolean }) => {
 export const AccountSection = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { status, displayName, key, hasExpired } = useAccount();
+    const { status, displayName, key, hasExpired } = useAccount((view) => view);
     if (status === 'loading') return null;
     const isSignedIn = status === 'signedIn';
 

@@ -1,24 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useAlertStanding } from '@src/components/hooks/useAlertStanding';
 import { TitledSection } from '@src/components/layout/TitledSection';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { useAlerts } from '@src/hooks/useAlerts';
+import { useAlertPermission, useApp, useSignals } from '@src/hooks/useApp';
 import { TEST_ALERT_SECONDS } from '@src/state/alerts/signals';
-import { signals } from '@src/state/engine';
-import { askForAlerts, useAlertPermission } from '@src/state/useAlertPermission';
 
 const SYSTEM = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
 
 const AllowedAlerts = () => {
     const { t } = useTranslation();
     const hindrances = useAlertPermission((standing) => standing.hindrances);
-    const hasFailed = useStore(signals.view, (view) => view.hasFailed);
-    const test = useMutation({ mutationFn: signals.sendTest });
+    const hasFailed = useSignals((view) => view.hasFailed);
+    const test = useMutation({ mutationFn: useApp().signals.sendTest });
     return (
         <>
             {hindrances.map((hindrance) => (
@@ -56,7 +54,7 @@ const AllowedAlerts = () => {
 
 export const AlertsSection = () => {
     const { t } = useTranslation();
-    const standing = useAlertStanding();
+    const { standing, ask } = useAlerts();
     if (standing === null) return null;
     return (
         <TitledSection title={t('permission.title')}>
@@ -70,7 +68,7 @@ export const AlertsSection = () => {
                     label={t(
                         standing === 'blocked' ? 'permission.openSystem' : 'permission.turnOn',
                     )}
-                    onPress={() => void askForAlerts()}
+                    onPress={ask}
                 />
             )}
         </TitledSection>

@@ -1,3 +1,5 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,58 +8,89 @@ import { Notice } from '@src/components/ui/Notice';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { BackupError } from '@src/core/backup';
 import { formatCount } from '@src/core/format';
+import { useApp } from '@src/hooks/useApp';
+import type { MergeReport } from '@src/storage/logbook.types';
 import { space } from '@src/theme/metrics';
 
-import { useBackupTask } from '../hooks/useBackupTask';
+const ImportReport = ({ counts, addedMeters }: MergeReport) => {
+    const { t } = useTranslation();
+    const tell = (outcome: keyof typeof counts) =>
+        t(`backup.outcomes.${outcome}`, {
+            count: counts[outcome],
+            climbs: formatCount(counts[outcome]),
+        });
+    const lines = [
+        ...(['alreadyHere', 'staysDeleted', 'deletedNow'] as const)
+            .filter((outcome) => counts[outcome] > 0)
+            .map(tell),
+        t(addedMeters > 0 ? 'backup.added' : 'backup.addedNothing', {
+            meters: formatCount(addedMeters),
+        }),
+    ];
+    const isPlainGain = counts.added > 0 && counts.deletedNow === 0;
+    return (
+        <Notice
+            testID="import-done"
+            tone={isPlainGain ? 'success' : 'accent'}
+            glyph={isPlainGain ? 'checkmark-circle' : 'information-circle'}
+            title={counts.added > 0 ? tell('added') : t('backup.nothingNew')}
+            message={lines.join('\n')}
+        />
+    );
+};
 
-const BUTTONS = [
-    { task: 'export', glyph: 'share-outline' },
-    { task: 'import', glyph: 'download-outline' },
-] as const;
+const ImportProblem = ({ error }: { error: Error }) => {
+    const { t } = useTranslation();
+    const { problem, place } = error instanceof BackupError ? error : new BackupError('unreadable');
+    const message = t(`backup.problems.${problem}`, {
+        climb: formatCount(place?.climb ?? 0),
+        part: t(`backup.parts.${place?.field ?? 'whole'}`),
+    });
+    return <ProblemBanner message={message} />;
+};
 
 export const BackupSection = () => {
     const { t } = useTranslation();
-    const { running, outcome, run } = useBackupTask();
+    const { backup } = useApp();
+    const [percent, setPercent] = useState<number | null>(null);
+    const importing = useMutation({
+        mutationFn: () => backup.importFile((share) => setPercent(Math.floor(share * 100))),
+        onSettled: () => setPercent(null),
+    });
+    const exporting = useMutation({ mutationFn: backup.exportFile });
+    const tasks = [
+        { name: 'export', glyph: 'share-outline', task: exporting, other: importing },
+        { name: 'import', glyph: 'download-outline', task: importing, other: exporting },
+    ] as const;
+
     return (
         <TitledSection title={t('backup.title')}>
             <ThemedText>{t('backup.about')}</ThemedText>
             {/* Above the buttons: below them it could land off the end of the screen. */}
-            {outcome?.kind === 'imported' && (
-                <Notice
-                    testID="import-done"
-                    tone="success"
-                    glyph="checkmark-circle"
-                    title={t('backup.imported', {
-                        count: outcome.sessionCount,
-                        climbs: formatCount(outcome.sessionCount),
-                    })}
-                    message={t(outcome.addedMeters > 0 ? 'backup.added' : 'backup.addedNothing', {
-                        meters: formatCount(outcome.addedMeters),
-                    })}
-                />
+            {percent !== null && (
+                <ThemedText testID="import-progress" kind="strong">
+                    {t('backup.progress', { percent })}
+                </ThemedText>
             )}
-            {outcome?.kind === 'importFailed' && (
-                <ProblemBanner
-                    message={t(`backup.problems.${outcome.problem}`, {
-                        detail: outcome.detail ?? '',
-                    })}
-                />
-            )}
-            {outcome?.kind === 'exportFailed' && (
-                <ProblemBanner message={t('backup.exportFailed')} />
-            )}
+            {importing.data && <ImportReport {...importing.data} />}
+            {importing.error && <ImportProblem error={importing.error} />}
+            {exporting.isError && <ProblemBanner message={t('backup.exportFailed')} />}
             <View style={styles.buttons}>
-                {BUTTONS.map(({ task, glyph }) => (
+                {tasks.map(({ name, glyph, task, other }) => (
                     <PillButton
-                        key={task}
-                        testID={`backup-${task}`}
+                        key={name}
+                        testID={`backup-${name}`}
                         rank="secondary"
                         glyph={glyph}
-                        label={t(`backup.${task}`)}
-                        isBusy={running === task}
-                        isDisabled={running !== null}
-                        onPress={() => void run(task)}
+                        label={t(`backup.${name}`)}
+                        isBusy={task.isPending}
+                        isDisabled={other.isPending}
+                        onPress={() => {
+                            other.reset();
+                            task.mutate();
+                        }}
                     />
                 ))}
             </View>

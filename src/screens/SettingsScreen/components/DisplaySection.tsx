@@ -4,11 +4,12 @@ import { TitledSection } from '@src/components/layout/TitledSection';
 import { ChoicePills } from '@src/components/ui/ChoicePills';
 import { SwitchRow } from '@src/components/ui/SwitchRow';
 import { LANGUAGE_CHOICES, THEME_CHOICES } from '@src/core/settings';
-import { changeSetting, usePreferences } from '@src/state/usePreferences';
+import { useApp, useSettings } from '@src/hooks/useApp';
 
 export const DisplaySection = () => {
     const { t } = useTranslation();
-    const { theme, language, shouldKeepAwake } = usePreferences((state) => state.settings);
+    const { settings } = useApp();
+    const { theme, language, shouldKeepAwake } = useSettings((view) => view);
     return (
         <TitledSection title={t('settings.display.title')}>
             <ChoicePills
@@ -17,7 +18,7 @@ export const DisplaySection = () => {
                 choices={THEME_CHOICES}
                 chosen={theme}
                 nameOf={(choice) => t(`settings.display.themes.${choice}`)}
-                onChoose={(choice) => changeSetting('theme', choice)}
+                onChoose={(choice) => settings.change('theme', choice)}
             />
             <ChoicePills
                 testIDPrefix="language"
@@ -25,14 +26,14 @@ export const DisplaySection = () => {
                 choices={LANGUAGE_CHOICES}
                 chosen={language}
                 nameOf={(choice) => t(`settings.display.languages.${choice}`)}
-                onChoose={(choice) => changeSetting('language', choice)}
+                onChoose={(choice) => settings.change('language', choice)}
             />
             <SwitchRow
                 testID="keep-awake"
                 label={t('settings.display.keepAwake')}
                 hint={t('settings.display.keepAwakeHint')}
                 isOn={shouldKeepAwake}
-                onChange={(isOn) => changeSetting('shouldKeepAwake', isOn)}
+                onChange={(isOn) => settings.change('shouldKeepAwake', isOn)}
             />
         </TitledSection>
     );

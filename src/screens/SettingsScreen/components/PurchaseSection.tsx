@@ -7,13 +7,13 @@ import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { FREE_GEAR_LIMIT_M } from '@src/core/catalogue/gear';
 import { formatAltitude } from '@src/core/format';
-import { useEntitlement } from '@src/state/useEntitlement';
+import { useEntitlement } from '@src/hooks/useApp';
 
 export const PurchaseSection = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isFocused = useIsFocused();
-    const { isPremium, isRefused, isSaveFailing } = useEntitlement();
+    const { isPremium, isRefused, isSaveFailing } = useEntitlement((view) => view);
     return (
         <TitledSection title={t('purchase.title')}>
             <ThemedText>

@@ -4,15 +4,15 @@ import { Platform } from 'react-native';
 import { TitledSection } from '@src/components/layout/TitledSection';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { SwitchRow } from '@src/components/ui/SwitchRow';
-import { switchSound, useSound } from '@src/state/sound';
-import { changeSetting, usePreferences } from '@src/state/usePreferences';
+import { useApp, useSettings, useSound } from '@src/hooks/useApp';
 
 import { VolumeSlider } from './VolumeSlider';
 
 export const SoundSection = () => {
     const { t } = useTranslation();
-    const isOn = usePreferences((state) => state.settings.soundOn);
-    const isChimeOn = usePreferences((state) => state.settings.chimeOn);
+    const { settings, sound } = useApp();
+    const isOn = useSettings((state) => state.soundOn);
+    const isChimeOn = useSettings((state) => state.chimeOn);
     const hasFailed = useSound((state) => state.hasFailed);
     return (
         <TitledSection title={t('sound.title')}>
@@ -21,14 +21,14 @@ export const SoundSection = () => {
                 label={t('sound.chime')}
                 hint={t(Platform.OS === 'web' ? 'sound.chimeBrowserHint' : 'sound.chimePhoneHint')}
                 isOn={isChimeOn}
-                onChange={(isChosen) => changeSetting('chimeOn', isChosen)}
+                onChange={(isChosen) => settings.change('chimeOn', isChosen)}
             />
             <SwitchRow
                 testID="sound-switch"
                 label={t('sound.mountain')}
                 hint={t(Platform.OS === 'web' ? 'sound.browserHint' : 'sound.phoneHint')}
                 isOn={isOn}
-                onChange={switchSound}
+                onChange={sound.switchSound}
             />
             <VolumeSlider />
             {hasFailed && <ProblemBanner message={t('sound.failed')} />}

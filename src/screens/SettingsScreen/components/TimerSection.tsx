@@ -4,13 +4,14 @@ import { TitledSection } from '@src/components/layout/TitledSection';
 import { ChoicePills } from '@src/components/ui/ChoicePills';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { CLIMB_LENGTHS, REST_LENGTHS } from '@src/core/settings';
-import { useClimbStore } from '@src/state/useClimbStore';
-import { changeSetting, usePreferences } from '@src/state/usePreferences';
+import { useApp, useSettings } from '@src/hooks/useApp';
+import { useTimer } from '@src/hooks/useTimer';
 
 export const TimerSection = () => {
     const { t } = useTranslation();
-    const { climbMinutes, restMinutes } = usePreferences((state) => state.settings);
-    const hasRun = useClimbStore((state) => state.timer.run !== null);
+    const { settings } = useApp();
+    const { climbMinutes, restMinutes } = useSettings((view) => view);
+    const hasRun = useTimer((state) => state.timer.run !== null);
     const nameOf = (minutes: number) => t('settings.timer.minutes', { minutes });
     return (
         <TitledSection title={t('settings.timer.title')}>
@@ -20,7 +21,7 @@ export const TimerSection = () => {
                 choices={CLIMB_LENGTHS}
                 chosen={climbMinutes}
                 nameOf={nameOf}
-                onChoose={(minutes) => changeSetting('climbMinutes', minutes)}
+                onChoose={(minutes) => settings.change('climbMinutes', minutes)}
             />
             <ChoicePills
                 testIDPrefix="rest"
@@ -28,7 +29,7 @@ export const TimerSection = () => {
                 choices={REST_LENGTHS}
                 chosen={restMinutes}
                 nameOf={nameOf}
-                onChoose={(minutes) => changeSetting('restMinutes', minutes)}
+                onChoose={(minutes) => settings.change('restMinutes', minutes)}
             />
             {hasRun && (
                 <ThemedText testID="next-climb-note" kind="note" ink="muted">

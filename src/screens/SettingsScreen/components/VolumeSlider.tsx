@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { holdVolume, saveVolume, useSound } from '@src/state/sound';
-import { usePreferences } from '@src/state/usePreferences';
+import { useApp, useSettings, useSound } from '@src/hooks/useApp';
 
 import { VolumeTrack } from './VolumeTrack';
 import { FULL_PERCENT } from './VolumeTrack.types';
@@ -12,7 +11,8 @@ const percentOf = (volume: number) => Math.round(volume * FULL_PERCENT);
 
 export const VolumeSlider = () => {
     const { t } = useTranslation();
-    const saved = usePreferences((state) => state.settings.volume);
+    const { holdVolume, saveVolume } = useApp().sound;
+    const saved = useSettings((state) => state.volume);
     const held = useSound((state) => state.heldVolume);
 
     return (

@@ -115,7 +115,7 @@ export const AltitudeCard = ({
                 </View>
                 <View style={{ paddingBottom: 14 * unit }}>
                     <CardLine size={10 * unit} isCaption isCentred>
-                        {t('common.appName')}
+                        {t('ui.appName')}
                     </CardLine>
                 </View>
             </View>

@@ -1,7 +1,0 @@
-import { secrets } from '@src/platform/secrets';
-import { logbook } from '@src/storage/deviceStorage';
-
-import { requestApi } from '../api/client';
-import { createAccountKeeper } from './account';
-
-export const account = createAccountKeeper({ request: requestApi, secrets, logbook });

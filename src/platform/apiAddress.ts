@@ -1,2 +1,0 @@
-/** Empty in a phone build made without a backend. */
-export const apiAddress = process.env.EXPO_PUBLIC_API_URL ?? '';

@@ -1,0 +1,182 @@
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+import { altitudeOf, deadlineOf, isRunning, phaseOf, secondsLeft } from '@src/core/timer/readout';
+import type { TimerState } from '@src/core/timer/timerState';
+import { createAccountClient } from '@src/data/account/accountClient';
+import { HELD_PURCHASE_KEY } from '@src/data/purchase/heldPurchase';
+import { ridgeKeys } from '@src/data/ridge/ridgeQueries';
+import { createSync } from '@src/data/sync/sync';
+import { applyLanguage } from '@src/i18n';
+import { CREDENTIALS_KEY, isBesideLogbookKey } from '@src/storage/keys';
+import { createLogbook } from '@src/storage/logbook';
+import { isSettingKey } from '@src/storage/settingsStorage';
+
+import { createAccount } from './account/account';
+import { createAlertPermission } from './alerts/alertPermission';
+import { createSignals } from './alerts/signals';
+import type { AppParts } from './appParts';
+import { createBackup } from './backup/backup';
+import { createNews } from './news/news';
+import { createPurchases } from './purchase/purchases';
+import { createSettings } from './settings/settings';
+import { createSound } from './sound/sound';
+import { createEngine, type OutsideEffect } from './timer/engine';
+
+/** Builds every service on the given parts, and connects them. Nothing runs until `start`. */
+export const createApp = (parts: AppParts) => {
+    const { store, tabs, appState } = parts;
+
+    // The default waits for a timer, which costs every answer a frame.
+    notifyManager.setScheduler((notify) => queueMicrotask(notify));
+    // History is on the device, and a phone has no browser to say whether it is online.
+    const queryClient = new QueryClient({
+        defaultOptions: {
+            queries: { networkMode: 'always' },
+            mutations: { networkMode: 'always' },
+        },
+    });
+
+    const presence = createStore(appState.read);
+    const isInFront = () => presence.getState().isInFront;
+    const settings = createSettings(parts);
+    const logbook = createLogbook(parts);
+    const news = createNews(logbook.finds);
+    const timer = (): TimerState => engine.view.getState().timer;
+
+    const carryOut = (effect: OutsideEffect, state: TimerState): void => {
+        if (effect.type === 'matchSignals') signals.match(state);
+        // The other tabs only mirror the one that writes.
+        else if (!tabs.isWriter()) return;
+        else if (effect.type === 'signalEnd') void signals.signalEnd(effect.alert);
+        else if (effect.type === 'cuePhaseChange') parts.haptics.tick();
+        else news.announce(effect.gains, effect.wasAway, state);
+    };
+    const planClimb = () => {
+        const { climbMinutes, restMinutes } = settings.view.getState();
+        return { id: parts.randomId(), climbMinutes, restMinutes };
+    };
+    const engine = createEngine({ ...parts, logbook, isInFront, planClimb, carryOut });
+
+    const sound = createSound({
+        ...parts,
+        settings,
+        isInFront,
+        readTimer: () => ({ isRunning: isRunning(timer()), altitudeM: altitudeOf(timer()) }),
+        isWriter: tabs.isWriter,
+        becomeWriter: logbook.open,
+    });
+    const signals = createSignals({
+        ...parts,
+        playChime: sound.playChime,
+        canAlert: tabs.isWriter,
+    });
+    const matchSignals = () => signals.match(timer());
+    const alertPermission = createAlertPermission({
+        ...parts,
+        register: signals.register,
+        // iOS drops an alert that was scheduled before permission was given.
+        onGranted: matchSignals,
+    });
+    const purchases = createPurchases(parts);
+    const backup = createBackup({ ...parts, logbook, settings });
+
+    const client = createAccountClient({ ...parts, logbook });
+    const wipeTheRest = async () => {
+        await store.multiRemove((await store.getAllKeys()).filter(isBesideLogbookKey));
+        news.clear();
+        await settings.load();
+        queryClient.clear();
+    };
+    const account = createAccount({ ...parts, client, logbook, wipeTheRest });
+    const refreshRidge = () => void queryClient.invalidateQueries({ queryKey: ridgeKeys.all });
+    const sync = createSync({
+        ...parts,
+        account: client,
+        logbook,
+        climbingSecondsLeft: () => (phaseOf(timer()) === 'climbing' ? secondsLeft(timer()) : 0),
+        onSynced: refreshRidge,
+    });
+
+    const followOwnState = () => {
+        engine.view.subscribe((view, before) => {
+            sound.match();
+            if (view.isSaveFailing !== before.isSaveFailing)
+                tabs.askBeforeClosing(view.isSaveFailing);
+            if (deadlineOf(view.timer) !== deadlineOf(before.timer)) void sync();
+        });
+        logbook.view.subscribe((view, before) => {
+            if (view.queuedCount > before.queuedCount) void sync();
+        });
+        client.credentials.subscribe((credentials, before) => {
+            if (credentials?.token === before?.token) return;
+            refreshRidge();
+            void sync();
+        });
+        settings.view.subscribe((view, before) => {
+            sound.match();
+            if (view.language === before.language) return;
+            void signals.register();
+            matchSignals();
+        });
+        presence.subscribe((now, before) => {
+            sound.match();
+            if (now.isInFront === before.isInFront) return;
+            if (!now.isInFront) return void engine.leave();
+            void engine.comeBack().then(sync);
+            void alertPermission.refresh();
+            void purchases.reconcile();
+        });
+    };
+
+    const followDevice = () => {
+        appState.watch(presence.setState);
+        parts.onOnline(() => void sync());
+        parts.notifier.onStartNextClimb((alertKey) => void engine.start(alertKey));
+        tabs.watch({
+            onClose: () => void logbook.open(),
+            onWrite: (key) => {
+                // Another tab may have taken over, and with it the alerts and the sound.
+                if (!tabs.isWriter()) matchSignals();
+                sound.recheckTab();
+                void logbook.followOtherTab(key);
+                if (isSettingKey(key)) void settings.load();
+                if (key === CREDENTIALS_KEY) void client.load();
+                if (key === HELD_PURCHASE_KEY) void purchases.load();
+            },
+        });
+    };
+
+    // First of the listeners, so that the others find the texts in the new language.
+    settings.view.subscribe(({ language }, before) => {
+        if (language !== before.language) applyLanguage(language);
+    });
+
+    const launch = async (): Promise<boolean> => {
+        await settings.load();
+        void signals.register();
+        presence.setState(appState.read());
+        await engine.open();
+        if (logbook.view.getState().status !== 'ready') return false;
+        followOwnState();
+        followDevice();
+        presence.setState(appState.read());
+        sound.match();
+        void alertPermission.refresh();
+        void purchases.open();
+        await client.load();
+        return true;
+    };
+
+    let launched = Promise.resolve(false);
+
+    /** Opens what is stored and starts the timer. Call it again to retry after a failure. */
+    const start = async (): Promise<void> => {
+        await (launched = launched.then((hasLaunched) => hasLaunched || launch()));
+    };
+
+    const services = { engine, logbook, settings, news, signals, alertPermission, sound };
+    return { ...services, purchases, backup, account, sync, presence, queryClient, store, start };
+};
+
+export type App = ReturnType<typeof createApp>;

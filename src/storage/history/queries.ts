@@ -1,0 +1,121 @@
+import type { Day } from '@src/core/calendar';
+import { addToFinds, type Finds } from '@src/core/encounters/finds';
+import { dayOfMinute, timeOfMinute } from '@src/core/sessions/minutes';
+import type { Session } from '@src/core/sessions/session';
+import { sumOf } from '@src/core/sumOf';
+
+import { gapMetersOf, type HistoryIndex, pagesOnDays } from './historyIndex';
+import type { PageReader } from './pageReader';
+
+/** History as it stood at one moment. */
+export interface Snapshot {
+    index: HistoryIndex;
+    reader: PageReader;
+    /** Ended or running sessions that are in no page yet. */
+    unfiled: Session[];
+    runningId: string | null;
+}
+
+export interface SessionsBetween {
+    /** Every session with a minute in the days, and perhaps some from before and after. */
+    sessions: Session[];
+    /** The metres before the days that those sessions do not hold. */
+    earlierMeters: number;
+    hasEarlier: boolean;
+}
+
+export const sessionsBetween = async (
+    { index, reader, unfiled }: Snapshot,
+    from: Day,
+    to: Day,
+): Promise<SessionsBetween> => {
+    const earlierPages = index.pages.filter(({ lastDay }) => lastDay < from);
+    return {
+        sessions: [...(await reader.readSessions(pagesOnDays(index, from, to))), ...unfiled],
+        earlierMeters: gapMetersOf(index) + sumOf(earlierPages, ({ meters }) => meters),
+        hasEarlier:
+            index.pages.some(({ firstDay }) => firstDay < from) ||
+            unfiled.some((session) => dayOfMinute(session, 1) < from),
+    };
+};
+
+export interface NewestSessions {
+    /** More than were asked for, unless there are no more. None is deleted. */
+    sessions: Session[];
+    runningId: string | null;
+    /** True also when every climb has been deleted, since the height is still there. */
+    hasHistory: boolean;
+}
+
+export const newestSessions = async (
+    { index, reader, unfiled, runningId }: Snapshot,
+    count: number,
+): Promise<NewestSessions> => {
+    const isListed = ({ deleted }: Session) => !deleted;
+    const filed: Session[] = [];
+    for (const page of [...index.pages].reverse()) {
+        if (filed.length > count) break;
+        filed.push(...(await reader.readSessions([page])).filter(isListed));
+    }
+    const hasHistory = index.pages.length > 0 || unfiled.length > 0;
+    return { sessions: [...unfiled.filter(isListed), ...filed], runningId, hasHistory };
+};
+
+export const allSessions = async ({ index, reader, unfiled }: Snapshot): Promise<Session[]> => {
+    const sessions: Session[] = [];
+    // Row by row, so that years of pages are not remembered.
+    for (const page of index.pages) {
+        for (const { session } of await reader.readRows(page)) sessions.push(session);
+    }
+    return sessions.concat(unfiled);
+};
+
+/** From the newest pages, so that today's rankings are right before years of history have gone up. */
+export const queuedSessions = async (
+    { index, reader }: Snapshot,
+    limit: number,
+): Promise<Session[]> => {
+    const sessions: Session[] = [];
+    for (const page of index.pages.filter(({ queued }) => queued > 0).reverse()) {
+        if (sessions.length >= limit) break;
+        const rows = await reader.readRows(page);
+        sessions.push(...rows.filter(({ isQueued }) => isQueued).map(({ session }) => session));
+    }
+    return sessions.slice(0, limit);
+};
+
+export const findsOf = ({ index, unfiled }: Snapshot): Finds => {
+    const finds = new Map(index.finds);
+    for (const { encounters } of unfiled) addToFinds(finds, encounters);
+    return finds;
+};
+
+/** The end of the minute that reached a height; null if none has, or if its session is lost. */
+export const timeAtHeight = async (
+    { index, reader, unfiled }: Snapshot,
+    heightM: number,
+): Promise<number | null> => {
+    const lostBefore = (start: number) =>
+        sumOf(index.gaps, (gap) => (gap.from <= start ? gap.meters : 0));
+    let listedM = 0;
+    const search = (sessions: readonly Session[]): number | null | undefined => {
+        for (const session of sessions) {
+            const minute = heightM - listedM - lostBefore(session.startedAt);
+            if (minute <= session.creditedMinutes)
+                return minute > 0 ? timeOfMinute(session, minute) : null;
+            listedM += session.creditedMinutes;
+        }
+        return undefined;
+    };
+
+    for (const [position, page] of index.pages.entries()) {
+        const nextStart = index.pages[position + 1]?.firstStart ?? Infinity;
+        if (listedM + page.meters + lostBefore(nextStart) < heightM) {
+            listedM += page.meters;
+            continue;
+        }
+        const time = search(await reader.readSessions([page]));
+        if (time !== undefined) return time;
+    }
+    return search(unfiled) ?? null;
+};

@@ -1,0 +1,95 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Day } from '@src/core/calendar';
+import type { Finds } from '@src/core/encounters/finds';
+import type { OnProgress } from '@src/core/scheduling';
+import type { DayTotal } from '@src/core/sessions/minutes';
+import type { Session } from '@src/core/sessions/session';
+import type { TimerState } from '@src/core/timer/timerState';
+import type { TimerCommand } from '@src/core/timer/transition';
+
+import type { Outcome } from './history/mergeRows';
+import type { NewestSessions, SessionsBetween } from './history/queries';
+import type { SessionsLeftIn } from './history/repair';
+
+export interface LogbookView {
+    /** `unavailable`: storage did not answer. `newer`: its data is from a newer version. */
+    status: 'loading' | 'ready' | 'unavailable' | 'newer';
+    /** Rises whenever a question about history may get a new answer. */
+    revision: number;
+    /** Ended sessions that the account's server does not have yet. */
+    queuedCount: number;
+    hasDamageNotice: boolean;
+}
+
+export interface MergeReport {
+    counts: Record<Outcome, number>;
+    addedMeters: number;
+}
+
+/** How the logbook reaches the engine, which alone changes the timer. */
+export interface TimerListener {
+    /** The stored timer takes the place of the one in memory. */
+    onLoad: (timer: TimerState) => void;
+    onCommand: (command: TimerCommand) => void;
+}
+
+/** For the timer's engine. */
+interface TimerStorage {
+    connectTimer: (listener: TimerListener) => void;
+    /** Loads what is stored and makes this the tab that writes. A failure shows as the status. */
+    open: () => Promise<void>;
+    /** False in a browser tab that only mirrors another. */
+    isWriter: () => boolean;
+    /** Loads again if this key, which another tab has changed, is the timer's. */
+    followOtherTab: (key: string) => Promise<void>;
+    /** Stores the timer, then files its finished sessions. Safe to repeat after a failure. */
+    saveTimer: (timer: TimerState, options?: { isProgressOnly: boolean }) => Promise<void>;
+    /** What history holds for this day, which is expected to be today. */
+    filedOn: (day: Day) => DayTotal;
+    /** Makes `filedOn` right for the clock's day. */
+    refreshToday: () => Promise<void>;
+    recoverUnread: (sessionsLeftIn: SessionsLeftIn) => Promise<void>;
+}
+
+/** For screens. Every answer includes the timer's own sessions. */
+export interface HistoryQuestions {
+    sessionsBetween: (from: Day, to: Day) => Promise<SessionsBetween>;
+    newestSessions: (count: number) => Promise<NewestSessions>;
+    allSessions: () => Promise<Session[]>;
+    finds: () => Promise<Finds>;
+    timeAtHeight: (heightM: number) => Promise<number | null>;
+}
+
+/** For what the user asks for. Each makes this the tab that writes. */
+interface HistoryEdits {
+    /** Merges a backup or an edit, all or none. */
+    merge: (sessions: readonly Session[], onProgress?: OnProgress) => Promise<MergeReport>;
+    /** Forgets everything, damaged values included. */
+    erase: () => Promise<void>;
+    dismissDamageNotice: () => Promise<void>;
+}
+
+/** For sync, which runs only in the tab that writes. */
+interface SyncQueue {
+    /** Null if history was never synced. The name is null if it was lost. */
+    lastAccount: () => { displayName: string | null } | null;
+    /** An account other than the last is offered everything, and downloaded from its start. */
+    linkAccount: (displayName: string) => Promise<void>;
+    /** The timer's own sessions, which have no place in the queue yet. */
+    unfiled: () => Session[];
+    queued: (limit: number) => Promise<Session[]>;
+    /** The server holds these copies. A session that has changed since stays queued. */
+    acknowledge: (sessions: readonly Session[]) => Promise<void>;
+    cursor: () => string | null;
+    /** Merges a download, and moves the cursor on unless a repair has reset it meanwhile. */
+    receive: (
+        sessions: readonly Session[],
+        cursor: { from: string | null; to: string },
+    ) => Promise<void>;
+}
+
+/** Everything climbed on this device. */
+export interface Logbook extends TimerStorage, HistoryQuestions, HistoryEdits, SyncQueue {
+    view: StoreApi<LogbookView>;
+}
