@@ -109,6 +109,10 @@ describe('sync', () => {
                 [...batches, ...batches.toReversed()].map((batch) => climber.sync(batch)),
             );
             const merged = [...mergeById(batches.flat()).values()];
+            const inTokyo = merged.map((session) => ({
+                ...session,
+                stretches: session.stretches.map(({ from, to }) => ({ from, to })),
+            }));
             const days = times(today - mondayOf(today) + 1, (back) => today - back);
             const added = answers.flatMap(({ results }) => results as { addedMeters: number }[]);
             assert.equal(
@@ -117,8 +121,8 @@ describe('sync', () => {
             );
             assert.deepEqual(await climber.figures(), [
                 creditedMetersOf(merged),
-                sumOf(days, (day) => totalOnDay(merged, day).meters),
-                totalOnDay(merged, today).meters,
+                sumOf(days, (day) => totalOnDay(inTokyo, day).meters),
+                totalOnDay(inTokyo, today).meters,
             ]);
             assert.deepEqual(byId((await climber.changes()).sessions), byId(merged));
         });
