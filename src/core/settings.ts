@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { subjectNameSchema } from './sessions/session';
+
 export const CLIMB_LENGTHS = [25, 40, 50] as const;
 export const REST_LENGTHS = [3, 5, 10] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
@@ -15,6 +17,8 @@ export const settingsSchema = z.object({
     soundOn: z.boolean().catch(false),
     volume: z.number().min(0).max(1).catch(0.6),
     hasOnboarded: z.boolean().catch(false),
+    /** The subject of the next climb. */
+    subject: subjectNameSchema.catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -22,6 +26,6 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 /** What a backup carries. */
-export const portableSettingsSchema = settingsSchema.omit({ hasOnboarded: true });
+export const portableSettingsSchema = settingsSchema.omit({ hasOnboarded: true, subject: true });
 
 export type PortableSettings = z.infer<typeof portableSettingsSchema>;

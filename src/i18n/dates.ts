@@ -1,4 +1,5 @@
 import { type Day, DAY_MS, localDayOf, localOffsetAt, MINUTE_MS } from '@src/core/calendar';
+import { formatCount } from '@src/core/format';
 
 import { has24HourClock } from './deviceClock';
 import { i18n } from './index';
@@ -45,4 +46,11 @@ export const formatTime = (at: number, utcOffsetMinutes = localOffsetAt(at)): st
         hour: hour % 12 || 12,
         minute,
     });
+};
+
+/** "12 h 55 min" */
+export const formatDuration = (totalMinutes: number): string => {
+    const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+    const shape = hours === 0 ? 'minutes' : minutes === 0 ? 'hours' : 'hoursAndMinutes';
+    return i18n.t(`ui.duration.${shape}`, { hours: formatCount(hours), minutes });
 };

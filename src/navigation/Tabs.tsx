@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
+import { useNews } from '@src/hooks/useApp';
 import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
 import { GroundBackdrop } from '@src/screens/ClimbScreen/ground';
 import { GuideScreen } from '@src/screens/GuideScreen/GuideScreen';
@@ -39,8 +40,9 @@ const onTheGround: BottomTabNavigationOptions = {
 
 export const Tabs = () => {
     const { t } = useTranslation();
-    const { text } = usePalette();
+    const { text, accent } = usePalette();
     const { bottom } = useSafeAreaInsets();
+    const unopenedCount = useNews((news) => news.unopenedKindIds.length);
     return (
         <Tab.Navigator
             screenOptions={{
@@ -64,7 +66,14 @@ export const Tabs = () => {
             <Tab.Screen
                 name="Guide"
                 getComponent={() => GuideScreen}
-                options={tabOptions('tab-guide', t('guide.tab'), 'book')}
+                options={{
+                    ...tabOptions('tab-guide', t('guide.tab'), 'book'),
+                    ...(unopenedCount > 0 && {
+                        tabBarBadge: unopenedCount,
+                        tabBarBadgeStyle: { backgroundColor: accent, color: text.onAccent },
+                        tabBarAccessibilityLabel: t('news.guideTab', { count: unopenedCount }),
+                    }),
+                }}
             />
             <Tab.Screen
                 name="Ridge"

@@ -53,8 +53,8 @@ export const createApp = (parts: AppParts) => {
         else news.announce(effect.gains, effect.wasAway, state);
     };
     const planClimb = () => {
-        const { climbMinutes, restMinutes } = settings.view.getState();
-        return { id: parts.randomId(), climbMinutes, restMinutes };
+        const { climbMinutes, restMinutes, subject } = settings.view.getState();
+        return { id: parts.randomId(), climbMinutes, restMinutes, subject };
     };
     const engine = createEngine({ ...parts, logbook, isInFront, planClimb, carryOut });
 

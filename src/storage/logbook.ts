@@ -13,6 +13,7 @@ import { file, type FilingTools, recordWriter, sweep, todayOf } from './history/
 import { EMPTY_INDEX } from './history/historyIndex';
 import { createPageReader, DamagedRecordError } from './history/pageReader';
 import * as queries from './history/queries';
+import { type Ask, historyQuestions } from './history/questions';
 import { rebuild, recoverUnread } from './history/repair';
 import { isOfKind, keysOfKind } from './keys';
 import { guardWrites, type KeyValueStore } from './keyValueStore';
@@ -83,7 +84,7 @@ export const createLogbook = (parts: LogbookParts): Logbook => {
             }
         });
 
-    const ask = <Answer>(question: (snapshot: queries.Snapshot) => Answer | Promise<Answer>) =>
+    const ask: Ask = (question) =>
         withRepair(async () => {
             const index = await reader.readIndex(head.get().history.indexKey);
             const timer = timerOf(head.get());
@@ -179,12 +180,7 @@ export const createLogbook = (parts: LogbookParts): Logbook => {
             await withRepair(() => recoverUnread(tools, sessionsLeftIn));
         },
 
-        sessionsBetween: (from, to) =>
-            ask((snapshot) => queries.sessionsBetween(snapshot, from, to)),
-        newestSessions: (count) => ask((snapshot) => queries.newestSessions(snapshot, count)),
-        allSessions: () => ask(queries.allSessions),
-        finds: () => ask(queries.findsOf),
-        timeAtHeight: (heightM) => ask((snapshot) => queries.timeAtHeight(snapshot, heightM)),
+        ...historyQuestions(ask),
 
         merge: (sessions, onProgress) =>
             edit(async () => {

@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Day } from '@src/core/calendar';
-import type { Finds } from '@src/core/encounters/finds';
 import type { OnProgress } from '@src/core/scheduling';
 import type { DayTotal } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
@@ -9,7 +8,7 @@ import type { TimerState } from '@src/core/timer/timerState';
 import type { TimerCommand } from '@src/core/timer/transition';
 
 import type { Outcome } from './history/mergeRows';
-import type { NewestSessions, SessionsBetween } from './history/queries';
+import type { historyQuestions } from './history/questions';
 import type { SessionsLeftIn } from './history/repair';
 
 export interface LogbookView {
@@ -53,13 +52,7 @@ interface TimerStorage {
 }
 
 /** For screens. Every answer includes the timer's own sessions. */
-export interface HistoryQuestions {
-    sessionsBetween: (from: Day, to: Day) => Promise<SessionsBetween>;
-    newestSessions: (count: number) => Promise<NewestSessions>;
-    allSessions: () => Promise<Session[]>;
-    finds: () => Promise<Finds>;
-    timeAtHeight: (heightM: number) => Promise<number | null>;
-}
+export type HistoryQuestions = ReturnType<typeof historyQuestions>;
 
 /** For what the user asks for. Each makes this the tab that writes. */
 interface HistoryEdits {

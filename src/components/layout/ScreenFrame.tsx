@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { centredColumn, space } from '@src/theme/metrics';
+import { centredColumn, space, wideColumn } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
 import { StorageProblem } from './StorageProblem';
@@ -20,6 +20,8 @@ interface ScreenFrameProps {
     action?: ReactNode;
     /** False when the content scrolls by itself, as a list does. */
     isScrolling?: boolean;
+    /** The content has a layout for a wide window. */
+    isWide?: boolean;
 }
 
 export const ScreenFrame = ({
@@ -27,6 +29,7 @@ export const ScreenFrame = ({
     onBack,
     action,
     isScrolling = true,
+    isWide = false,
     children,
 }: PropsWithChildren<ScreenFrameProps>) => {
     const { t } = useTranslation();
@@ -35,10 +38,11 @@ export const ScreenFrame = ({
     const { top, left, right, bottom } = useSafeAreaInsets();
     // Inside a tab, the tab bar already keeps clear of the home bar.
     const foot = use(TabBarLayoutContext) === undefined ? bottom : 0;
+    const column = isWide && wideColumn;
 
     return (
         <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-            <View style={styles.head}>
+            <View style={[styles.head, column]}>
                 <View style={styles.titleRow}>
                     {onBack && (
                         <View style={styles.back}>
@@ -64,12 +68,14 @@ export const ScreenFrame = ({
             </View>
             {isScrolling ? (
                 <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
-                    <View style={[styles.body, { paddingBottom: foot + space.xl }]}>
+                    <View style={[styles.body, column, { paddingBottom: foot + space.xl }]}>
                         {children}
                     </View>
                 </ScrollView>
             ) : (
-                <View style={[styles.body, styles.fill, { paddingBottom: foot }]}>{children}</View>
+                <View style={[styles.body, column, styles.fill, { paddingBottom: foot }]}>
+                    {children}
+                </View>
             )}
         </View>
     );

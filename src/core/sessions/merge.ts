@@ -48,6 +48,12 @@ const compareSubjects = (left?: Subject, right?: Subject): number =>
         right ? [right.setAt, right.name ?? ''] : [],
     );
 
+/** An edit. It wins over the subject that it replaces, even if the clock has gone back since. */
+export const withSubject = (session: Session, name: string | null, now: number): Session => ({
+    ...session,
+    subject: { name, setAt: Math.max(now, (session.subject?.setAt ?? -Infinity) + 1) },
+});
+
 const compareEncounters = (left: Encounter, right: Encounter): number =>
     compareKeys(
         [left.metAt, left.id, left.kindId, left.altitudeM],

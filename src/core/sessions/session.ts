@@ -21,7 +21,7 @@ const minutesSchema = z.int().min(0).max(MAX_SESSION_MINUTES);
 const SUBJECT_NAME = new RegExp(`^[^\\0-\\x1f\\ud800-\\udfff]{0,${MAX_SUBJECT_LENGTH}}$`, 'u');
 
 /** Null, as is a blank name, where the subject has been cleared. */
-const subjectNameSchema = z
+export const subjectNameSchema = z
     .string()
     .trim()
     .regex(SUBJECT_NAME, `A subject is one line of at most ${MAX_SUBJECT_LENGTH} characters`)

@@ -14,6 +14,8 @@ export const phaseOf = ({ run }: TimerState): TimerPhase => {
 
 export const deadlineOf = ({ run }: TimerState): number | null => run?.phaseEndsAt ?? null;
 
+export const subjectOf = ({ run }: TimerState): string | null => run?.session.subject?.name ?? null;
+
 export const isRunning = (timer: TimerState): boolean => deadlineOf(timer) !== null;
 
 /** The sessions that the timer holds and history does not. */

@@ -8,6 +8,7 @@ export interface NewClimb {
     climbMinutes: number;
     restMinutes: number;
     utcOffsetMinutes: number;
+    subject?: string | null;
 }
 
 export const beginRun = (climb: NewClimb, now: number): Run => ({
@@ -21,6 +22,7 @@ export const beginRun = (climb: NewClimb, now: number): Run => ({
         creditedMinutes: 0,
         backgroundMinutesCredited: 0,
         deleted: false,
+        ...(climb.subject && { subject: { name: climb.subject, setAt: now } }),
         stretches: [{ from: now, to: now }],
         encounters: [],
     },

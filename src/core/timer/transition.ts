@@ -1,8 +1,9 @@
+import { withSubject } from '../sessions/merge';
 import type { Session } from '../sessions/session';
 import { type PlannedAlert, plannedAlerts, SIGNAL_WITHIN_MS } from './alerts';
 import { catchUp } from './catchUp';
 import { adoptCopy, type Filed, markFiled } from './history';
-import { altitudeOf, deadlineOf, isRunning, phaseOf } from './readout';
+import { altitudeOf, deadlineOf, isRunning, phaseOf, subjectOf } from './readout';
 import { beginRun, endRun, type NewClimb, pauseRun, resumeRun } from './run';
 import { type Gains, NO_GAINS, type TimerState } from './timerState';
 
@@ -13,6 +14,8 @@ export type TimerCommand =
     | { type: 'startFromAlert'; climb: NewClimb; alertKey: string }
     | { type: 'pause' }
     | { type: 'stop' }
+    /** For the climb under way. One that has ended keeps its own. */
+    | { type: 'setSubject'; name: string | null }
     | { type: 'leave' }
     | { type: 'return' }
     /** The app was not running, so all time since the last save was time away. */
@@ -66,6 +69,12 @@ const applyCommand = (timer: TimerState, command: TimerCommand, now: number): Ti
             return run && phase === 'climbing' ? { ...timer, run: pauseRun(run) } : timer;
         case 'stop':
             return endRun(timer);
+        case 'setSubject':
+            if (!run || phase === 'resting' || subjectOf(timer) === command.name) return timer;
+            return {
+                ...timer,
+                run: { ...run, session: withSubject(run.session, command.name, now) },
+            };
         case 'filed':
             return markFiled(timer, command.filed);
         case 'adoptCopy':
@@ -101,6 +110,7 @@ export const transition = (before: TimerState, command: TimerCommand, now: numbe
     const hasNewPlan =
         deadlineOf(timer) !== deadlineOf(current) ||
         timer.run?.session.id !== current.run?.session.id ||
+        subjectOf(timer) !== subjectOf(current) ||
         (timer.run !== null && altitudeOf(timer) !== altitudeOf(current));
     // A deadline that passes while away is left alone: its alert is about to ring.
     if (hasClockJumped || hasArrived || hasNewPlan || (isInFront && hasRunOut)) {

@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StorageProblem } from '@src/components/layout/StorageProblem';
-import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
+import { SubjectChip } from '@src/components/subjects/SubjectChip';
 import { Notice } from '@src/components/ui/Notice';
 import { isRunning, phaseOf } from '@src/core/timer/readout';
 import { useAlerts } from '@src/hooks/useAlerts';
@@ -29,6 +29,7 @@ import { NoticeSlot } from './components/NoticeSlot';
 import { TodayLine } from './components/TodayLine';
 import { useSceneryMeters } from './ground';
 import { useClimbSizes } from './hooks/useClimbSizes';
+import { ClimbScene } from './scene/ClimbScene';
 
 /**
  * Three bands: sky, scenery and ground. Text sits only on the first and last, which are dark at
@@ -64,6 +65,7 @@ export const ClimbScreen = () => {
                     <NextMilestoneLine />
                     <View style={[styles.timer, { paddingTop: gap }]}>
                         <Dial phase={phase} />
+                        <SubjectChip />
                         <TodayLine />
                         {(alerts === 'askable' || alerts === 'blocked') && (
                             <AlertsLink onPress={ask} />
@@ -75,7 +77,7 @@ export const ClimbScreen = () => {
                 </ScrollView>
             </View>
             <View style={styles.scenery}>
-                <Landscape meters={sceneryMeters} />
+                <ClimbScene />
                 <NoticeSlot>
                     <StorageProblem />
                     {hasAskedForHelp && alerts === 'blockedInBrowser' && (

@@ -13,6 +13,8 @@ export interface NewsView {
     awaySummary: Gains | null;
     /** The session whose rest began with the app in front, until that rest's ad is closed. */
     adBreakSessionId: string | null;
+    /** First finds whose entry in the Guide has not been opened. */
+    unopenedKindIds: readonly string[];
 }
 
 const NO_NEWS: NewsView = {
@@ -20,6 +22,7 @@ const NO_NEWS: NewsView = {
     milestoneIds: [],
     awaySummary: null,
     adBreakSessionId: null,
+    unopenedKindIds: [],
 };
 
 export interface News {
@@ -29,6 +32,7 @@ export interface News {
     dismissMilestone: () => void;
     dismissAwaySummary: () => void;
     closeAdBreak: () => void;
+    markOpened: (kindId: string) => void;
     clear: () => void;
 }
 
@@ -43,6 +47,8 @@ export const createNews = (readFinds: () => Promise<Finds>): News => {
         const finds = await readFinds().catch(() => undefined);
         const count = finds?.get(kindId)?.count;
         const isNew = count === kindIds.filter((id) => id === kindId).length;
+        if (isNew)
+            view.setState((news) => ({ unopenedKindIds: [...news.unopenedKindIds, kindId] }));
         view.setState({ encounter: { id: `${kindId} ${count ?? 0}`, kindId, isNew } });
     };
 
@@ -68,6 +74,10 @@ export const createNews = (readFinds: () => Promise<Finds>): News => {
             view.setState((news) => ({ milestoneIds: news.milestoneIds.slice(1) })),
         dismissAwaySummary: () => view.setState({ awaySummary: null }),
         closeAdBreak: () => view.setState({ adBreakSessionId: null }),
+        markOpened: (kindId) =>
+            view.setState((news) => ({
+                unopenedKindIds: news.unopenedKindIds.filter((id) => id !== kindId),
+            })),
         clear: () => view.setState(NO_NEWS),
     };
 };

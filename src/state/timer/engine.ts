@@ -32,7 +32,7 @@ interface EngineParts {
     logbook: Logbook;
     clock: () => number;
     isInFront: () => boolean;
-    /** The id and lengths of a climb that would start now. */
+    /** The id, lengths and subject of a climb that would start now. */
     planClimb: () => Omit<NewClimb, 'utcOffsetMinutes'>;
     carryOut: (effect: OutsideEffect, timer: TimerState) => void;
     report: (error: unknown, place: string) => void;
@@ -48,6 +48,7 @@ export interface Engine {
     pause: () => Promise<void>;
     /** Stop and End rest. */
     stop: () => Promise<void>;
+    setSubject: (name: string | null) => Promise<void>;
     leave: () => Promise<void>;
     comeBack: () => Promise<void>;
     tick: () => Promise<void>;
@@ -166,6 +167,7 @@ export const createEngine = (parts: EngineParts): Engine => {
             }),
         pause: () => sendAsUser(() => ({ type: 'pause' })),
         stop: () => sendAsUser(() => ({ type: 'stop' })),
+        setSubject: (name) => sendAsUser(() => ({ type: 'setSubject', name })),
         leave: () => send({ type: 'leave' }),
         comeBack: async () => {
             await sendAsUser(() => ({ type: 'return' }));

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { type GiveWay, mapInSlices } from '@src/core/scheduling';
-import { creditedMetersOf, metersByDay } from '@src/core/sessions/minutes';
+import { metersByDay } from '@src/core/sessions/minutes';
+import { totalsOf, totalsSchema } from '@src/core/sessions/totals';
 import { sumOf } from '@src/core/sumOf';
 
 import { fingerprintOf } from './gaps';
@@ -18,6 +19,7 @@ export const pageEntrySchema = z.object({
     lastDay: z.int(),
     count: z.int().min(1),
     meters: z.int().min(0),
+    digest: totalsSchema.shape.digest,
     /** If it equals the count, every row is queued, whatever the rows themselves say. */
     queued: z.int().min(0),
     /** Joined. They tell where a copy may be, and which sessions a damaged page held. */
@@ -34,9 +36,8 @@ export const describePage = (key: string, rows: readonly HistoryRow[]): PageEntr
         firstStart: Math.min(...sessions.map(({ startedAt }) => startedAt)),
         firstDay: Math.min(...days),
         lastDay: Math.max(...days),
-        count: sessions.length,
+        ...totalsOf(sessions),
         queued: rows.filter(({ isQueued }) => isQueued).length,
-        meters: creditedMetersOf(sessions),
         fingerprints: sessions.map(({ id }) => fingerprintOf(id)).join(''),
     };
 };

@@ -18,7 +18,11 @@ import { ridge } from './ridge';
 import { settings } from './settings';
 import { share } from './share';
 import { sound } from './sound';
+import { subjects } from './subjects';
+import { sync } from './sync';
+import { trail } from './trail';
 import { ui } from './ui';
+import { waymarks } from './waymarks';
 
 export const english = {
     account,
@@ -41,5 +45,9 @@ export const english = {
     settings,
     share,
     sound,
+    subjects,
+    sync,
+    trail,
     ui,
+    waymarks,
 };

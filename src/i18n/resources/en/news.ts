@@ -3,6 +3,8 @@ export const news = {
     pastTheMoon: 'Beyond the Moon',
     isNew: 'New',
     openEntry: 'Open in the Guide',
+    guideTab_one: 'Guide, {{count}} new find',
+    guideTab_other: 'Guide, {{count}} new finds',
     share: 'Share',
     met: 'Met {{names}}.',
     passed: 'Passed {{names}}.',

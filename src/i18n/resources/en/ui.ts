@@ -6,4 +6,10 @@ export const ui = {
     tryAgain: 'Try again',
     morningTime: '{{hour}}:{{minute}} AM',
     afternoonTime: '{{hour}}:{{minute}} PM',
+    kilometreMark: '{{kilometres}} km Mark',
+    duration: {
+        hoursAndMinutes: '{{hours}} h {{minutes}} min',
+        hours: '{{hours}} h',
+        minutes: '{{minutes}} min',
+    },
 };

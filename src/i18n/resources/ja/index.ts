@@ -19,7 +19,11 @@ import { ridge } from './ridge';
 import { settings } from './settings';
 import { share } from './share';
 import { sound } from './sound';
+import { subjects } from './subjects';
+import { sync } from './sync';
+import { trail } from './trail';
 import { ui } from './ui';
+import { waymarks } from './waymarks';
 
 export const japanese: typeof english = {
     account,
@@ -42,5 +46,9 @@ export const japanese: typeof english = {
     settings,
     share,
     sound,
+    subjects,
+    sync,
+    trail,
     ui,
+    waymarks,
 };

@@ -6,18 +6,16 @@ import { useApp } from '@src/hooks/useApp';
 import { centredColumn, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 
+import { useStart } from '../hooks/useStart';
 import { RoundControl } from './RoundControl';
 import { SoundControl } from './SoundControl';
 import { StopControl } from './StopControl';
 
 export const Controls = ({ phase }: { phase: TimerPhase }) => {
     const { t } = useTranslation();
-    const { engine, news } = useApp();
+    const { engine } = useApp();
     const isClimbing = phase === 'climbing';
-    const start = () => {
-        news.dismissAwaySummary();
-        void engine.start();
-    };
+    const { start, prompt } = useStart();
 
     return (
         <View style={styles.row}>
@@ -31,6 +29,7 @@ export const Controls = ({ phase }: { phase: TimerPhase }) => {
                 onPress={isClimbing ? () => void engine.pause() : start}
             />
             <SoundControl />
+            {prompt}
         </View>
     );
 };

@@ -1,0 +1,3 @@
+export const subjects = {
+    none: '科目なし',
+};
