@@ -2,6 +2,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { MAX_CLIMBING_SECONDS, type SyncAnswer } from '@src/core/api';
 import { SECOND_MS } from '@src/core/calendar';
+import { totalsOf } from '@src/core/sessions/totals';
 
 import { describeProfile, lockProfile } from '../accounts/profile';
 import { rankingDayOf, type ServiceContext } from '../context';
@@ -87,9 +88,12 @@ export const acceptUpload = (
             ...(await shiftDayTotals(orm, profileId, posting.dayChanges, today)),
         ];
         await writeScores(orm, profileId, held, fresh);
+        const all = await orm.select().from(sessions).where(eq(sessions.profileId, profileId));
         return {
             profile: describeProfile({ ...profile, ...progress }, [...fresh, ...held], today),
             results: posting.results,
+            totals: totalsOf(all.map(({ copy }) => copy)),
+            climbingElsewhereSeconds: 0,
         };
     });
 };

@@ -1,11 +1,17 @@
 import { z } from 'zod';
 
 import { MAX_SESSION_MINUTES } from './sessions/session';
+import { totalsSchema } from './sessions/totals';
 import { type WireSession, wireSessionSchema } from './sessions/wire';
 
 export const MAX_SYNC_SESSIONS = 200;
 export const MAX_CLIMBING_SECONDS = MAX_SESSION_MINUTES * 60;
 export const RANKING_SCOPES = ['cumulative', 'week', 'day'] as const;
+
+/** The `error.code` of a 401 for the token or key of an account that has been deleted. */
+export const ACCOUNT_DELETED = 'account_deleted';
+/** The `error.code` of a session that the account has no room for. */
+export const QUOTA_EXCEEDED = 'quota_exceeded';
 
 export type RankingScope = (typeof RANKING_SCOPES)[number];
 
@@ -37,10 +43,14 @@ export const signInAnswerSchema = z.object({
     key: z.string().optional(),
 });
 
+export const replaceKeyAnswerSchema = z.object({ key: z.string() });
+
 export const syncRequestSchema = z.object({
     /** Checked one by one, so that a bad session does not sink the others. */
     sessions: z.array(z.unknown()).max(MAX_SYNC_SESSIONS),
     climbingSecondsLeft: z.number().min(0).optional(),
+    /** Asks for the changes after this cursor too, or for all of them if it is null. */
+    after: z.string().nullable().optional(),
 });
 
 const syncResultSchema = z.union([
@@ -48,10 +58,23 @@ const syncResultSchema = z.union([
     z.object({ id: z.string().nullable(), error: problemSchema }),
 ]);
 
+export const changesSchema = z.object({
+    /** Read one by one, so that a session of a later version does not hold up the others. */
+    sessions: z.array(z.unknown()),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+});
+
 /** The body of both 200 and 422: one result per session sent, in order. */
 export const syncAnswerSchema = z.object({
     profile: profileSchema,
     results: z.array(syncResultSchema),
+    /** Of all the account's sessions, after this upload. */
+    totals: totalsSchema,
+    /** How long a climb that another of the account's tokens lit has left, or 0. */
+    climbingElsewhereSeconds: z.int().min(0),
+    /** Only if the request had `after`. Leaves out the copies that the request itself held. */
+    changes: changesSchema.optional(),
 });
 
 export const sessionsPageSchema = z.object({
@@ -75,9 +98,16 @@ export const rankingsAnswerSchema = z.object({
     own: z.object({ rank: rankSchema, meters: metersSchema }),
 });
 
+export const ridgeAnswerSchema = nearbyAnswerSchema.extend({
+    ranking: rankingsAnswerSchema,
+    /** The nearest climber with more metres in this ranking. */
+    above: z.object({ displayName: z.string(), meters: metersSchema }).nullable(),
+});
+
 export interface SyncRequest {
     sessions: WireSession[];
     climbingSecondsLeft?: number;
+    after?: string | null;
 }
 
 export type ErrorAnswer = z.infer<typeof errorAnswerSchema>;
@@ -86,6 +116,8 @@ export type SignInRequest = z.infer<typeof signInRequestSchema>;
 export type SignInAnswer = z.infer<typeof signInAnswerSchema>;
 export type SyncResult = z.infer<typeof syncResultSchema>;
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
+export type Changes = z.infer<typeof changesSchema>;
+export type RidgeAnswer = z.infer<typeof ridgeAnswerSchema>;
 export type NearbyAnswer = z.infer<typeof nearbyAnswerSchema>;
 export type RidgeLight = NearbyAnswer['lights'][number];
 export type RankingsAnswer = z.infer<typeof rankingsAnswerSchema>;
