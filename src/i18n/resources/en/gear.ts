@@ -22,4 +22,18 @@ export const gear = {
         'pressure-suit': 'Pressure suit',
         'space-helmet': 'Space helmet',
     },
+    lines: {
+        'trail-shoes': 'Every climb starts with tying your laces.',
+        'water-bottle': 'Drink before you are thirsty, on the trail and at the desk.',
+        backpack: 'Room for lunch, a map and one good book.',
+        'trekking-poles': 'Two more legs for the long slopes.',
+        headlamp: 'For early starts and late finishes.',
+        'rain-shell': 'Mountain weather turns fast. You can keep going.',
+        'ice-axe': 'A walking stick on snow, and a brake if you slip.',
+        crampons: 'Twelve steel points that bite into ice.',
+        'down-suit': 'A sleeping bag that you can walk in.',
+        'oxygen-mask': 'Each breath here holds a third of the oxygen at sea level.',
+        'pressure-suit': 'The air is so thin that water boils at body heat.',
+        'space-helmet': 'The sky is below you now. Enjoy the view.',
+    },
 };

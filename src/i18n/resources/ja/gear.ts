@@ -7,7 +7,7 @@ export const gear = {
         premium: '{{height}}・購入が必要',
     },
     freeLimit:
-        '{{height}}より上の装備には、買い切りの購入が必要です。登山・発見・マイルストーンに制限はありません。',
+        '{{height}}より上の装備には、買い切りの購入が必要です。登山・発見・目標に制限はありません。',
     names: {
         'trail-shoes': '登山靴',
         'water-bottle': '水筒',
@@ -21,5 +21,19 @@ export const gear = {
         'oxygen-mask': '酸素マスク',
         'pressure-suit': '与圧服',
         'space-helmet': '宇宙ヘルメット',
+    },
+    lines: {
+        'trail-shoes': 'どんな登山も、靴ひもを結ぶところから。',
+        'water-bottle': 'のどが渇く前にひと口。山でも、机でも。',
+        backpack: 'お弁当と地図と、お気に入りの一冊を入れて。',
+        'trekking-poles': '長い坂道を支えてくれる、もう2本の足。',
+        headlamp: '夜明け前の出発にも、遅くなった帰り道にも。',
+        'rain-shell': '山の天気は変わりやすいもの。これで雨でも進めます。',
+        'ice-axe': '雪の上では杖に、滑ったときはブレーキに。',
+        crampons: '12本の鋼の爪が、氷をしっかりとらえます。',
+        'down-suit': '着たまま歩ける寝袋のような暖かさ。',
+        'oxygen-mask': 'ここでは、ひと息で吸える酸素が平地の3分の1です。',
+        'pressure-suit': '体温で水が沸くほど薄い空気から、体を守ります。',
+        'space-helmet': '空はもう足の下。眺めを楽しみましょう。',
     },
 };
