@@ -29,6 +29,12 @@ export const dayOfMinute = (session: Session, minute: number, zoneOffsetMinutes?
     return dayOf(time - 1, zoneOffsetMinutes ?? utcOffsetMinutes);
 };
 
+/** The same day, for an encounter, which keeps its minute's end and not its number. */
+export const dayOfMinuteEndingAt = (session: Session, time: number): Day => {
+    const stretch = session.stretches.find(({ to }) => time <= to) ?? session.stretches.at(-1);
+    return dayOf(time - 1, stretch?.utcOffsetMinutes ?? session.utcOffsetMinutes);
+};
+
 /** Splits a session's metres over the days they were climbed in: its own by default, or a zone's. */
 export const metersByDay = (session: Session, zoneOffsetMinutes?: number): Map<Day, number> => {
     const { creditedMinutes, stretches } = session;

@@ -8,18 +8,19 @@ import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { type Kind, kindById, type KindId } from '@src/core/catalogue/kinds';
+import type { Find } from '@src/core/encounters/finds';
 import { formatCount } from '@src/core/format';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useBandText } from '@src/hooks/useBandText';
 import { useHistory } from '@src/hooks/useHistory';
-import { formatDate } from '@src/i18n/dates';
+import { formatDay } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
 import { Fact } from './components/Fact';
 
 interface EntryProps {
     kind: Kind;
-    find: { count: number; firstMetAt: number } | undefined;
+    find: Find | undefined;
 }
 
 const PORTRAIT = 184;
@@ -60,7 +61,7 @@ const Entry = ({ kind, find }: EntryProps) => {
                             glyph="calendar-outline"
                             testID="first-met"
                             text={t('guide.firstMet', {
-                                date: formatDate(find.firstMetAt, 'fullDate'),
+                                date: formatDay(find.firstMetOn, 'fullDate'),
                             })}
                         />
                     </>

@@ -6,12 +6,14 @@ import { sumOf } from '@src/core/sumOf';
 import { gapSchema } from './gaps';
 import { type PageEntry, pageEntrySchema } from './page';
 
+const findSchema = z.object({ count: z.int(), firstMetAt: z.int(), firstMetOn: z.int() });
+
 /** All but the gaps and the queue is derived, so an index of another shape is simply rebuilt. */
 export const historyIndexSchema = z.object({
     /** In order of start time. */
     pages: z.array(pageEntrySchema),
     /** The entries of a `Finds`, so that the guide reads no page. */
-    finds: z.array(z.tuple([z.string(), z.object({ count: z.int(), firstMetAt: z.int() })])),
+    finds: z.array(z.tuple([z.string(), findSchema])),
     gaps: z.array(gapSchema),
 });
 

@@ -102,7 +102,7 @@ export const mergeRows = async (
         const row = mergedRow(old, arrival);
         if (row !== old) {
             const { session } = row;
-            addToFinds(finds, session.encounters);
+            addToFinds(finds, session);
             takeFromFinds(finds, old?.session.encounters ?? []);
             const addedMeters = session.creditedMinutes - (old?.session.creditedMinutes ?? 0);
             if (arrival.origin !== 'timer') gaps = fillGaps(gaps, session, addedMeters);

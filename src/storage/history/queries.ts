@@ -86,23 +86,30 @@ export const queuedSessions = async (
 
 export const findsOf = ({ index, unfiled }: Snapshot): Finds => {
     const finds = new Map(index.finds);
-    for (const { encounters } of unfiled) addToFinds(finds, encounters);
+    for (const session of unfiled) addToFinds(finds, session);
     return finds;
 };
+
+export interface Moment {
+    time: number;
+    /** The date where it was climbed. */
+    day: Day;
+}
 
 /** The end of the minute that reached a height; null if none has, or if its session is lost. */
 export const timeAtHeight = async (
     { index, reader, unfiled }: Snapshot,
     heightM: number,
-): Promise<number | null> => {
+): Promise<Moment | null> => {
     const lostBefore = (start: number) =>
         sumOf(index.gaps, (gap) => (gap.from <= start ? gap.meters : 0));
     let listedM = 0;
-    const search = (sessions: readonly Session[]): number | null | undefined => {
+    const search = (sessions: readonly Session[]): Moment | null | undefined => {
         for (const session of sessions) {
             const minute = heightM - listedM - lostBefore(session.startedAt);
+            if (minute <= 0) return null;
             if (minute <= session.creditedMinutes)
-                return minute > 0 ? timeOfMinute(session, minute) : null;
+                return { time: timeOfMinute(session, minute), day: dayOfMinute(session, minute) };
             listedM += session.creditedMinutes;
         }
         return undefined;
@@ -114,8 +121,8 @@ export const timeAtHeight = async (
             listedM += page.meters;
             continue;
         }
-        const time = search(await reader.readSessions([page]));
-        if (time !== undefined) return time;
+        const moment = search(await reader.readSessions([page]));
+        if (moment !== undefined) return moment;
     }
     return search(unfiled) ?? null;
 };

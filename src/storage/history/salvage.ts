@@ -104,9 +104,9 @@ export const salvageHistory = async (
             );
         if (canStay) {
             kept.push({ entry, lastStart });
-            for (const { id, encounters } of sessions) {
-                keptIds.add(id);
-                addToFinds(finds, encounters);
+            for (const session of sessions) {
+                keptIds.add(session.id);
+                addToFinds(finds, session);
             }
         } else looseSessions.push(...sessions);
     }

@@ -78,7 +78,7 @@ test('imports in any order give the merge of all their copies, across pages', as
                 const expected = [...mergeById([...base, ...imports.flat()]).values()];
                 const reopened = await phone.reopen();
                 const finds = new Map();
-                for (const { encounters } of expected) addToFinds(finds, encounters);
+                for (const session of expected) addToFinds(finds, session);
                 const counts = (all) =>
                     new Map([...all].map(([kindId, { count }]) => [kindId, count]));
                 expect(counts(await reopened.logbook.finds())).toEqual(counts(finds));

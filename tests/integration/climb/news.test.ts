@@ -32,7 +32,7 @@ test('in front, away or dead, a climb meets the same kinds and passes Fuji once'
         const told = phone.view().awaySummary?.kindIds ?? [...cards].map(({ kindId }) => kindId);
         expect(told).toEqual(encounters.map(({ kindId }) => kindId));
         expect(phone.view().milestoneIds).toEqual(['fuji']);
-        expect(await phone.logbook.timeAtHeight(3776)).toBe(T0 + 26 * MINUTE);
+        expect((await phone.logbook.timeAtHeight(3776))?.time).toBe(T0 + 26 * MINUTE);
         outcomes.push([encounters, await phone.logbook.finds()]);
         expect((await phone.reopen()).view().milestoneIds).toEqual([]);
     }

@@ -179,7 +179,8 @@ describe('with a page lost', () => {
         expect(lost.length).toBeGreaterThan(50);
         for (const [position, session] of inOrder.entries()) {
             const expected = lost.includes(session) ? null : session.startedAt + 10 * MINUTE;
-            expect(await phone.logbook.timeAtHeight(position * 25 + 10)).toBe(expected);
+            const reached = await phone.logbook.timeAtHeight(position * 25 + 10);
+            expect(reached && reached.time).toBe(expected);
         }
     });
 });

@@ -1,7 +1,9 @@
+import { dayKeyOf } from '@src/core/calendar';
 import { KINDS } from '@src/core/catalogue/kinds';
 import { drawKind } from '@src/core/encounters/draw';
+import { addToFinds } from '@src/core/encounters/finds';
 
-import { idOf } from '../../helpers/sessions';
+import { HOUR, idOf, MINUTE, sessionOf } from '../../helpers/sessions';
 
 const DRAWS = 100_000;
 
@@ -38,4 +40,37 @@ test('only every fifth minute draws', () => {
         }
     }
     expect([...minutes].sort((a, b) => a - b)).toEqual([5, 10, 15, 20, 25]);
+});
+
+test('a first-met date is the day where the minute was climbed, in whatever order climbs arrive', () => {
+    const start = Date.parse('2027-01-05T23:55:00+09:00');
+    const resume = start + 10 * HOUR;
+    const met = (kindId: string, metAt: number) => ({ id: idOf(9), kindId, metAt, altitudeM: 5 });
+    const flown = sessionOf(1, {
+        startedAt: start,
+        stretches: [
+            { from: start, to: start + 10 * MINUTE },
+            { from: resume, to: resume + 15 * MINUTE, utcOffsetMinutes: -480 },
+        ],
+        encounters: [
+            met('at-midnight', start + 5 * MINUTE),
+            met('after-midnight', start + 10 * MINUTE),
+            met('in-california', resume + 5 * MINUTE),
+        ],
+    });
+    const later = sessionOf(48, { encounters: [met('in-california', start + 70 * HOUR)] });
+    for (const sessions of [
+        [flown, later],
+        [later, flown],
+    ]) {
+        const finds = new Map();
+        for (const session of sessions) addToFinds(finds, session);
+        expect(
+            Object.fromEntries([...finds].map(([id, find]) => [id, dayKeyOf(find.firstMetOn)])),
+        ).toEqual({
+            'at-midnight': '2027-01-05',
+            'after-midnight': '2027-01-06',
+            'in-california': '2027-01-05',
+        });
+    }
 });

@@ -6,7 +6,7 @@ import { formatAltitude } from '@src/core/format';
 import { formatHeight } from '@src/core/guide/heightText';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
-import { formatDate } from '@src/i18n/dates';
+import { formatDay } from '@src/i18n/dates';
 
 interface MilestoneNoteProps {
     milestone: Milestone;
@@ -24,7 +24,7 @@ export const MilestoneNote = ({ milestone, altitudeM, onDismiss }: MilestoneNote
         ? [t(`milestones.${id}.message`)]
         : [t('guide.toGo', { distance: formatAltitude(heightM - altitudeM) })];
     if (isReached && reachedAt) {
-        lines.push(t('guide.reachedOn', { date: formatDate(reachedAt, 'fullDate') }));
+        lines.push(t('guide.reachedOn', { date: formatDay(reachedAt.day, 'fullDate') }));
     }
 
     return (
