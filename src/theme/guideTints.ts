@@ -1,6 +1,8 @@
 /** The drawings are made for these grounds, so they are the same in both themes. */
 export const pictureTints = {
     day: { tile: '#CFDCE6', silhouette: '#66798A' },
+    /** Deep blue sky, behind what is white. */
+    high: { tile: '#4474AC', silhouette: '#B4CCE8' },
     night: { tile: '#141C3A', silhouette: '#66739F' },
 };
 

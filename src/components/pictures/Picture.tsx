@@ -13,18 +13,27 @@ export interface PictureOptions {
 interface PictureProps extends PictureOptions {
     drawing: number;
     light: keyof typeof pictureTints;
+    /** A scene runs to the tile's edges, where a figure keeps a margin. */
+    isScene?: boolean;
 }
 
 const DRAWING_SHARE = 0.9;
 const CORNER_SHARE = 0.22;
 
 /** A drawing on its tile. It is decorative: whoever shows it also names it, or keeps the secret. */
-export const Picture = ({ drawing, light, size, isSilhouette = false, onLoad }: PictureProps) => {
+export const Picture = ({
+    drawing,
+    light,
+    isScene = false,
+    size,
+    isSilhouette = false,
+    onLoad,
+}: PictureProps) => {
     const { tile, silhouette } = pictureTints[light];
-    const side = Math.round(size * DRAWING_SHARE);
+    const side = isScene ? size : Math.round(size * DRAWING_SHARE);
     const shape = { width: size, height: size, borderRadius: size * CORNER_SHARE };
     return (
-        <View aria-hidden style={[styles.tile, shape, { backgroundColor: tile }]}>
+        <View aria-hidden style={[styles.tile, shape, !isScene && { backgroundColor: tile }]}>
             <Image
                 source={drawing}
                 alt=""
@@ -37,4 +46,6 @@ export const Picture = ({ drawing, light, size, isSilhouette = false, onLoad }: 
     );
 };
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+    tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
