@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card } from '@src/components/ui/Card';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { space } from '@src/theme/metrics';
-import { themedSheet } from '@src/theme/themedSheet';
+
+import { Dialog } from './Dialog';
 
 interface ConfirmPromptProps {
     title: string;
@@ -19,7 +18,7 @@ interface ConfirmPromptProps {
     onCancel: () => void;
 }
 
-/** Open while it is mounted. A tap outside does nothing, so a double tap cannot dismiss it. */
+/** Open while it is mounted. Leaving its screen cancels it. */
 export const ConfirmPrompt = ({
     title,
     message,
@@ -31,54 +30,33 @@ export const ConfirmPrompt = ({
     onCancel,
 }: ConfirmPromptProps) => {
     const { t } = useTranslation();
-    const styles = useSheet();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={title}
-            onRequestClose={onCancel}
-        >
-            <SafeAreaView style={styles.scrim}>
-                <Card style={styles.card}>
-                    <ScrollView contentContainerStyle={styles.stack}>
-                        <ThemedText kind="heading" role="heading">
-                            {title}
-                        </ThemedText>
-                        <ThemedText ink="muted">{message}</ThemedText>
-                    </ScrollView>
-                    <View style={styles.stack}>
-                        <PillButton
-                            testID="confirm"
-                            rank={isDestructive ? 'danger' : 'primary'}
-                            label={confirmLabel}
-                            isBusy={isBusy}
-                            meaning={title}
-                            onPress={onConfirm}
-                        />
-                        <PillButton
-                            testID="cancel"
-                            rank="secondary"
-                            label={cancelLabel ?? t('ui.cancel')}
-                            meaning={title}
-                            onPress={onCancel}
-                        />
-                    </View>
-                </Card>
-            </SafeAreaView>
-        </Modal>
+        <Dialog title={title} onClose={onCancel}>
+            <ScrollView contentContainerStyle={styles.stack}>
+                <ThemedText kind="heading" role="heading">
+                    {title}
+                </ThemedText>
+                <ThemedText ink="muted">{message}</ThemedText>
+            </ScrollView>
+            <View style={styles.stack}>
+                <PillButton
+                    testID="confirm"
+                    rank={isDestructive ? 'danger' : 'primary'}
+                    label={confirmLabel}
+                    isBusy={isBusy}
+                    meaning={title}
+                    onPress={onConfirm}
+                />
+                <PillButton
+                    testID="cancel"
+                    rank="secondary"
+                    label={cancelLabel ?? t('ui.cancel')}
+                    meaning={title}
+                    onPress={onCancel}
+                />
+            </View>
+        </Dialog>
     );
 };
 
-const useSheet = themedSheet((palette) => ({
-    scrim: {
-        flex: 1,
-        alignItems: 'center',
-        justifyContent: 'center',
-        padding: space.xl,
-        backgroundColor: palette.scrim,
-    },
-    card: { width: '100%', maxWidth: 360, flexShrink: 1, gap: 20, padding: 20 },
-    stack: { gap: space.s },
-}));
+const styles = StyleSheet.create({ stack: { gap: space.s } });
