@@ -2,6 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { typeOfFile } from './fileTypes';
+
 interface PickedFile {
     /** In bytes. Known without reading, so that an oversized file can be refused. */
     size: number;
@@ -46,7 +48,7 @@ const saveText: Files['saveText'] = async (fileName, text) => {
     const file = new File(Paths.cache, EXPORT_FOLDER, fileName);
     file.create({ intermediates: true, overwrite: true });
     await file.write(text);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    await shareAsync(file.uri, typeOfFile(fileName));
 };
 
 export const files: Files = { pickText, saveText };

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { download } from './download';
 import type { Files } from './files';
+import { typeOfFile } from './fileTypes';
 
 const pickText: Files['pickText'] = async () => {
     // With base64 on, the picker would read the whole file before its size is checked.
@@ -13,7 +14,7 @@ const pickText: Files['pickText'] = async () => {
 };
 
 const saveText: Files['saveText'] = (fileName, text) => {
-    download(new File([text], fileName, { type: 'application/json' }));
+    download(new File([text], fileName, { type: typeOfFile(fileName).mimeType }));
     return Promise.resolve();
 };
 

@@ -1,4 +1,10 @@
-import { BackupError, MAX_BACKUP_BYTES, parseBackup, serializeBackup } from '@src/core/backup';
+import {
+    type Backup,
+    BackupError,
+    MAX_BACKUP_BYTES,
+    parseBackup,
+    serializeBackup,
+} from '@src/core/backup';
 import { dayKeyOf, localDayOf } from '@src/core/calendar';
 import type { GiveWay, OnProgress } from '@src/core/scheduling';
 import { portableSettingsSchema } from '@src/core/settings';
@@ -7,8 +13,16 @@ import type { Logbook, MergeReport } from '@src/storage/logbook.types';
 
 import type { SettingsService } from '../settings/settings';
 
+export interface FileFormat {
+    extension: string;
+    write: (backup: Backup, giveWay: GiveWay) => Promise<string>;
+}
+
+const BACKUP_FORMAT: FileFormat = { extension: 'json', write: serializeBackup };
+
 export interface BackupService {
-    exportFile: () => Promise<void>;
+    /** A backup, unless another format is given. The caller brings it, so launch need not load it. */
+    exportFile: (format?: FileFormat) => Promise<void>;
     /** Gives null if the user picks no file. Rejects with a BackupError. */
     importFile: (onProgress?: OnProgress) => Promise<MergeReport | null>;
 }
@@ -40,13 +54,13 @@ export const createBackup = (parts: BackupParts): BackupService => {
     };
 
     return {
-        exportFile: async () => {
+        exportFile: async ({ extension, write } = BACKUP_FORMAT) => {
             const backup = {
                 sessions: await logbook.allSessions(),
                 settings: portableSettingsSchema.parse(settings.view.getState()),
             };
-            const name = `study-timer-climbing-${dayKeyOf(localDayOf(clock()))}.json`;
-            await files.saveText(name, await serializeBackup(backup, giveWay));
+            const name = `study-timer-climbing-${dayKeyOf(localDayOf(clock()))}.${extension}`;
+            await files.saveText(name, await write(backup, giveWay));
         },
         // Reading and saving take about as long as each other.
         importFile: async (onProgress) => {

@@ -3,6 +3,14 @@ export const backup = {
     about: 'Save your climbs and settings to a file, or bring them from another device. An import merges with what is here, and a climb deleted on either side stays deleted.',
     export: 'Export a backup',
     import: 'Import a backup',
+    exportCsv: 'Export for a spreadsheet (CSV)',
+    csv: {
+        start: 'Start',
+        end: 'End',
+        minutes: 'Minutes',
+        subject: 'Subject',
+        failed: 'The CSV file could not be saved. Free some space and try again.',
+    },
     progress: 'Importing… {{percent}}%',
     nothingNew: 'No new climbs',
     outcomes: {

@@ -3,6 +3,14 @@ export const backup = {
     about: '登山の記録と設定をファイルに保存したり、別の端末から引き継いだりできます。読み込んだ記録は今の記録と統合され、どちらかで削除した登山は削除されたままになります。',
     export: 'バックアップを書き出す',
     import: 'バックアップを読み込む',
+    exportCsv: '表計算用に書き出す（CSV）',
+    csv: {
+        start: '開始',
+        end: '終了',
+        minutes: '時間（分）',
+        subject: '科目',
+        failed: 'CSVファイルを保存できませんでした。空き容量を確保して、もう一度お試しください。',
+    },
     progress: '読み込み中…{{percent}}%',
     nothingNew: '新しい登山はありませんでした',
     outcomes: {

@@ -11,6 +11,7 @@ import { ThemedText } from '@src/components/ui/ThemedText';
 import { BackupError } from '@src/core/backup';
 import { formatCount } from '@src/core/format';
 import { useApp } from '@src/hooks/useApp';
+import { csvFormat } from '@src/state/backup/csv';
 import type { MergeReport } from '@src/storage/logbook.types';
 import { space } from '@src/theme/metrics';
 
@@ -59,11 +60,14 @@ export const BackupSection = () => {
         mutationFn: () => backup.importFile((share) => setPercent(Math.floor(share * 100))),
         onSettled: () => setPercent(null),
     });
-    const exporting = useMutation({ mutationFn: backup.exportFile });
-    const tasks = [
-        { name: 'export', glyph: 'share-outline', task: exporting, other: importing },
-        { name: 'import', glyph: 'download-outline', task: importing, other: exporting },
+    const exporting = useMutation({ mutationFn: () => backup.exportFile() });
+    const listing = useMutation({ mutationFn: () => backup.exportFile(csvFormat) });
+    const buttons = [
+        { name: 'export', testID: 'backup-export', glyph: 'share-outline', task: exporting },
+        { name: 'import', testID: 'backup-import', glyph: 'download-outline', task: importing },
+        { name: 'exportCsv', testID: 'export-csv', glyph: 'grid-outline', task: listing },
     ] as const;
+    const isAnyBusy = buttons.some(({ task }) => task.isPending);
 
     return (
         <TitledSection title={t('backup.title')}>
@@ -77,18 +81,19 @@ export const BackupSection = () => {
             {importing.data && <ImportReport {...importing.data} />}
             {importing.error && <ImportProblem error={importing.error} />}
             {exporting.isError && <ProblemBanner message={t('backup.exportFailed')} />}
+            {listing.isError && <ProblemBanner message={t('backup.csv.failed')} />}
             <View style={styles.buttons}>
-                {tasks.map(({ name, glyph, task, other }) => (
+                {buttons.map(({ name, testID, glyph, task }) => (
                     <PillButton
                         key={name}
-                        testID={`backup-${name}`}
+                        testID={testID}
                         rank="secondary"
                         glyph={glyph}
                         label={t(`backup.${name}`)}
                         isBusy={task.isPending}
-                        isDisabled={other.isPending}
+                        isDisabled={isAnyBusy}
                         onPress={() => {
-                            other.reset();
+                            for (const button of buttons) button.task.reset();
                             task.mutate();
                         }}
                     />
