@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../calendar';
-import { altitudeOf, msLeftOf, phaseOf, type TimerPhase } from './readout';
+import { altitudeOf, msLeftOf, phaseOf, subjectOf, type TimerPhase } from './readout';
 import type { TimerState } from './timerState';
 
 export interface StatusStage {
@@ -10,6 +10,8 @@ export interface StatusStage {
     endsAt: number | null;
     /** What its countdown starts from, or stands at while paused. */
     lengthMs: number;
+    /** Only while climbing or paused. */
+    subject?: string;
 }
 
 /**
@@ -21,8 +23,11 @@ export const statusOf = (timer: TimerState): StatusStage[] => {
     if (run === null) return [];
     const earnedM = altitudeOf(timer);
     const { session, phaseEndsAt } = run;
+    const subject = subjectOf(timer) ?? undefined;
     if (phaseEndsAt === null) {
-        return [{ phase: 'paused', altitudeM: earnedM, endsAt: null, lengthMs: msLeftOf(run) }];
+        return [
+            { phase: 'paused', altitudeM: earnedM, endsAt: null, lengthMs: msLeftOf(run), subject },
+        ];
     }
 
     const altitudeM = earnedM + session.plannedMinutes - session.creditedMinutes;
@@ -34,7 +39,7 @@ export const statusOf = (timer: TimerState): StatusStage[] => {
     if (phaseOf(timer) === 'resting') return restUntil(phaseEndsAt);
     const lengthMs = session.plannedMinutes * MINUTE_MS;
     return [
-        { phase: 'climbing', altitudeM, endsAt: phaseEndsAt, lengthMs },
+        { phase: 'climbing', altitudeM, endsAt: phaseEndsAt, lengthMs, subject },
         ...restUntil(phaseEndsAt + restMs),
     ];
 };

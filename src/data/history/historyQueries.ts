@@ -33,6 +33,10 @@ export const historyQueries = {
     reachedAt: (heightM: number) =>
         query(['reachedAt', heightM], (history) => history.timeAtHeight(heightM)),
 
+    /** The most recently climbed first. */
+    subjects: () =>
+        query(['subjects'], async (history) => [...(await history.subjectNames()).values()]),
+
     /** The week or month that holds this day. */
     period: (kind: PeriodKind, day: Day) => {
         const period = PERIOD_KINDS[kind].around(day);

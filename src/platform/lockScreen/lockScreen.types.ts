@@ -5,7 +5,7 @@ export interface WordedStage extends StatusStage {
     phaseName: string;
     /** "Climbing to 1,596 m" */
     headline: string;
-    /** "until 2:25 PM" */
+    /** "Until 2:25 PM · Maths" */
     detail: string;
 }
 

@@ -16,7 +16,8 @@ const countDownInTitle = (stages: readonly WordedStage[]): void => {
         return;
     }
     const msLeft = stage.endsAt === null ? stage.lengthMs : stage.endsAt - now;
-    document.title = `${formatCountdown(Math.ceil(msLeft / SECOND_MS))} · ${stage.phaseName}`;
+    const countdown = formatCountdown(Math.ceil(msLeft / SECOND_MS));
+    document.title = [countdown, stage.phaseName, stage.subject].filter(Boolean).join(' · ');
     if (stage.endsAt === null) return;
     nextSecond = setTimeout(() => countDownInTitle(stages), msLeft % SECOND_MS || SECOND_MS);
 };

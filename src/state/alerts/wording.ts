@@ -55,6 +55,9 @@ export const wordStage = (stage: StatusStage): WordedStage => {
         ...stage,
         phaseName: i18n.t(`climb.phase.${phase}`),
         headline: i18n.t(`alerts.status.${phase}.headline`, values),
-        detail: i18n.t(`alerts.status.${phase}.detail`, values),
+        // The subject comes last, where a long one is cut off and the time is not.
+        detail: [i18n.t(`alerts.status.${phase}.detail`, values), stage.subject]
+            .filter(Boolean)
+            .join(' · '),
     };
 };

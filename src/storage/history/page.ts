@@ -6,6 +6,7 @@ import { totalsOf, totalsSchema } from '@src/core/sessions/totals';
 import { sumOf } from '@src/core/sumOf';
 
 import { fingerprintOf } from './gaps';
+import { describeSubjects, pageSubjectsSchema } from './pageSubjects';
 import { decodeRow, encodeRow, type HistoryRow } from './row';
 
 // Far below Android's 2 MB a value, and small enough to rewrite after every climb.
@@ -24,6 +25,7 @@ export const pageEntrySchema = z.object({
     queued: z.int().min(0),
     /** Joined. They tell where a copy may be, and which sessions a damaged page held. */
     fingerprints: z.string(),
+    ...pageSubjectsSchema.shape,
 });
 
 export type PageEntry = z.infer<typeof pageEntrySchema>;
@@ -39,6 +41,7 @@ export const describePage = (key: string, rows: readonly HistoryRow[]): PageEntr
         ...totalsOf(sessions),
         queued: rows.filter(({ isQueued }) => isQueued).length,
         fingerprints: sessions.map(({ id }) => fingerprintOf(id)).join(''),
+        ...describeSubjects(sessions),
     };
 };
 

@@ -1,6 +1,8 @@
 import type { Day } from '@src/core/calendar';
+import type { SubjectId } from '@src/core/records/subjects';
 
 import * as queries from './queries';
+import * as subjectQueries from './subjectQueries';
 
 export type Ask = <Answer>(
     question: (snapshot: queries.Snapshot) => Answer | Promise<Answer>,
@@ -11,6 +13,12 @@ export const historyQuestions = (ask: Ask) => ({
         ask((snapshot) => queries.sessionsBetween(snapshot, from, to)),
     newestSessions: (count: number) => ask((snapshot) => queries.newestSessions(snapshot, count)),
     allSessions: () => ask(queries.allSessions),
+    subjectNames: () => ask(subjectQueries.subjectNames),
+    subjectOrder: () => ask(subjectQueries.subjectOrder),
+    monthShares: (from: Day, to: Day) =>
+        ask((snapshot) => subjectQueries.monthShares(snapshot, from, to)),
+    sessionsOfSubject: (id: SubjectId) =>
+        ask((snapshot) => subjectQueries.sessionsOfSubject(snapshot, id)),
     finds: () => ask(queries.findsOf),
     timeAtHeight: (heightM: number) => ask((snapshot) => queries.timeAtHeight(snapshot, heightM)),
 });
