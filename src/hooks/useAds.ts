@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { phaseOf } from '@src/core/timer/readout';
+import { isUnderWay } from '@src/core/timer/readout';
 import { askToTrack } from '@src/platform/ads/tracking';
 
 import { useApp, useEntitlement, useNews, usePresence } from './useApp';
@@ -9,9 +9,7 @@ import { useApp, useEntitlement, useNews, usePresence } from './useApp';
 /** Ads are for the free tier, and never for a climb, running or paused. */
 export const useAreAdsAllowed = (): boolean => {
     const isFree = useEntitlement(({ isLoaded, isPremium }) => isLoaded && !isPremium);
-    const isBetweenClimbs = useStore(useApp().engine.view, ({ timer }) =>
-        ['idle', 'resting'].includes(phaseOf(timer)),
-    );
+    const isBetweenClimbs = useStore(useApp().engine.view, ({ timer }) => !isUnderWay(timer));
     return isFree && isBetweenClimbs;
 };
 

@@ -41,7 +41,6 @@ export const createApp = (parts: AppParts) => {
     const isInFront = () => presence.getState().isInFront;
     const settings = createSettings(parts);
     const logbook = createLogbook(parts);
-    const news = createNews(logbook.finds);
     const timer = (): TimerState => engine.view.getState().timer;
 
     const carryOut = (effect: OutsideEffect, state: TimerState): void => {
@@ -50,13 +49,14 @@ export const createApp = (parts: AppParts) => {
         else if (!tabs.isWriter()) return;
         else if (effect.type === 'signalEnd') void signals.signalEnd(effect.alert);
         else if (effect.type === 'cuePhaseChange') parts.haptics.tick();
-        else news.announce(effect.gains, effect.wasAway, state);
+        else news.beginAdBreak(effect.sessionId);
     };
     const planClimb = () => {
         const { climbMinutes, restMinutes, subject } = settings.view.getState();
         return { id: parts.randomId(), climbMinutes, restMinutes, subject };
     };
     const engine = createEngine({ ...parts, logbook, isInFront, planClimb, carryOut });
+    const news = createNews({ engine, logbook });
 
     const sound = createSound({
         ...parts,
@@ -84,7 +84,6 @@ export const createApp = (parts: AppParts) => {
     const client = createAccountClient({ ...parts, logbook });
     const wipeTheRest = async () => {
         await store.multiRemove((await store.getAllKeys()).filter(isBesideLogbookKey));
-        news.clear();
         await settings.load();
         queryClient.clear();
     };

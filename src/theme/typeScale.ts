@@ -17,6 +17,8 @@ export const typeScale = {
     note: { fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
+export const MOST_FONT_SCALE = 2;
+
 export type TypeRole = keyof typeof typeScale;
 
 const inSystemBold = ({ fontFamily, ...size }: TextStyle): TextStyle => ({

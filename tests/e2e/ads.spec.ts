@@ -1,6 +1,10 @@
+import { backupAtAltitude } from '../helpers/backupFiles';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { minutes, seconds } from './support/time';
+
+// Clear of any milestone, after which no ad shows.
+test.beforeEach(({ app }) => app.importBackup(backupAtAltitude(1200)));
 
 const climbInFront = async (app: AppDriver) => {
     await app.tap('start');
@@ -45,7 +49,7 @@ test('the banner opens the purchase sheet', async ({ app }) => {
 test('each rest opens with one interstitial, over a running timer', async ({ app }) => {
     await climbInFront(app);
     await app.watch(seconds(3));
-    await app.expectReadout({ altitude: '25 m', phase: 'Resting', countdown: '4:57' });
+    await app.expectReadout({ altitude: '1,225 m', phase: 'Resting', countdown: '4:57' });
     await app.tap('ad-close');
     await expectRestWithoutAd(app);
     await app.lockFor(seconds(10));

@@ -34,14 +34,15 @@ for (const [way, leaveFor] of Object.entries(WAYS_TO_LEAVE)) {
             ]);
         });
 
-        test('one summary gives the metres gained and when the climb ended', async ({ app }) => {
+        test('one card gives the climb and its end, until it is closed', async ({ app }) => {
             await leaveFor(app, hours(1));
-            await expect(app.get('away-summary')).toContainText(/\b23 m/);
-            await expect(app.get('away-summary')).toContainText(/(14|2):25/);
+            await expect(app.get('arrival')).toContainText(/\+25 m0 m → 25 m · ended 2:25\sPM/);
 
             await app.killAndReopen();
+            await app.tap('arrival-close');
+            await app.killAndReopen();
             await app.expectReadout({ altitude: '25 m' });
-            await expect(app.get('away-summary')).toHaveCount(0);
+            await expect(app.get('arrival')).toHaveCount(0);
         });
     });
 }
@@ -61,7 +62,6 @@ test('a gap between ticks while in front is not time away', async ({ app }) => {
     await app.tap('start');
     await app.skip(minutes(30));
     await app.expectReadout({ altitude: '25 m', phase: 'Idle' });
-    await expect(app.get('away-summary')).toHaveCount(0);
     expect((await app.exportBackup()).sessions).toMatchObject([{ backgroundMinutesCredited: 0 }]);
 });
 

@@ -1,3 +1,4 @@
+import { backupAtAltitude } from '../helpers/backupFiles';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { hours, minutes, seconds } from './support/time';
@@ -93,6 +94,7 @@ test.describe('with no ad over the controls', () => {
 });
 
 test("the rest's ad ignores a tap as it appears, but closes at once", async ({ app }) => {
+    await app.importBackup(backupAtAltitude(1200));
     await climbToLastSecond(app);
     await app.watch(1100);
     await app.tap('ad-open');

@@ -31,7 +31,7 @@ export const plannedAlerts = (timer: TimerState): PlannedAlert[] => {
     if (run.session.state === 'resting') return [{ kind: 'rest-end', at }];
 
     // Draws are seeded, so what the climb will bring is known before it ends.
-    const atTop = catchUp(timer, at).timer;
+    const atTop = catchUp(timer, at);
     const altitudeM = altitudeOf(atTop);
     const meters = run.session.plannedMinutes;
     const restEndsAt = at + run.restMinutes * MINUTE_MS;

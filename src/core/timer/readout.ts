@@ -12,6 +12,10 @@ export const phaseOf = ({ run }: TimerState): TimerPhase => {
     return run.session.state === 'resting' ? 'resting' : 'climbing';
 };
 
+/** A climb has started and not ended. */
+export const isUnderWay = ({ run }: TimerState): boolean =>
+    run !== null && run.session.state !== 'resting';
+
 export const deadlineOf = ({ run }: TimerState): number | null => run?.phaseEndsAt ?? null;
 
 export const subjectOf = ({ run }: TimerState): string | null => run?.session.subject?.name ?? null;

@@ -1,11 +1,13 @@
+import { arrive, changeNews, type News, type NewsCommand } from '../news/news';
 import { withSubject } from '../sessions/merge';
 import type { Session } from '../sessions/session';
+import { takeAdBreak } from './adBreak';
 import { type PlannedAlert, plannedAlerts, SIGNAL_WITHIN_MS } from './alerts';
 import { catchUp } from './catchUp';
 import { adoptCopy, type Filed, markFiled } from './history';
-import { altitudeOf, deadlineOf, isRunning, phaseOf, subjectOf } from './readout';
+import { altitudeOf, deadlineOf, isRunning, isUnderWay, phaseOf, subjectOf } from './readout';
 import { beginRun, endRun, type NewClimb, pauseRun, resumeRun } from './run';
-import { type Gains, NO_GAINS, type TimerState } from './timerState';
+import type { TimerState } from './timerState';
 
 export type TimerCommand =
     | { type: 'tick' }
@@ -22,10 +24,11 @@ export type TimerCommand =
     | { type: 'launch' }
     /** History has changed, by taking over finished sessions or by sessions from elsewhere. */
     | { type: 'filed'; filed: Filed }
-    | { type: 'adoptCopy'; copy: Session };
+    | { type: 'adoptCopy'; copy: Session }
+    | { type: 'changeNews'; change: NewsCommand };
 
 export type TimerEffect =
-    /** `isProgressOnly`: the last save would come to the same state by catching up. */
+    /** `isProgressOnly`: catching up from the last save would give the same metres. */
     | { type: 'save'; isProgressOnly: boolean }
     /** The pending alerts and the lock screen no longer match the timer. */
     | { type: 'matchSignals' }
@@ -33,7 +36,7 @@ export type TimerEffect =
     | { type: 'signalEnd'; alert: PlannedAlert }
     /** A command changed the phase. */
     | { type: 'cuePhaseChange' }
-    | { type: 'announce'; gains: Gains; wasAway: boolean };
+    | { type: 'beginAdBreak'; sessionId: string };
 
 export interface TimerStep {
     timer: TimerState;
@@ -44,7 +47,25 @@ export interface TimerStep {
 const LONGEST_TICK_MS = 5000;
 
 const markAway = (timer: TimerState): TimerState =>
-    timer.run === null || timer.away !== null ? timer : { ...timer, away: NO_GAINS };
+    timer.run === null || timer.isAway ? timer : { ...timer, isAway: true };
+
+const withNews = (timer: TimerState, news: News): TimerState =>
+    news === timer.news ? timer : { ...timer, news };
+
+/** However a climb has ended, its news becomes the arrival. */
+const arriveIfEnded = (timer: TimerState): TimerState =>
+    isUnderWay(timer) ? timer : withNews(timer, arrive(timer.news));
+
+/** What a command says of the time before it, so that it touches no news that it brings itself. */
+const applyBeforeCatchUp = (timer: TimerState, command: TimerCommand): TimerState => {
+    if (command.type === 'launch') return markAway(timer);
+    if (command.type === 'changeNews')
+        return withNews(timer, changeNews(timer.news, command.change));
+    // The button is under the card. An alert's button is not, so that one leaves the card up.
+    if (command.type === 'start' && !isUnderWay(timer))
+        return withNews(timer, changeNews(timer.news, { type: 'closeArrival' }));
+    return timer;
+};
 
 const applyCommand = (timer: TimerState, command: TimerCommand, now: number): TimerState => {
     const { run } = timer;
@@ -52,6 +73,7 @@ const applyCommand = (timer: TimerState, command: TimerCommand, now: number): Ti
     switch (command.type) {
         case 'tick':
         case 'launch':
+        case 'changeNews':
             return timer;
         case 'start':
             if (phase === 'climbing') return timer;
@@ -82,25 +104,33 @@ const applyCommand = (timer: TimerState, command: TimerCommand, now: number): Ti
         case 'leave':
             return markAway(timer);
         case 'return':
-            return timer.away === null ? timer : { ...timer, away: null };
+            return timer.isAway ? { ...timer, isAway: false } : timer;
     }
 };
 
 /** The whole timer: every command first brings it up to now. The effects are for the caller to carry out. */
 export const transition = (before: TimerState, command: TimerCommand, now: number): TimerStep => {
-    const { timer: current, gains } = catchUp(
-        command.type === 'launch' ? markAway(before) : before,
-        now,
-    );
-    const timer = applyCommand(current, command, now);
+    const prepared = applyBeforeCatchUp(before, command);
+    const current = arriveIfEnded(catchUp(prepared, now));
+    let timer = arriveIfEnded(applyCommand(current, command, now));
     const effects: TimerEffect[] = [];
 
-    const isInFront = current.away === null;
+    const isInFront = !current.isAway;
     const hasRunOut = phaseOf(current) !== phaseOf(before);
     const gapMs = now - (before.run?.seenAt ?? now);
 
+    const { run } = timer;
+    if (run && isInFront && hasRunOut && phaseOf(timer) === 'resting') {
+        const counted = takeAdBreak(timer, run);
+        if (counted !== timer) effects.push({ type: 'beginAdBreak', sessionId: run.session.id });
+        timer = counted;
+    }
+
+    // Finds can be judged again, so that waits for the save that a running timer makes anyway.
+    const canWait = command.type === 'changeNews' && command.change.type === 'judgeFinds';
+    const isNewsUnsaved = timer.news !== before.news && !(canWait && isRunning(timer));
     // A tick inside a minute changes only the clock reading, which is not worth a write.
-    if (timer !== current || current.run?.session !== before.run?.session) {
+    if (timer !== current || isNewsUnsaved || run?.session !== before.run?.session) {
         effects.push({ type: 'save', isProgressOnly: timer === current && gapMs >= 0 });
     }
 
@@ -123,15 +153,9 @@ export const transition = (before: TimerState, command: TimerCommand, now: numbe
     } else if (isInFront && phaseOf(timer) !== phaseOf(current)) {
         effects.push({ type: 'cuePhaseChange' });
     }
-
-    // What is gained while away is kept until the return, and told once.
-    const untold = isInFront ? gains : command.type === 'return' && current.away;
-    if (untold && untold.meters > 0) {
-        effects.push({ type: 'announce', gains: untold, wasAway: !isInFront });
-    }
     return { timer, effects };
 };
 
 /** The sessions of a timer that nothing runs any more. Its climb went on until `endedAt`. */
 export const sessionsLeftIn = (timer: TimerState, endedAt: number): Session[] =>
-    endRun(catchUp(markAway(timer), endedAt).timer).finished;
+    endRun(catchUp(markAway(timer), endedAt)).finished;

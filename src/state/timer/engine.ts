@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Day, localDayOf, localOffsetAt, startOfDay } from '@src/core/calendar';
+import type { NewsCommand } from '@src/core/news/news';
 import { type DayTotal, totalOnDay } from '@src/core/sessions/minutes';
 import { msUntilNextSecond, unfiledSessionsOf } from '@src/core/timer/readout';
 import type { NewClimb } from '@src/core/timer/run';
@@ -49,6 +50,7 @@ export interface Engine {
     /** Stop and End rest. */
     stop: () => Promise<void>;
     setSubject: (name: string | null) => Promise<void>;
+    changeNews: (change: NewsCommand) => Promise<void>;
     leave: () => Promise<void>;
     comeBack: () => Promise<void>;
     tick: () => Promise<void>;
@@ -146,7 +148,7 @@ export const createEngine = (parts: EngineParts): Engine => {
             } else {
                 apply({ type: 'tick' });
                 // A tab in sight takes over from a hidden one, or its minutes would count as time away.
-                if (parts.isInFront() && timer.away !== null) void logbook.open();
+                if (parts.isInFront() && timer.isAway) void logbook.open();
             }
             parts.carryOut({ type: 'matchSignals' }, timer);
         },
@@ -168,6 +170,11 @@ export const createEngine = (parts: EngineParts): Engine => {
         pause: () => sendAsUser(() => ({ type: 'pause' })),
         stop: () => sendAsUser(() => ({ type: 'stop' })),
         setSubject: (name) => sendAsUser(() => ({ type: 'setSubject', name })),
+        changeNews: (change) => {
+            const command = { type: 'changeNews', change } as const;
+            // Every tab judges finds for itself, which is no reason to take over.
+            return change.type === 'judgeFinds' ? send(command) : sendAsUser(() => command);
+        },
         leave: () => send({ type: 'leave' }),
         comeBack: async () => {
             await sendAsUser(() => ({ type: 'return' }));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { markFiled } from '@src/core/timer/history';
 import { type TimerState, timerStateSchema, TRAILHEAD } from '@src/core/timer/timerState';
+import { timerFromVersion1 } from '@src/core/timer/version1';
 import { migrate, type Migration, NewerVersionError } from '@src/core/versions';
 
 const countSchema = z.int().min(0);
@@ -66,7 +67,7 @@ const MIGRATIONS: Migration[] = [
         return {
             ...rest,
             version: 2,
-            timer: { ...timer, news: [] },
+            timer: timerFromVersion1(timer),
             history: { ...FIRST_HEAD.history, ...history, meters, needsRebuild: true },
         };
     },

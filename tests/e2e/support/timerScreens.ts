@@ -30,8 +30,8 @@ export const visitTimerScreens = async (app: AppDriver, inspect: Inspect) => {
     await app.tap('start');
 
     await app.lockFor(minutes(23));
-    await expect(app.get('away-summary')).toBeVisible();
-    await inspectClimb('resting, with the away summary', 'start', 'stop');
+    await expect(app.get('arrival')).toBeVisible();
+    await inspectClimb('resting, with the arrival', 'start', 'stop', 'arrival-close');
 
     await app.tap('open-settings');
     await inspect('settings', ['back', 'climb-25']);

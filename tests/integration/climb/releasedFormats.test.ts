@@ -48,6 +48,7 @@ test.each([
         firstMetAt: at('00:10'),
     });
     expect(phone.view()).toMatchObject({ hasDamageNotice: false, queuedCount });
+    expect(phone.view().underWay).toMatchObject({ meters: 13, toM: altitude });
     expect(phone.logbook.lastAccount()).toMatchObject({ displayName: 'Mossy Fennec 618' });
     expect(phone.logbook.cursor()).toBe('f8aca7c0-83d1-439a-a062-bbb8af7cec9d.2');
     expect(phone.settings.view.getState()).toMatchObject({

@@ -31,23 +31,23 @@ describe('a 25-minute climb with a 5-minute rest', () => {
         expect(phone.shows()).toEqual([25, 'resting', '5:00']);
         await phone.wait(5 * MINUTE);
         expect(phone.shows()).toEqual([25, 'idle', '0:00']);
-        expect(phone.view().awaySummary).toBeNull();
+        expect(phone.view().arrival).toMatchObject({ meters: 25, toM: 25 });
     });
 
     test('locked at 2:00 and unlocked at 12:00 is at 12 m with 13:00 left', async () => {
         await phone.wait(2 * MINUTE);
         await lockFor(10 * MINUTE);
         expect(phone.shows()).toEqual([12, 'climbing', '13:00']);
-        expect(phone.view().awaySummary).toMatchObject({ meters: 10, climbEndedAt: null });
+        expect(phone.view()).toMatchObject({ underWay: { meters: 12 }, arrival: null });
         expect(await phone.sessions()).toMatchObject([{ backgroundMinutesCredited: 10 }]);
     });
 
     test('back at 27:00 is at 25 m, resting, with 3:00 left and no cue replayed', async () => {
         await lockFor(27 * MINUTE);
         expect(phone.shows()).toEqual([25, 'resting', '3:00']);
-        expect(phone.view().awaySummary).toMatchObject({
+        expect(phone.view().arrival).toMatchObject({
             meters: 25,
-            climbEndedAt: T0 + 25 * MINUTE,
+            endedAt: T0 + 25 * MINUTE,
         });
         expect(phone.haptics.tick).toHaveBeenCalledTimes(1);
     });
@@ -64,7 +64,7 @@ describe('a 25-minute climb with a 5-minute rest', () => {
             expect(await phone.sessions()).toMatchObject([
                 { state: 'done', endedAt: T0 + 25 * MINUTE, backgroundMinutesCredited: 25 },
             ]);
-            expect((await phone.reopen()).view().awaySummary).toBeNull();
+            expect((await phone.reopen()).view().arrival).toMatchObject({ meters: 25 });
         },
     );
 

@@ -126,7 +126,7 @@ test('a clock set back leaves the height and the time left as they were', () => 
 test('without clock jumps, waking once equals ticking every second', () => {
     // Only a kill's share of background minutes depends on when the last save was.
     const outcome = (timer) =>
-        JSON.stringify([timer.run, timer.finished], (key, value) =>
+        JSON.stringify([timer.run, timer.finished, timer.news.underWay], (key, value) =>
             key === 'backgroundMinutesCredited' ? undefined : value,
         );
     fc.assert(

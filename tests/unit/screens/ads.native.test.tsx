@@ -8,7 +8,7 @@ import { adSlot } from '@src/components/ads/adSlot';
 
 import { openPhone } from '../../helpers/phone';
 import { renderInApp } from '../../helpers/renderInApp';
-import { MINUTE } from '../../helpers/sessions';
+import { historyOf, MINUTE } from '../../helpers/sessions';
 
 jest.mock('expo-tracking-transparency', () => ({ requestTrackingPermissionsAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
@@ -39,6 +39,8 @@ beforeEach(async () => {
     ask.mockReset().mockResolvedValue({ granted: true });
     Platform.OS = 'ios';
     phone = await openPhone();
+    // Clear of any milestone, after which no ad shows.
+    await phone.logbook.merge(historyOf(6));
 });
 
 test('the question waits for the climb to end, and the ads wait for its answer', async () => {

@@ -2,7 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
 
-import { NO_GAINS } from '@src/core/timer/timerState';
 import { CrashBoundary } from '@src/navigation/CrashBoundary';
 import { Root } from '@src/navigation/Root';
 import { useScreenAwake } from '@src/platform/device/keepAwake';
@@ -125,7 +124,6 @@ test('phases are announced and seconds are not', async () => {
     expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()).toEqual([
         'The climb is under way.',
         'The climb is over. Time to rest.',
-        'Ad',
         'The timer is ready for the next climb.',
     ]);
 });
@@ -153,20 +151,17 @@ test('it redraws and keeps the screen on only while running with Climb in front'
     expect(useScreenAwake).toHaveBeenLastCalledWith(false);
 });
 
-test('the away summary names the day only when it is not today', async () => {
+test('the arrival names the day once it is not today', async () => {
     await open();
-    const summarise = (end: Date) =>
-        act(() =>
-            phone.news.view.setState({
-                awaySummary: { ...NO_GAINS, meters: 23, climbEndedAt: +end },
-            }),
-        );
-    summarise(new Date(2027, 0, 6, 8, 5));
-    expectText('away-summary', /\+23 m.*ended at 8:05/);
-    summarise(new Date(2027, 0, 5, 23, 40));
-    expectText('away-summary', /ended on Jan 5 at 23:40/);
-    await press('dismiss-away-summary');
-    expect(screen.queryByTestId('away-summary')).toBeNull();
+    await press('start');
+    phone.sleep(60 * MINUTE);
+    await wait(1000);
+    expectText('arrival', /\+25 m0 m → 25 m · ended 9:25/);
+    phone.sleep(24 * 60 * MINUTE);
+    await wait(MINUTE);
+    expectText('arrival', /ended Jan 6, 9:25/);
+    await press('arrival-close');
+    expect(screen.queryByTestId('arrival')).toBeNull();
 });
 
 test('a failed save shows one error, on the screen in front, until it is retried', async () => {

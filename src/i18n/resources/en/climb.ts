@@ -23,13 +23,5 @@ export const climb = {
         confirm: 'Stop climb',
         cancel: 'Keep going',
     },
-    today: 'Today +{{meters}} m',
-    climbs_one: '{{count}} climb',
-    climbs_other: '{{count}} climbs',
-    away: {
-        gain: '+{{meters}} m while you were away',
-        kept: 'Every full minute counted.',
-        endedToday: 'The climb ended at {{time}}.',
-        endedEarlier: 'The climb ended on {{day}} at {{time}}.',
-    },
+    today: 'Today {{duration}} · +{{meters}} m',
 };

@@ -1,12 +1,12 @@
 export const climb = {
     tab: '登る',
-    altitude: '標高 {{altitude}}',
-    phase: { idle: '待機中', climbing: '登山中', paused: '一時停止中', resting: '休憩中' },
+    altitude: '現在の高さ {{altitude}}',
+    phase: { idle: '出発前', climbing: '登山中', paused: '一時停止中', resting: '休憩中' },
     detail: {
         idle: 'そのあと{{minutes}}分休憩',
         climbing: '{{time}}まで',
-        paused: '標高はそのままです',
-        resting: '{{time}}まで\n標高はそのままです',
+        paused: '高さはそのまま',
+        resting: '{{time}}まで\n高さはそのまま',
     },
     announce: {
         idle: '次の登山を始められます。',
@@ -23,13 +23,5 @@ export const climb = {
         confirm: '終了する',
         cancel: '続ける',
     },
-    today: '今日 +{{meters}} m',
-    climbs_one: '登山{{count}}回',
-    climbs_other: '登山{{count}}回',
-    away: {
-        gain: '離れている間に +{{meters}} m',
-        kept: '登った分は標高に加えました。',
-        endedToday: '{{time}}に登り終えました。',
-        endedEarlier: '{{day}} {{time}}に登り終えました。',
-    },
+    today: '今日 {{duration}} · +{{meters}} m',
 };

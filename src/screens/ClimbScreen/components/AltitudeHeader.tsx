@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
+import { GearMark } from '@src/components/climber/GearMark';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
 import { useAltitude } from '@src/hooks/useTimer';
 import { centredColumn, space, TOUCH_TARGET } from '@src/theme/metrics';
+import { skyPalette } from '@src/theme/palette';
 
 import { useClimbSizes } from '../hooks/useClimbSizes';
 
 // Manrope's figures, separators and unit average a little under this share of the font size.
 const CHARACTER_WIDTH = 0.58;
+const DECIMALS_SHARE = 0.6;
 const CORNERS_WIDTH = 2 * (space.m + TOUCH_TARGET + space.xs);
 
 /** The headline, between two corners that each hold one button. */
@@ -19,16 +22,19 @@ export const AltitudeHeader = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const sizes = useClimbSizes();
-    const room = Math.min(useWindowDimensions().width, centredColumn.maxWidth) - CORNERS_WIDTH;
+    const room = Math.min(sizes.width, centredColumn.maxWidth) - CORNERS_WIDTH;
     const altitude = formatAltitude(useAltitude());
-    const fontSize = Math.min(sizes.altitude, room / (altitude.length * CHARACTER_WIDTH));
+    // At full size, "90.025 km" reads as ninety thousand.
+    const [whole = '', decimals] = altitude.split('.');
+    const length = whole.length + (altitude.length - whole.length) * DECIMALS_SHARE;
+    const fontSize = Math.min(sizes.altitude, room / (length * CHARACTER_WIDTH));
 
     return (
         <View style={styles.row}>
             <View style={styles.corner}>
                 <GlyphButton
                     testID="open-gear"
-                    glyph="bag-handle-outline"
+                    glyph={<GearMark size={24} colour={skyPalette.text} />}
                     ink="onSky"
                     label={t('gear.title')}
                     onPress={() => navigation.navigate('Gear')}
@@ -44,7 +50,12 @@ export const AltitudeHeader = () => {
                 isCentred
                 style={[styles.altitude, { fontSize, lineHeight: sizes.altitude * 1.25 }]}
             >
-                {altitude}
+                {whole}
+                {decimals !== undefined && (
+                    <Text allowFontScaling={false} style={{ fontSize: fontSize * DECIMALS_SHARE }}>
+                        .{decimals}
+                    </Text>
+                )}
             </ThemedText>
             <View style={styles.corner}>
                 <GlyphButton

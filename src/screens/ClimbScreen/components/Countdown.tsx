@@ -16,12 +16,12 @@ const Digits = () => {
     );
 };
 
-export const Countdown = ({ width }: { width: number }) => {
+export const Countdown = ({ fontSize }: { fontSize: number }) => {
     // A fixed box keeps a new second from moving anything around it.
     const box = useMemo(() => {
-        const height = Math.round(width * 0.3);
-        return { width, height, lineHeight: height, fontSize: Math.round(width * 0.245) };
-    }, [width]);
+        const height = Math.round(fontSize * 1.22);
+        return { width: Math.round(fontSize * 3.1), height, lineHeight: height, fontSize };
+    }, [fontSize]);
     return (
         <Text testID="countdown" role="timer" allowFontScaling={false} style={[styles.digits, box]}>
             <Digits />

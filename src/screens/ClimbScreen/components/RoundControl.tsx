@@ -43,7 +43,7 @@ export const RoundControl = ({ glyph, mainColour, isOn, ...control }: RoundContr
                     colour={fill ? skyPalette.onPhase : skyPalette.text}
                 />
             </View>
-            <ThemedText kind="label" ink="onSky" maxFontSizeMultiplier={1.4} isCentred>
+            <ThemedText kind="label" ink="onSky" maxFontSizeMultiplier={1.25} isCentred>
                 {control.label}
             </ThemedText>
         </Tappable>

@@ -6,7 +6,8 @@ import { useTimer } from '@src/hooks/useTimer';
 import { skyPalette } from '@src/theme/palette';
 
 const SWEEP_DEGREES = 240;
-const DOT_DEGREES = 0.1;
+const DOT = 0.1;
+const BAR_LENGTH = 200;
 const RADIUS = 47.5;
 const STROKE = 4.4;
 
@@ -20,19 +21,32 @@ const arcTo = (degrees: number): string =>
 
 const stroke = { fill: 'none', strokeWidth: STROKE, strokeLinecap: 'round' } as const;
 
-/** Moves in whole degrees, about two points, so most seconds leave it alone. */
-const Sweep = ({ colour }: { colour: string }) => {
-    const degrees = useTimer(({ timer }) =>
-        Math.max(DOT_DEGREES, Math.round(phaseProgress(timer) * SWEEP_DEGREES)),
-    );
-    return <Path d={arcTo(degrees)} stroke={colour} {...stroke} />;
-};
+/** The phase's progress in whole steps, so that most seconds redraw nothing. */
+const useSteps = (steps: number): number =>
+    useTimer(({ timer }) => Math.max(DOT, Math.round(phaseProgress(timer) * steps)));
+
+const Sweep = ({ colour }: { colour: string }) => (
+    <Path d={arcTo(useSteps(SWEEP_DEGREES))} stroke={colour} {...stroke} />
+);
 
 export const ProgressArc = ({ size, colour }: { size: number; colour: string }) => (
     <View aria-hidden style={styles.behind}>
         <Svg width={size} height={size * 0.77} viewBox="-50 -50 100 77">
             <Path d={arcTo(SWEEP_DEGREES)} stroke={skyPalette.track} {...stroke} />
             <Sweep colour={colour} />
+        </Svg>
+    </View>
+);
+
+const Fill = ({ colour }: { colour: string }) => (
+    <Path d={`M0 0H${useSteps(BAR_LENGTH)}`} stroke={colour} {...stroke} />
+);
+
+export const ProgressBar = ({ width, colour }: { width: number; colour: string }) => (
+    <View aria-hidden>
+        <Svg width={width} height={8} viewBox={`-3 -3 ${BAR_LENGTH + 6} 6`}>
+            <Path d={`M0 0H${BAR_LENGTH}`} stroke={skyPalette.track} {...stroke} />
+            <Fill colour={colour} />
         </Svg>
     </View>
 );

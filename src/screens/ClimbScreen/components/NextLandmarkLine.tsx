@@ -2,30 +2,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { nextMilestone } from '@src/core/catalogue/milestones';
+import { nextLandmark } from '@src/core/catalogue/waymarks';
 import { formatAltitude } from '@src/core/format';
 import { useAltitude } from '@src/hooks/useTimer';
+import { landmarkName } from '@src/i18n/names';
 import { space } from '@src/theme/metrics';
 
-export const NextMilestoneLine = () => {
+export const NextLandmarkLine = () => {
     const { t } = useTranslation();
     const altitudeM = useAltitude();
-    const next = nextMilestone(altitudeM);
+    const next = nextLandmark(altitudeM);
     return (
         <ThemedText
             testID="next-milestone"
             kind="note"
             ink="onSky"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.3}
             isCentred
             style={styles.line}
         >
-            {next
-                ? t('news.nextMilestone', {
-                      distance: formatAltitude(next.heightM - altitudeM),
-                      name: t(`milestones.${next.id}.name`),
-                  })
-                : t('news.pastTheMoon')}
+            {t('news.toLandmark', {
+                distance: formatAltitude(next.heightM - altitudeM),
+                name: landmarkName(next),
+            })}
         </ThemedText>
     );
 };
