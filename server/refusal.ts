@@ -14,6 +14,9 @@ export class Refusal extends Error {
 export const notSignedIn = (): Refusal =>
     new Refusal(401, 'unauthorized', 'The token is missing or no longer valid. Sign in again.');
 
+export const storageFull = (): Refusal =>
+    new Refusal(503, 'storage_full', "The server's disk is full. Try again later.");
+
 export const firstProblemOf = ({ issues: [issue] }: z.ZodError): string =>
     [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
 

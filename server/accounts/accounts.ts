@@ -1,16 +1,18 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { SignInAnswer } from '@src/core/api';
 import { normalizeClimberKey } from '@src/core/climberKey';
 
 import { rankingDayOf, type ServiceContext } from '../context';
 import type { Orm } from '../database/store';
-import { type ProfileRow, profiles, tokens } from '../database/tables';
-import { notSignedIn, Refusal } from '../refusal';
-import { countMoves } from '../ridge/histogram';
+import { deletedSecrets, type ProfileRow, profiles, tokens } from '../database/tables';
+import { Refusal } from '../refusal';
+import { glowColumnsOf, glowsWhere } from '../ridge/glows';
+import { addCounts, countsJsonOf } from '../ridge/histogram';
 import { readScores } from '../ridge/scores';
+import { type Caller, lockAccount, refusalOfSecret } from './access';
 import { drawName } from './names';
-import { describeProfile, lockProfile } from './profile';
+import { describeProfile } from './profile';
 import { drawKey, drawToken, hashOfSecret } from './secrets';
 
 const NAME_ATTEMPTS = 50;
@@ -57,36 +59,48 @@ export const enterAccount = async (
             .from(profiles)
             .where(eq(profiles.keyHash, hashOfSecret(key)))
             .for('share');
-        if (!profile) throw unknownKey();
+        if (!profile) throw await refusalOfSecret(orm, hashOfSecret(key), unknownKey());
         return admit(orm, profile, now());
     });
 };
 
-export const profileOfToken = async (
-    { store }: ServiceContext,
-    token: string,
-): Promise<ProfileRow> => {
-    const [profile] = await store.orm
-        .select(getTableColumns(profiles))
-        .from(tokens)
-        .innerJoin(profiles, eq(profiles.id, tokens.profileId))
-        .where(eq(tokens.hash, hashOfSecret(token)));
-    if (!profile) throw notSignedIn();
-    return profile;
-};
-
-export const revokeToken = async ({ store }: ServiceContext, token: string): Promise<void> => {
-    await store.orm.delete(tokens).where(eq(tokens.hash, hashOfSecret(token)));
-};
-
-export const eraseAccount = ({ store, now }: ServiceContext, profileId: string): Promise<void> =>
+export const signOut = ({ store }: ServiceContext, caller: Caller): Promise<void> =>
     store.transact(async (orm) => {
-        await lockProfile(orm, profileId);
-        const held = await readScores(orm, profileId, rankingDayOf(now()));
-        await orm.delete(profiles).where(eq(profiles.id, profileId));
-        await countMoves(
-            orm,
-            profileId,
-            held.map(({ scope, period, meters }) => ({ scope, period, from: meters, to: 0 })),
-        );
+        const { glows } = await lockAccount(orm, caller);
+        await orm.delete(tokens).where(eq(tokens.hash, caller.tokenHash));
+        await orm
+            .update(profiles)
+            .set(glowColumnsOf(glowsWhere(glows, (hash) => hash !== caller.tokenHash)))
+            .where(eq(profiles.id, caller.id));
+    });
+
+/** Signs every other device out, since whoever had the old key may be one of them. */
+export const replaceKey = ({ store }: ServiceContext, caller: Caller): Promise<{ key: string }> =>
+    store.transact(async (orm) => {
+        const { glows } = await lockAccount(orm, caller);
+        const key = drawKey();
+        await orm
+            .delete(tokens)
+            .where(and(eq(tokens.profileId, caller.id), ne(tokens.hash, caller.tokenHash)));
+        const ownGlow = glowsWhere(glows, (hash) => hash === caller.tokenHash);
+        await orm
+            .update(profiles)
+            .set({ keyHash: hashOfSecret(key), ...glowColumnsOf(ownGlow) })
+            .where(eq(profiles.id, caller.id));
+        return { key };
+    });
+
+export const eraseAccount = ({ store, now }: ServiceContext, caller: Caller): Promise<void> =>
+    store.transact(async (orm) => {
+        const { id, keyHash } = await lockAccount(orm, caller);
+        const deletedAt = new Date(now());
+        await orm.insert(deletedSecrets).values({ hash: keyHash, deletedAt });
+        await orm
+            .insert(deletedSecrets)
+            .select(sql`select hash, ${deletedAt} from tokens where profile_id = ${id}`);
+
+        const held = await readScores(orm, id, rankingDayOf(now()));
+        await orm.delete(profiles).where(eq(profiles.id, id));
+        const moves = held.map((score) => ({ ...score, from: score.meters, to: 0 }));
+        await orm.execute(addCounts(countsJsonOf(id, moves)));
     });

@@ -17,8 +17,15 @@ import {
 import { RANKING_SCOPES } from '@src/core/api';
 import type { Session } from '@src/core/sessions/session';
 
+import type { Cover } from '../ridge/cover';
+import type { Glows } from '../ridge/glows';
+
 const instant = (name: string) => timestamp(name, { withTimezone: true });
 const wideInteger = (name: string) => bigint(name, { mode: 'number' });
+
+/** In the future for whoever is climbing, so its order is: climbing, then most recently active. */
+export const ACTIVE_UNTIL = sql`greatest(last_active_at, climbing_until)`;
+export const ACTIVE_DATE = sql`((${ACTIVE_UNTIL} at time zone 'UTC')::date)`;
 
 export const profiles = pgTable(
     'profiles',
@@ -29,16 +36,21 @@ export const profiles = pgTable(
         cumulativeMeters: wideInteger('cumulative_meters').notNull().default(0),
         /** The number of the latest change to any of this climber's sessions. */
         lastChange: wideInteger('last_change').notNull().default(0),
+        /** Rises with every write to the account; see sync/storedAccount.ts. */
+        revision: wideInteger('revision').notNull().default(0),
+        sessionCount: integer('session_count').notNull().default(0),
+        /** Null from the migration of the first format until the account's next sync. */
+        digest: wideInteger('digest').default(0),
+        storedBytes: wideInteger('stored_bytes').notNull().default(0),
+        glows: jsonb('glows').$type<Glows>().notNull().default({}),
+        /** The end of the last glow. */
         climbingUntil: instant('climbing_until'),
         lastActiveAt: instant('last_active_at'),
         createdAt: instant('created_at').notNull(),
     },
     (table) => [
-        index('profiles_nearby').on(
-            sql`((${table.lastActiveAt} at time zone 'UTC')::date)`,
-            table.cumulativeMeters,
-            table.lastActiveAt,
-        ),
+        index('profiles_above').on(ACTIVE_DATE, table.cumulativeMeters, sql`${ACTIVE_UNTIL} desc`),
+        index('profiles_below').on(ACTIVE_DATE, table.cumulativeMeters, ACTIVE_UNTIL),
     ],
 );
 
@@ -59,6 +71,12 @@ export const tokens = pgTable(
     (table) => [index('tokens_owner').on(table.profileId)],
 );
 
+/** The hashes of deleted accounts' keys and tokens, tied to nothing else. */
+export const deletedSecrets = pgTable('deleted_secrets', {
+    hash: text('hash').primaryKey(),
+    deletedAt: instant('deleted_at').notNull(),
+});
+
 export const sessions = pgTable(
     'sessions',
     {
@@ -66,24 +84,14 @@ export const sessions = pgTable(
         id: uuid('id').notNull(),
         change: wideInteger('change').notNull(),
         copy: jsonb('copy').$type<Session>().notNull(),
-        /** For each credited minute, the Tokyo day on which the server first heard of it. */
-        arrivalDays: integer('arrival_days').array().notNull(),
+        /** The copy's size as JSON, which the quota counts. */
+        bytes: integer('bytes').notNull(),
+        earlyMinutes: smallint('early_minutes').array().notNull(),
     },
     (table) => [
         primaryKey({ columns: [table.profileId, table.id] }),
         uniqueIndex('sessions_changes').on(table.profileId, table.change),
     ],
-);
-
-/** Metres per Tokyo day before the daily cap, so that a deletion above the cap stays exact. */
-export const dayTotals = pgTable(
-    'day_totals',
-    {
-        profileId: owner(),
-        day: integer('day').notNull(),
-        meters: integer('meters').notNull(),
-    },
-    (table) => [primaryKey({ columns: [table.profileId, table.day] })],
 );
 
 export const rankingScope = pgEnum('ranking_scope', RANKING_SCOPES);
@@ -96,7 +104,12 @@ const boardColumns = () => ({
 
 export const scores = pgTable(
     'scores',
-    { profileId: owner(), ...boardColumns(), meters: wideInteger('meters').notNull() },
+    {
+        profileId: owner(),
+        ...boardColumns(),
+        meters: wideInteger('meters').notNull(),
+        cover: jsonb('cover').$type<Cover>(),
+    },
     (table) => [
         primaryKey({ columns: [table.profileId, table.scope, table.period] }),
         index('scores_ranked').on(

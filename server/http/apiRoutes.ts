@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import { signInRequestSchema } from '@src/core/api';
@@ -6,8 +5,9 @@ import { signInRequestSchema } from '@src/core/api';
 import { enterAccount, openAccount } from '../accounts/accounts';
 import type { ServiceContext } from '../context';
 import { purchaseRoutes } from '../purchase/purchaseRoutes';
-import { parseRequest, Refusal } from '../refusal';
+import { parseRequest } from '../refusal';
 import { addClimberRoutes } from './climberRoutes';
+import { checkHealth } from './health';
 import { ALLOWANCES, type Limiter } from './rateLimits';
 
 interface ApiOptions {
@@ -34,12 +34,7 @@ export const apiRoutes = async (server: FastifyInstance, { context, limit, env }
     });
     server.addHook('onRequest', limit(ALLOWANCES.address));
 
-    server.get('/health', async () => {
-        await context.store.orm.execute(sql`select 1`).catch(() => {
-            throw new Refusal(503, 'database_down', 'The database does not answer.');
-        });
-        return { status: 'ok' };
-    });
+    server.get('/health', () => checkHealth(context.store));
 
     server.post('/auth/sign-in', { onRequest: limit(ALLOWANCES.signIn) }, (request) => {
         const body = parseRequest(signInRequestSchema, request.body);

@@ -5,10 +5,12 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorAnswer } from '@src/core/api';
 
 import { rootFaultOf } from '../faults';
-import { Refusal } from '../refusal';
+import { Refusal, storageFull } from '../refusal';
 
 const UNREADABLE = new Refusal(400, 'invalid_request', 'The request cannot be read.');
 const SERVER_FAULT = new Refusal(500, 'server_fault', 'The server failed. Try again later.');
+
+const POSTGRES_DISK_FULL = '53100';
 
 // Fixed words, because the framework's own can quote the request.
 const FRAMEWORK_REFUSALS: Partial<Record<string, Refusal>> = {
@@ -19,6 +21,8 @@ const FRAMEWORK_REFUSALS: Partial<Record<string, Refusal>> = {
 
 const refusalFor = (error: FastifyError | Refusal): Refusal => {
     if (error instanceof Refusal) return error;
+    const root = rootFaultOf(error);
+    if ('code' in root && root.code === POSTGRES_DISK_FULL) return storageFull();
     const status = error.statusCode ?? 500;
     if (status >= 500) return SERVER_FAULT;
     return (

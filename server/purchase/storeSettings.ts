@@ -44,7 +44,8 @@ const settingsSchema = z
             .string()
             .transform((list) => list.split(/[\s,]+/))
             .pipe(z.array(z.enum(['Production', 'Sandbox'])))
-            .default(['Production']),
+            // App Review buys in the sandbox, with the build that is then released.
+            .default(['Production', 'Sandbox']),
         GOOGLE_LICENSE_KEY: keySetting('an RSA public key', toRsaKey).optional(),
         GOOGLE_PACKAGE_NAME: z.string().optional(),
     })

@@ -1,9 +1,7 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { RankingScope } from '@src/core/api';
 import { type Day, mondayOf } from '@src/core/calendar';
-
-import type { scoreCounts, scores } from '../database/tables';
 
 /** One ranking. Each day and each week has a board of its own, so nothing is ever reset. */
 export interface Board {
@@ -16,10 +14,8 @@ export const boardOn = (scope: RankingScope, day: Day): Board => ({
     period: { cumulative: 0, week: mondayOf(day), day }[scope],
 });
 
-export const isOnBoard = (
-    table: typeof scores | typeof scoreCounts,
-    { scope, period }: Board,
-): SQL | undefined => and(eq(table.scope, scope), eq(table.period, period));
+export const isOnBoard = (scope: RankingScope | SQLWrapper, period: number | SQLWrapper): SQL =>
+    sql`scope = ${scope} and period = ${period}`;
 
 /** Last week's boards stay exact too, for an instance whose clock has not reached Monday. */
 export const firstKeptDay = (today: Day): Day => mondayOf(today) - 7;

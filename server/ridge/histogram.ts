@@ -1,11 +1,11 @@
 // A rank is one more than the number of higher scores. Counting those rows would slow down as
 // climbers join, so each board also counts its scores in buckets 1, 16, 256, ... metres wide.
 // Everything above a height is then at most 15 buckets of each width.
-import { and, between, eq, gt, or, sql, sum } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Orm } from '../database/store';
-import { scoreCounts } from '../database/tables';
-import { type Board, isOnBoard } from './boards';
+import { constant } from '../database/statement';
+import type { scoreCounts } from '../database/tables';
+import type { Board } from './boards';
 
 const FAN_OUT = 16;
 const LEVELS = [0, 1, 2, 3, 4];
@@ -21,12 +21,12 @@ export interface Move extends Board {
 
 type CountRow = typeof scoreCounts.$inferInsert;
 
-const bucketOf = (meters: number, level: number) => Math.floor(meters / FAN_OUT ** level);
+const widthAt = (level: number) => FAN_OUT ** level;
 
 const countChangesOf = ({ scope, period, from, to }: Move, shard: number): CountRow[] =>
     LEVELS.flatMap((level) => {
         const [left, entered] = [from, to].map((meters) =>
-            meters > 0 ? bucketOf(meters, level) : undefined,
+            meters > 0 ? Math.floor(meters / widthAt(level)) : undefined,
         );
         if (left === entered) return [];
         const place = { scope, period, level, shard };
@@ -36,44 +36,33 @@ const countChangesOf = ({ scope, period, from, to }: Move, shard: number): Count
         ];
     });
 
-const inLockOrder = (left: CountRow, right: CountRow) =>
-    left.scope.localeCompare(right.scope, 'en') ||
-    left.period - right.period ||
-    left.level - right.level ||
-    left.bucket - right.bucket;
+/** What `addCounts` takes. */
+export const countsJsonOf = (profileId: string, moves: Move[]): string => {
+    const shard = parseInt(profileId.slice(-2), 16) % SHARDS;
+    return JSON.stringify(moves.flatMap((move) => countChangesOf(move, shard)));
+};
 
 /**
- * The only rows that climbers share. Call it once, last in the transaction: the locks are then
- * brief, and taken in one order by everyone, which rules out a deadlock.
+ * The only rows that climbers share. Run it once per transaction, after the profile is locked:
+ * everyone then takes their locks in one order, which rules out a deadlock.
  */
-export const countMoves = async (orm: Orm, profileId: string, moves: Move[]): Promise<void> => {
-    const shard = parseInt(profileId.slice(-2), 16) % SHARDS;
-    const changes = moves.flatMap((move) => countChangesOf(move, shard)).sort(inLockOrder);
-    if (changes.length === 0) return;
-    const { scope, period, level, bucket, climbers } = scoreCounts;
-    await orm
-        .insert(scoreCounts)
-        .values(changes)
-        .onConflictDoUpdate({
-            target: [scope, period, level, bucket, scoreCounts.shard],
-            set: { climbers: sql`${climbers} + excluded.climbers` },
-        });
-};
+export const addCounts = (countsJson: string | SQLWrapper, condition = sql`true`): SQL => sql`
+    insert into score_counts
+    select * from json_populate_recordset(null::score_counts, ${countsJson}::text::json)
+    where ${condition}
+    order by scope, period, level, bucket
+    on conflict (scope, period, level, bucket, shard)
+        do update set climbers = score_counts.climbers + excluded.climbers`;
 
-const isHigherAt = (level: number, meters: number) => {
-    const own = bucketOf(meters, level);
-    if (level === TOP_LEVEL) return gt(scoreCounts.bucket, own);
-    const lastSibling = (bucketOf(meters, level + 1) + 1) * FAN_OUT - 1;
-    return between(scoreCounts.bucket, own + 1, lastSibling);
-};
-
-export const rankOf = async (orm: Orm, board: Board, meters: number): Promise<number> => {
-    const higherBuckets = LEVELS.map((level) =>
-        and(isOnBoard(scoreCounts, board), eq(scoreCounts.level, level), isHigherAt(level, meters)),
-    );
-    const [higher] = await orm
-        .select({ climbers: sum(scoreCounts.climbers) })
-        .from(scoreCounts)
-        .where(or(...higherBuckets));
-    return Number(higher?.climbers ?? 0) + 1;
+/** The rank that so many metres have on a board. */
+export const rankOf = (onBoard: SQL, meters: SQL): SQL => {
+    const higherAt = (level: number) => {
+        const own = sql`(${meters} / ${constant(widthAt(level))})`;
+        const nextGroup = sql`(${own} / ${constant(FAN_OUT)} + 1) * ${constant(FAN_OUT)}`;
+        return sql`(
+            select coalesce(sum(climbers), 0) from score_counts
+            where ${onBoard} and level = ${constant(level)} and bucket > ${own}
+                ${level < TOP_LEVEL ? sql`and bucket < ${nextGroup}` : undefined})`;
+    };
+    return sql`(1 + ${sql.join(LEVELS.map(higherAt), sql` + `)})::int`;
 };

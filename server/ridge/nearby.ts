@@ -1,59 +1,51 @@
-import { and, asc, desc, gt, gte, lt, ne, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
 
-import type { NearbyAnswer } from '@src/core/api';
+import type { RidgeLight } from '@src/core/api';
 import { DAY_MS } from '@src/core/calendar';
 
+import type { Caller } from '../accounts/access';
 import type { ServiceContext } from '../context';
-import { type ProfileRow, profiles } from '../database/tables';
+import { constant, statement } from '../database/statement';
+import { ACTIVE_DATE, ACTIVE_UNTIL } from '../database/tables';
 
-const LIGHT_COUNT = 30;
+const LIGHT_COUNT = constant(30);
 const ACTIVE_DAYS = 7;
 
 /**
- * The index groups climbers by the date they were last active. Taking the nearest above and below
+ * The indexes group climbers by the date they were last active. Taking the nearest above and below
  * from each recent date reads a bounded number of rows, however many climbers have gone quiet.
  */
-export const readNearby = async (
-    { store: { orm }, now }: ServiceContext,
-    own: ProfileRow,
-): Promise<NearbyAnswer> => {
+const findLights = statement<{ id: string; meters: number; time: Date; since: Date }, RidgeLight>(
+    'find_lights',
+    (given) => {
+        const firstDate = sql`(${given('since')}::timestamptz at time zone 'UTC')::date`;
+        const nearestOn = (side: SQL, outwards: SQL) => sql`(
+            select display_name, cumulative_meters, climbing_until, ${ACTIVE_UNTIL} as active_until
+            from profiles
+            where ${ACTIVE_DATE} = ${firstDate} + dates.step
+                and cumulative_meters ${side} ${given('meters')}
+                and ${ACTIVE_UNTIL} >= ${given('since')} and id <> ${given('id')}
+            order by cumulative_meters ${outwards}, active_until desc
+            limit ${LIGHT_COUNT})`;
+        // The dates end with tomorrow, which a glow may reach into.
+        return sql`
+            select display_name as "displayName", cumulative_meters::float8 as "cumulativeMeters",
+                (climbing_until > ${given('time')}) is true as "isClimbing"
+            from generate_series(0, ${constant(ACTIVE_DAYS + 1)}) as dates(step),
+                lateral (
+                    ${nearestOn(sql`>=`, sql`asc`)} union all ${nearestOn(sql`<`, sql`desc`)}
+                ) as near
+            order by abs(cumulative_meters - ${given('meters')}), active_until desc, display_name
+            limit ${LIGHT_COUNT}`;
+    },
+);
+
+export const readLights = ({ store, now }: ServiceContext, own: Caller): Promise<RidgeLight[]> => {
     const time = now();
-    const activeSince = new Date(time - ACTIVE_DAYS * DAY_MS);
-    const firstDate = sql`${activeSince.toISOString().slice(0, 10)}::date`;
-    // One date more, for an instance whose clock is already past midnight.
-    const dates = sql`generate_series(0, ${ACTIVE_DAYS + 1}::int) as dates(step)`;
-    const { displayName, cumulativeMeters, climbingUntil, lastActiveAt } = profiles;
-
-    const nearestOn = (isOnSide: typeof gte, outwards: typeof asc) =>
-        orm
-            .select({ displayName, cumulativeMeters, climbingUntil, lastActiveAt })
-            .from(profiles)
-            .where(
-                and(
-                    sql`(${lastActiveAt} at time zone 'UTC')::date = ${firstDate} + dates.step`,
-                    isOnSide(cumulativeMeters, own.cumulativeMeters),
-                    gte(lastActiveAt, activeSince),
-                    ne(profiles.id, own.id),
-                ),
-            )
-            .orderBy(outwards(cumulativeMeters), outwards(lastActiveAt))
-            .limit(LIGHT_COUNT);
-    const near = unionAll(nearestOn(gte, asc), nearestOn(lt, desc)).as('near');
-
-    const lights = await orm
-        .select({
-            displayName: sql<string>`${near.displayName}`,
-            cumulativeMeters: sql`${near.cumulativeMeters}`.mapWith(Number),
-            isClimbing: sql<boolean>`(${gt(near.climbingUntil, new Date(time))}) is true`,
-        })
-        .from(dates)
-        .crossJoinLateral(near)
-        .orderBy(
-            sql`abs(${near.cumulativeMeters} - ${own.cumulativeMeters})`,
-            desc(near.lastActiveAt),
-            near.displayName,
-        )
-        .limit(LIGHT_COUNT);
-    return { lights };
+    return findLights(store, {
+        id: own.id,
+        meters: own.cumulativeMeters,
+        time: new Date(time),
+        since: new Date(time - ACTIVE_DAYS * DAY_MS),
+    });
 };

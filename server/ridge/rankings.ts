@@ -1,48 +1,57 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import type { RankingsAnswer, RankingScope } from '@src/core/api';
+import type { RankedClimber, RankingScope, RidgeAnswer } from '@src/core/api';
 
 import { rankingDayOf, type ServiceContext } from '../context';
-import type { Orm } from '../database/store';
-import { profiles, scores } from '../database/tables';
-import { type Board, boardOn, isOnBoard } from './boards';
+import { constant, onlyRowOf, statement } from '../database/statement';
+import { boardOn, isOnBoard } from './boards';
 import { rankOf } from './histogram';
-import { metersOn, readScores } from './scores';
 
 const TOP_COUNT = 100;
 
-const readTop = async (orm: Orm, board: Board) => {
-    const best = orm
-        .select({ profileId: scores.profileId, meters: scores.meters })
-        .from(scores)
-        .where(and(isOnBoard(scores, board), gt(scores.meters, 0)))
-        .orderBy(desc(scores.meters), scores.profileId)
-        .limit(TOP_COUNT)
-        .as('best');
-    const rows = await orm
-        .select({ displayName: profiles.displayName, meters: best.meters })
-        .from(best)
-        .innerJoin(profiles, eq(profiles.id, best.profileId))
-        .orderBy(desc(best.meters), best.profileId);
-    return rows.map((row) => ({
-        rank: rows.findIndex(({ meters }) => meters === row.meters) + 1,
-        ...row,
-    }));
-};
+type Rival = Omit<RankedClimber, 'rank'>;
 
-/** Reads one snapshot, so that the own rank always agrees with the list. */
-export const readRankings = (
+interface Standing {
+    meters: number;
+    rank: number;
+    top: Rival[] | null;
+    above: Rival | null;
+}
+
+// One statement reads one snapshot, so the own rank always agrees with the list.
+const readStanding = statement<{ id: string; scope: RankingScope; period: number }, Standing>(
+    'read_standing',
+    (given) => {
+        const onBoard = isOnBoard(given('scope'), given('period'));
+        const rivals = sql`
+            select (select display_name from profiles where id = profile_id) as "displayName", meters
+            from scores where ${onBoard}`;
+        return sql`
+            select own.meters::float8, ${rankOf(onBoard, sql`own.meters`)} as rank,
+                (select json_agg(best) from (
+                    ${rivals} and meters > 0
+                    order by meters desc, profile_id limit ${constant(TOP_COUNT)}
+                ) as best) as top,
+                (select to_json(nearest) from (
+                    ${rivals} and meters > own.meters order by meters, profile_id desc limit 1
+                ) as nearest) as above
+            from (
+                select coalesce(sum(meters), 0)::bigint as meters
+                from scores where profile_id = ${given('id')} and ${onBoard}
+            ) as own`;
+    },
+);
+
+export const readRanking = async (
     { store, now }: ServiceContext,
-    profileId: string,
+    id: string,
     scope: RankingScope,
-): Promise<RankingsAnswer> =>
-    store.transact(
-        async (orm) => {
-            const today = rankingDayOf(now());
-            const board = boardOn(scope, today);
-            const meters = metersOn(await readScores(orm, profileId, today), board);
-            const top = await readTop(orm, board);
-            return { top, own: { rank: await rankOf(orm, board, meters), meters } };
-        },
-        { isolationLevel: 'repeatable read', accessMode: 'read only' },
-    );
+): Promise<Omit<RidgeAnswer, 'lights'>> => {
+    const board = boardOn(scope, rankingDayOf(now()));
+    const { top, above, ...own } = onlyRowOf(await readStanding(store, { id, ...board }));
+    const ranked = (top ?? []).map((rival, _, rivals) => ({
+        rank: rivals.findIndex(({ meters }) => meters === rival.meters) + 1,
+        ...rival,
+    }));
+    return { ranking: { top: ranked, own }, above };
+};

@@ -1,52 +1,53 @@
-import { and, eq, gte, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Day } from '@src/core/calendar';
+import { type Day, mondayOf } from '@src/core/calendar';
 
 import type { Orm } from '../database/store';
 import { scoreCounts, scores } from '../database/tables';
-import { type Board, firstKeptDay } from './boards';
-import { countMoves } from './histogram';
+import { type Board, boardOn, firstKeptDay } from './boards';
+import { type Cover, settleCover } from './cover';
 
 export interface Score extends Board {
     meters: number;
+    /** What a day's metres are counted from. Null on the other boards. */
+    cover: Cover | null;
 }
 
-export const metersOn = (held: Score[], { scope, period }: Board): number =>
-    held.find((score) => score.scope === scope && score.period === period)?.meters ?? 0;
+export const scoreOn = (held: Score[], { scope, period }: Board): Score | undefined =>
+    held.find((score) => score.scope === scope && score.period === period);
+
+export const metersOn = (held: Score[], board: Board): number => scoreOn(held, board)?.meters ?? 0;
+
+export const isKeptScore = (firstDay: Day | SQLWrapper): SQL =>
+    sql`(scope = 'cumulative' or period >= ${firstDay})`;
 
 /** A climber's scores on every board that is still kept. */
 export const readScores = (orm: Orm, profileId: string, today: Day): Promise<Score[]> =>
     orm
-        .select({ scope: scores.scope, period: scores.period, meters: scores.meters })
+        .select()
         .from(scores)
-        .where(
-            and(
-                eq(scores.profileId, profileId),
-                or(eq(scores.scope, 'cumulative'), gte(scores.period, firstKeptDay(today))),
-            ),
-        );
+        .where(and(eq(scores.profileId, profileId), isKeptScore(firstKeptDay(today))));
 
-/** Sets the scores that differ from those held. Must be the transaction's last write. */
-export const writeScores = async (
-    orm: Orm,
-    profileId: string,
-    held: Score[],
-    wanted: Score[],
-): Promise<void> => {
-    const changed = wanted.filter((score) => score.meters !== metersOn(held, score));
-    if (changed.length === 0) return;
-    await orm
-        .insert(scores)
-        .values(changed.map((score) => ({ ...score, profileId })))
-        .onConflictDoUpdate({
-            target: [scores.profileId, scores.scope, scores.period],
-            set: { meters: sql`excluded.meters` },
-        });
-    await countMoves(
-        orm,
-        profileId,
-        changed.map((score) => ({ ...score, from: metersOn(held, score), to: score.meters })),
+/** A copy of each day's cover, to mark minutes in. */
+export const coversOf = (held: Score[]): Map<Day, Cover> =>
+    new Map(
+        held.filter(({ scope }) => scope === 'day').map((day) => [day.period, { ...day.cover }]),
     );
+
+/** Every kept score of a climber at that height whose days are covered so. */
+export const scoresFrom = (height: number, covers: Map<Day, Cover>, today: Day): Score[] => {
+    const days = [...covers]
+        .filter(([day]) => day >= firstKeptDay(today))
+        .map(([day, cover]) => ({ ...boardOn('day', day), ...settleCover(cover) }));
+    const weeks = new Map<Day, number>();
+    for (const { period, meters } of days) {
+        weeks.set(mondayOf(period), (weeks.get(mondayOf(period)) ?? 0) + meters);
+    }
+    return [
+        { ...boardOn('cumulative', today), meters: height, cover: null },
+        ...[...weeks].map(([day, meters]) => ({ ...boardOn('week', day), meters, cover: null })),
+        ...days,
+    ];
 };
 
 /** Any instance may do this at any time: it waits for no lock, and a week's margin covers clocks. */

@@ -1,25 +1,38 @@
-import { MAX_SYNC_SESSIONS } from '@src/core/api';
+import { eq } from 'drizzle-orm';
+
+import { startOfDay, TOKYO_OFFSET_MINUTES } from '@src/core/calendar';
 import { toWireSession } from '@src/core/sessions/wire';
 
+import { callerOf } from '../../server/accounts/access';
 import { openAccount } from '../../server/accounts/accounts';
-import type { ServiceContext } from '../../server/context';
+import { hashOfSecret } from '../../server/accounts/secrets';
+import { rankingDayOf, type ServiceContext } from '../../server/context';
+import { profiles } from '../../server/database/tables';
 import { acceptUpload } from '../../server/sync/upload';
 import type { SeededClimber } from './apiServer';
-import { sessionOf } from './sessions';
+import { HOUR, MINUTE, sessionOf } from './sessions';
 
-/** Goes through the services, so the figures are those that a real climber would have. */
+// Thirty of these fill a day.
+const LENGTH = 48;
+
+/** Goes through the services. The metres rank today whatever the hour, up to the day's 1,440. */
 export const seedClimber = async (context: ServiceContext, climber: SeededClimber) => {
+    const { store, now } = context;
     const account = await openAccount(context, () => climber.displayName);
-    // Sessions that start now rank today, whatever the hour.
-    const sessions = Array.from({ length: Math.ceil(climber.meters / 50) }, (_, number) => {
-        const creditedMinutes = Math.min(50, climber.meters - number * 50);
-        return toWireSession(sessionOf(number, { startedAt: context.now(), creditedMinutes }));
+    const caller = await callerOf(store, hashOfSecret(account.token));
+    const midnight = startOfDay(rankingDayOf(now()), TOKYO_OFFSET_MINUTES);
+    const sessions = Array.from({ length: Math.ceil(climber.meters / LENGTH) }, (_, number) => {
+        const startedAt = midnight + (number % 30) * LENGTH * MINUTE;
+        const creditedMinutes = Math.min(LENGTH, climber.meters - number * LENGTH);
+        return toWireSession(sessionOf(number, { startedAt, creditedMinutes }));
     });
-    do {
-        await acceptUpload(context, account.profile.id, {
-            sessions: sessions.splice(0, MAX_SYNC_SESSIONS),
-            climbingSecondsLeft: climber.isClimbing ? 3000 : 0,
-        });
-    } while (sessions.length > 0);
+    if (sessions.length > 0) {
+        await acceptUpload({ store, now: () => midnight + 24 * HOUR }, caller, { sessions });
+        const lastActiveAt = new Date(now());
+        await store.orm.update(profiles).set({ lastActiveAt }).where(eq(profiles.id, caller.id));
+    }
+    if (climber.isClimbing) {
+        await acceptUpload(context, caller, { sessions: [], climbingSecondsLeft: 3000 });
+    }
     return account;
 };

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { rankingDayOf } from '../../server/context';
-import { dropOldBoards } from '../../server/ridge/scores';
-import { sessionOf } from '../helpers/sessions';
+import { tidyDatabase } from '../../server/upkeep';
+import { MINUTE, sessionOf, T0 } from '../helpers/sessions';
 import { times, tokyo, useBackend } from './support/backend';
 
 const climbAt = (time: string, changes = {}, number = 1) =>
@@ -62,17 +61,47 @@ describe('days and weeks', () => {
         assert.deepEqual((await climber.rankings('day')).top, []);
     });
 
-    test('future minutes rank on the day they arrive, and never again', async () => {
+    test('a minute that arrives over 10 minutes early ranks neither then nor later', async () => {
         const climber = await backend.join();
-        const ahead = (changes: object) => climbAt('2027-01-12T09:00', changes);
-        assert.deepEqual(await climber.figures(ahead({ creditedMinutes: 10 })), [10, 10, 10]);
-        setClock('2027-01-07T09:00');
-        assert.deepEqual(await climber.figures(ahead({ creditedMinutes: 10 })), [10, 10, 0]);
-        assert.deepEqual(await climber.figures(ahead({ state: 'resting' })), [25, 25, 15]);
-        setClock('2027-01-12T12:00');
-        assert.deepEqual(await climber.figures(ahead({ state: 'done' })), [25, 0, 0]);
-        const other = climbAt('2027-01-12T11:00', {}, 2);
-        assert.deepEqual(await climber.figures(other, ahead({ deleted: true })), [50, 25, 25]);
+        const ahead = (changes: object) => climbAt('2027-01-06T12:00', changes);
+        assert.deepEqual(await climber.figures(ahead({ creditedMinutes: 15 })), [15, 10, 10]);
+        setClock('2027-01-06T13:00');
+        assert.deepEqual(await climber.figures(ahead({ state: 'resting' })), [25, 20, 20]);
+        assert.deepEqual(await climber.figures(ahead({ deleted: true })), [25, 0, 0]);
+    });
+
+    test('a clock moved forward six times adds height, and nothing to any day or week', async () => {
+        const climber = await backend.join();
+        const skips = times(6, (nth) =>
+            sessionOf(nth, { startedAt: T0 + (nth + 1) * 300 * MINUTE }),
+        );
+        assert.deepEqual(await climber.figures(...skips), [150, 0, 0]);
+        setClock('2027-01-07T23:00');
+        assert.deepEqual(await climber.figures(...skips), [150, 0, 0]);
+    });
+
+    test('a minute on the clock counts once, for as long as any session covers it', async () => {
+        const climber = await backend.join();
+        const [phone, tablet] = [
+            climbAt('2027-01-06T09:00'),
+            climbAt('2027-01-06T09:00:04', {}, 2),
+        ];
+        const later = climbAt('2027-01-06T09:15', {}, 3);
+        assert.deepEqual(await climber.figures(phone, tablet), [50, 25, 25]);
+        assert.deepEqual(await climber.figures(later), [75, 40, 40]);
+        assert.deepEqual(await climber.figures({ ...phone, deleted: true }), [75, 40, 40]);
+        assert.deepEqual(await climber.figures({ ...tablet, deleted: true }), [75, 25, 25]);
+    });
+
+    test('climbs that follow each other at once lose no minute, at any second', async () => {
+        const climber = await backend.join();
+        let startedAt = tokyo('2027-01-05T23:00:29.999');
+        const climbs = times(40, (nth) => {
+            const session = sessionOf(nth, { startedAt, creditedMinutes: 3 });
+            startedAt = session.endedAt! + (nth % 2) * 7001;
+            return session;
+        });
+        assert.deepEqual((await climber.figures(...climbs)).slice(0, 2), [120, 120]);
     });
 
     test('a copy whose times moved takes its minutes along', async () => {
@@ -82,15 +111,6 @@ describe('days and weeks', () => {
         assert.deepEqual(await climber.figures(climbAt('2027-01-05T09:00')), [25, 25, 0]);
         assert.deepEqual(await climber.figures(early), [25, 25, 0]);
         assert.deepEqual(await climber.figures(climbAt('2027-01-01T09:00')), [25, 0, 0]);
-    });
-
-    test('a day holds 1,440 m, also within its week and after a deletion', async () => {
-        const climber = await backend.join();
-        const flood = times(30, (nth) => climbAt('2027-01-06T09:00', { creditedMinutes: 50 }, nth));
-        const tuesday = climbAt('2027-01-05T09:00', {}, 99);
-        assert.deepEqual(await climber.figures(tuesday, ...flood), [1525, 1465, 1440]);
-        assert.deepEqual(await climber.figures({ ...flood[0], deleted: true }), [1525, 1465, 1440]);
-        assert.deepEqual(await climber.figures({ ...flood[1], deleted: true }), [1525, 1425, 1400]);
     });
 
     test('an instance whose clock lags over Monday keeps both weeks exact', async () => {
@@ -108,8 +128,7 @@ describe('days and weeks', () => {
         const climber = await backend.joinAt(30);
         setClock('2027-02-03T12:00');
         await climber.sync([climbAt('2027-02-03T09:00', {}, 5)]);
-        await dropOldBoards(backend.store.orm, rankingDayOf(backend.time));
-        await backend.store.maintain?.();
+        await tidyDatabase(backend);
 
         for (const table of ['scores', 'score_counts']) {
             const boards = await backend.rows(`select distinct scope, period from ${table}`);

@@ -99,14 +99,20 @@ describe('App Store receipts', async () => {
     test('another app, product or environment, and a revoked one, are refused', async () => {
         await refuses('apple', apple.receipt({ bundleId: 'other' }), /another app/);
         await refuses('apple', apple.receipt({ productId: 'other' }), /another product/);
-        await refuses('apple', apple.receipt({ environment: 'Sandbox' }), /environment/);
+        await refuses('apple', apple.receipt({ environment: 'Xcode' }), /environment/);
         await refuses('apple', apple.receipt({ revocationDate: 1 }), /revoked/);
     });
 
-    test('the settings can admit the sandbox and name the product', async () => {
-        const env = { APPLE_ENVIRONMENTS: 'Production, Sandbox', PURCHASE_PRODUCT_ID: 'own' };
-        const receipt = apple.receipt({ environment: 'Sandbox', productId: 'own' });
-        await (await serverWith({ ...apple.env, ...env })).accepts('apple', receipt, APPLE_ID);
+    test("App Review's sandbox purchase is accepted, unless the settings shut it out", async () => {
+        const receipt = apple.receipt({ environment: 'Sandbox' });
+        await (await serverWith(apple.env)).accepts('apple', receipt, APPLE_ID);
+        const strict = await serverWith({ ...apple.env, APPLE_ENVIRONMENTS: 'Production' });
+        await strict.refuses('apple', receipt, /environment/);
+    });
+
+    test('the settings can name the product', async () => {
+        const server = await serverWith({ ...apple.env, PURCHASE_PRODUCT_ID: 'own' });
+        await server.accepts('apple', apple.receipt({ productId: 'own' }), APPLE_ID);
     });
 
     test('with any one character changed, a receipt is refused and nothing breaks', async () => {

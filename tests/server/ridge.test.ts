@@ -1,19 +1,48 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import { RANKING_SCOPES } from '@src/core/api';
 import { DAY_MS } from '@src/core/calendar';
 
-import { boardOn } from '../../server/ridge/boards';
-import { countMoves, rankOf } from '../../server/ridge/histogram';
+import { type Board, boardOn, isOnBoard } from '../../server/ridge/boards';
+import { addCounts, countsJsonOf, type Move, rankOf } from '../../server/ridge/histogram';
 import { HOUR, idOf, MINUTE, SECOND, sessionOf, T0 } from '../helpers/sessions';
 import { assertRefused, type Climber, times, useBackend } from './support/backend';
 
 describe('rankings', () => {
     const backend = useBackend();
     const joinAll = (heights: number[]) => Promise.all(heights.map((at) => backend.joinAt(at)));
+    const count = (climber: number, moves: Move[]) =>
+        backend.store.orm.execute(addCounts(countsJsonOf(idOf(climber), moves)));
+    const rankAt = async ({ scope, period }: Board, meters: number) => {
+        const rank = rankOf(isOnBoard(scope, period), sql`${meters}::bigint`);
+        return ((await backend.store.orm.execute(sql`select ${rank} as rank`)) as any).rows[0].rank;
+    };
+
+    test('one request gives the lights, the ranking and the next climber above', async () => {
+        const climbers = await joinAll([90, 50, 50, 10, 0]);
+        await climbers[3].sync([
+            sessionOf(9, { startedAt: T0 - 30 * DAY_MS, creditedMinutes: 45 }),
+        ]);
+        for (const [scope, expected] of [
+            ['cumulative', [undefined, 55, 55, 90, 50]],
+            ['day', [undefined, 90, 90, 50, 10]],
+        ] as const) {
+            for (const [number, climber] of climbers.entries()) {
+                const { lights, ranking, above } = await climber.ridge(scope);
+                assert.deepEqual(lights, await climber.lights());
+                assert.deepEqual(ranking, await climber.rankings(scope));
+                const listed = ranking.top.find((row) => row.displayName === above?.displayName);
+                assert.deepEqual(
+                    [above?.meters, listed?.meters],
+                    times(2, () => expected[number]),
+                );
+            }
+        }
+    });
 
     test('ties share a rank, and 0 m has a rank without being listed', async () => {
         const climbers = await joinAll([90, 50, 50, 10, 0]);
@@ -42,7 +71,12 @@ describe('rankings', () => {
 
     test('refuses a scope that does not exist', async () => {
         const climber = await backend.join();
-        for (const url of ['/rankings', '/rankings?scope=year', '/rankings?scope=day&scope=week']) {
+        for (const url of [
+            '/rankings',
+            '/ridge',
+            '/rankings?scope=year',
+            '/rankings?scope=day&scope=week',
+        ]) {
             assertRefused(await climber.send('GET', url), 400, 'invalid_request');
         }
     });
@@ -58,12 +92,12 @@ describe('rankings', () => {
             const heights = times(12, () => 0);
             for (const [climber, to] of moves) {
                 const move = { ...board, from: heights[climber], to };
-                await countMoves(backend.store.orm, idOf(climber), [move]);
+                await count(climber, [move]);
                 heights[climber] = to;
             }
             for (const height of [0, ...moves.map(([, to]) => to)]) {
                 const higher = heights.filter((other) => other > height);
-                assert.equal(await rankOf(backend.store.orm, board, height), higher.length + 1);
+                assert.equal(await rankAt(board, height), higher.length + 1);
             }
         });
         await fc.assert(property, { seed: 8849, numRuns: 20 });
@@ -71,10 +105,8 @@ describe('rankings', () => {
 
     test('writers who touch the same buckets in opposite orders never deadlock', async () => {
         const rises = times(60, (day) => ({ ...boardOn('day', day), from: 0, to: 25 }));
-        const write = (moves: typeof rises) =>
-            backend.store.transact((orm) => countMoves(orm, idOf(1), moves));
-        await Promise.all(times(20, (writer) => write(writer % 2 ? rises : rises.toReversed())));
-        assert.equal(await rankOf(backend.store.orm, boardOn('day', 30), 24), 21);
+        await Promise.all(times(20, (writer) => count(1, writer % 2 ? rises : rises.toReversed())));
+        assert.equal(await rankAt(boardOn('day', 30), 24), 21);
     });
 
     test('stay exact while many climbers cross each other both ways at once', async () => {
@@ -134,6 +166,44 @@ describe('nearby lights', () => {
             const names = others.map(({ climber }) => climber.name);
             assert.ok(lights.every(({ displayName }) => names.includes(displayName)));
         }
+    });
+
+    test('among equally near climbers, those climbing come first, then the most recent', async () => {
+        const crowd = await Promise.all(times(40, () => backend.joinAt(25)));
+        const watchers = [await backend.joinAt(25), await backend.joinAt(24)];
+        watchers.push(await backend.joinAt(26));
+        const [climbing, finished] = [crowd.slice(0, 8), crowd.slice(8)];
+        for (const climber of climbing) await climber.sync([], 1500);
+        for (const climber of finished) {
+            backend.time += SECOND;
+            await climber.sync([], 1500);
+            await climber.sync([], 0);
+        }
+        for (const watcher of watchers) {
+            const lights = await watcher.lights();
+            assert.ok(lights.slice(0, 8).every(({ isClimbing }) => isClimbing));
+            assert.deepEqual(
+                lights.slice(8).map(({ displayName }) => displayName),
+                times(22, (back) => finished.at(-1 - back)!.name),
+            );
+        }
+    });
+
+    test('a glow belongs to the device that lit it, and ends when that one signs out', async () => {
+        const [watcher, phone] = [await backend.join(), await backend.join()];
+        const tablet = await backend.join(phone.account.key);
+        const isGlowing = async () => (await watcher.lights())[0].isClimbing;
+        const elsewhere = async (device: Climber, secondsLeft?: number) =>
+            (await device.sync([], secondsLeft)).climbingElsewhereSeconds;
+
+        assert.equal(await elsewhere(phone, 1500), 0);
+        backend.time += MINUTE;
+        assert.deepEqual([await elsewhere(tablet, 0), await isGlowing()], [1440, true]);
+        assert.deepEqual([await elsewhere(tablet, 60), await elsewhere(phone)], [1440, 60]);
+        await phone.send('POST', '/auth/sign-out');
+        assert.deepEqual([await elsewhere(tablet), await isGlowing()], [0, true]);
+        await tablet.send('POST', '/auth/sign-out');
+        assert.equal(await isGlowing(), false);
     });
 
     test('activity is the last minute climbed, not the last upload', async () => {

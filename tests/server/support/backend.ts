@@ -7,7 +7,7 @@ import type { FastifyInstance, InjectOptions } from 'fastify';
 
 import * as api from '@src/core/api';
 import type { Session } from '@src/core/sessions/session';
-import { toWireSession } from '@src/core/sessions/wire';
+import { toWireSession, wireSessionSchema } from '@src/core/sessions/wire';
 
 import { buildServer } from '../../../server/app';
 import type { ServiceContext } from '../../../server/context';
@@ -30,6 +30,11 @@ export const openTestStore = async (dump = ''): Promise<Store> => {
     const url = await createDatabase(TEST_CLUSTER_URL);
     await runSql(url, dump);
     return openPostgres(url);
+};
+
+const readChanges = (answer: unknown) => {
+    const changes = api.changesSchema.parse(answer);
+    return { ...changes, sessions: wireSessionSchema.array().parse(changes.sessions) };
 };
 
 /** One signed-in device. Every answer is checked against the schema that the app uses. */
@@ -59,6 +64,14 @@ export class Climber {
         return api.syncAnswerSchema.parse(await this.expectOk('POST', '/sessions/sync', body));
     }
 
+    /** A whole sync in one request. Its changes are read as sessions. */
+    async exchange(after: string | null, sessions: Session[] = []) {
+        const body = { sessions: sessions.map(toWireSession), after };
+        const answer = await this.expectOk('POST', '/sessions/sync', body);
+        const { totals, changes } = api.syncAnswerSchema.parse(answer);
+        return { totals, ...readChanges(changes) };
+    }
+
     /** Syncs, and returns the cumulative, week and day metres once the rankings agree. */
     async figures(...sessions: Session[]) {
         const { profile } = await this.sync(sessions);
@@ -73,11 +86,15 @@ export class Climber {
 
     async changes(after?: string) {
         const url = after === undefined ? '/sessions' : `/sessions?after=${after}`;
-        return api.sessionsPageSchema.parse(await this.expectOk('GET', url));
+        return readChanges(await this.expectOk('GET', url));
     }
 
     async lights() {
         return api.nearbyAnswerSchema.parse(await this.expectOk('GET', '/ridge/nearby')).lights;
+    }
+
+    async ridge(scope: api.RankingScope) {
+        return api.ridgeAnswerSchema.parse(await this.expectOk('GET', `/ridge?scope=${scope}`));
     }
 
     async rankings(scope: api.RankingScope) {
@@ -117,9 +134,22 @@ export class Backend implements ServiceContext {
         return ((await this.store.orm.execute(sql.raw(text))) as any).rows;
     }
 
+    /** Copies the accounts, and returns the function that puts that copy back. */
+    async backUp() {
+        const tables = ['profiles', 'tokens', 'sessions', 'scores', 'score_counts'];
+        for (const table of tables) await this.rows(`create table old_${table} as table ${table}`);
+        return async () => {
+            await this.rows('truncate profiles, score_counts cascade');
+            for (const table of tables) {
+                await this.rows(`insert into ${table} table old_${table}`);
+                await this.rows(`drop table old_${table}`);
+            }
+        };
+    }
+
     async reset() {
         this.time = T0;
-        await this.rows('truncate profiles, score_counts cascade');
+        await this.rows('truncate profiles, score_counts, deleted_secrets cascade');
     }
 }
 
