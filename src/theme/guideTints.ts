@@ -2,7 +2,7 @@
 export const pictureTints = {
     day: { tile: '#CFDCE6', silhouette: '#66798A' },
     /** Deep blue sky, behind what is white. */
-    high: { tile: '#4474AC', silhouette: '#B4CCE8' },
+    high: { tile: '#4474AC', silhouette: '#C4D8EF' },
     night: { tile: '#141C3A', silhouette: '#66739F' },
 };
 

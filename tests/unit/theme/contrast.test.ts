@@ -1,4 +1,5 @@
 import { blend } from '@src/theme/blend';
+import { pictureTints } from '@src/theme/guideTints';
 import { nightTints } from '@src/theme/nightTints';
 import { darkPalette, lightPalette, skyPalette } from '@src/theme/palette';
 import { bedrockOf, vistaAt } from '@src/theme/vista';
@@ -39,6 +40,13 @@ const weakest = (ink: string, backdrops: string[]) =>
 test('the measure agrees with WCAG’s known ratios', () => {
     expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
     expect(contrast('#777777', '#FFFFFF')).toBeCloseTo(4.48);
+});
+
+test('white kinds and every silhouette stand out from their tiles', () => {
+    expect(contrast('#FFFFFF', pictureTints.high.tile)).toBeGreaterThanOrEqual(AA_GRAPHIC);
+    for (const { tile, silhouette } of Object.values(pictureTints)) {
+        expect(contrast(silhouette, tile)).toBeGreaterThanOrEqual(AA_GRAPHIC);
+    }
 });
 
 test('text is readable anywhere on the Ridge', () => {
