@@ -64,6 +64,8 @@ const FACTS = [
 
 export type KindId = (typeof FACTS)[number][0];
 
+export const HIGHEST_RARITY = 5;
+
 /** Its names, description and picture are found by its id. */
 export interface Kind {
     id: KindId;

@@ -31,7 +31,10 @@ const KILOMETRE_M = 1000;
 /** The first full kilometre above Everest. */
 const FIRST_KILOMETRE_M = 9000;
 
-const NAMED: readonly Landmark[] = [
+export type NamedLandmark = Exclude<Landmark, { type: 'kilometre' }>;
+
+/** From the lowest to the highest. */
+export const NAMED_LANDMARKS: readonly NamedLandmark[] = [
     ...MILESTONES.map((milestone) => ({ type: 'milestone', ...milestone }) as const),
     ...NAMED_WAYMARKS.map((waymark) => ({ type: 'waymark', ...waymark }) as const),
 ].sort((left, right) => left.heightM - right.heightM);
@@ -40,7 +43,7 @@ const NAMED: readonly Landmark[] = [
 export const nextLandmark = (altitudeM: number): Landmark => {
     const nextKilometreM = (Math.floor(altitudeM / KILOMETRE_M) + 1) * KILOMETRE_M;
     const heightM = Math.max(FIRST_KILOMETRE_M, nextKilometreM);
-    const named = NAMED.find((landmark) => landmark.heightM > altitudeM);
+    const named = NAMED_LANDMARKS.find((landmark) => landmark.heightM > altitudeM);
     return named && named.heightM <= heightM ? named : { type: 'kilometre', heightM };
 };
 

@@ -1,4 +1,4 @@
-import { type Kind, KINDS, type KindTag } from '../catalogue/kinds';
+import { type Kind, KINDS } from '../catalogue/kinds';
 import { type Milestone, MILESTONES } from '../catalogue/milestones';
 import { SUMMIT_M, yOfHeight, type ZoneId, ZONES } from './scale';
 
@@ -14,22 +14,25 @@ export interface SectionLayout {
     kinds: { kind: Kind; box: Box }[];
     milestones: { milestone: Milestone; box: Box }[];
     zones: { zoneId: ZoneId; box: Box }[];
+    /** As much of the font scale as there is room for. */
+    letterScale: number;
 }
-
-export const GUIDE_FILTERS = ['all', 'flowerField', 'snowfield'] as const;
-export type GuideFilter = 'all' | KindTag;
-
-export const passesFilter = (kind: Kind, filter: GuideFilter): boolean =>
-    filter === 'all' || kind.tags.includes(filter);
 
 /** Left of this are only the axis and the climber's marker. */
 export const AXIS_WIDTH = 32;
-export const TILE = 52;
 
-const SIGN_HEIGHT = 48;
-const ZONE_LABEL = { width: 104, height: 20 };
+const TILE = { usual: 52, least: 44 };
 const MARGIN = 8;
-const ROW_PITCH = TILE + 12;
+const ROW_GAP = 12;
+/** With fewer, the crowded bands cannot hold all their kinds. */
+const LEAST_LANES = 3;
+
+/** It does not grow with the lettering, because it would crowd out kinds. */
+const ZONE_LABEL = { width: 104, height: 20 };
+/** At the usual size of lettering. */
+const SIGN = { width: 100, height: 46 };
+/** Any larger, and the closest signs would push each other away from their heights. */
+const LARGEST_LETTER_SCALE = 1.4;
 
 export const middleOf = ({ top, height }: Box): number => top + height / 2;
 
@@ -43,22 +46,21 @@ const gapBetween = (a: Box, b: Box): number =>
     );
 
 /** A sign stands at its height, or just above when the one below is in the way. */
-const placeSigns = (width: number): SectionLayout['milestones'] => {
+const placeSigns = (width: number, height: number): SectionLayout['milestones'] => {
     let ceiling = Infinity;
     return MILESTONES.map((milestone) => {
-        const wanted = Math.round(yOfHeight(milestone.heightM) - SIGN_HEIGHT / 2);
-        ceiling = Math.min(wanted, ceiling - SIGN_HEIGHT);
-        return { milestone, box: { left: AXIS_WIDTH, top: ceiling, width, height: SIGN_HEIGHT } };
+        const wanted = Math.round(yOfHeight(milestone.heightM) - height / 2);
+        ceiling = Math.min(wanted, ceiling - height);
+        return { milestone, box: { left: AXIS_WIDTH, top: ceiling, width, height } };
     }).reverse();
 };
 
-const CELESTIAL = KINDS.filter(({ category }) => category === 'celestial');
 const LOWLAND = KINDS.filter(({ habitatMinM }) => habitatMinM === 0);
 
 /** How far up its band a kind stands best. Those that share a long band spread along it. */
 const shareOfBand = (kind: Kind): number => {
     if (LOWLAND.includes(kind)) return LOWLAND.indexOf(kind) * 0.07;
-    return CELESTIAL.includes(kind) ? 0.06 + CELESTIAL.indexOf(kind) * 0.18 : 0.5;
+    return kind.category === 'celestial' ? 0 : 0.5;
 };
 
 /** The stretch of its band where a kind may stand, and the best place in it. */
@@ -72,20 +74,25 @@ interface Reach {
 const reachOf = (kind: Kind): Reach => {
     // Clouds keep clear of the mountain.
     const lowestM = Math.max(kind.habitatMinM, kind.category === 'phenomenon' ? SUMMIT_M : 0);
-    const foot = Math.floor(Math.min(yOfHeight(lowestM), yOfHeight(0) - TILE));
-    const head = Math.ceil(yOfHeight(kind.habitatMaxM));
+    const foot = Math.floor(Math.min(yOfHeight(lowestM), yOfHeight(0) - TILE.usual));
+    // A planet's band runs on to the Moon, but it stands where it comes into view.
+    const highestM = kind.category === 'celestial' ? kind.habitatMinM * 1.2 : kind.habitatMaxM;
+    const head = Math.ceil(yOfHeight(highestM));
     return { kind, foot, head, best: foot + (head - foot) * shareOfBand(kind) };
 };
 
 /** Places for tiles, in lanes that are staggered so that even a thin band holds one. */
 const slotsBetween = (left: number, right: number): Box[] => {
-    const lanes = Math.floor((right - left + MARGIN) / (TILE + MARGIN));
-    const laneWidth = (right - left - TILE) / (lanes - 1);
-    return Array.from({ length: Math.floor(yOfHeight(0) / ROW_PITCH) * lanes }, (_, index) => ({
+    const room = right - left + MARGIN;
+    const side = Math.min(TILE.usual, Math.floor(room / LEAST_LANES) - MARGIN);
+    const lanes = Math.floor(room / (side + MARGIN));
+    const laneWidth = (right - left - side) / (lanes - 1);
+    const rowPitch = side + ROW_GAP;
+    return Array.from({ length: Math.floor(yOfHeight(0) / rowPitch) * lanes }, (_, index) => ({
         left: Math.round(left + (index % lanes) * laneWidth),
-        top: Math.round(yOfHeight(0) - TILE - (index * ROW_PITCH) / lanes),
-        width: TILE,
-        height: TILE,
+        top: Math.round(yOfHeight(0) - side - (index * rowPitch) / lanes),
+        width: side,
+        height: side,
     }));
 };
 
@@ -113,9 +120,18 @@ const placeKinds = (slots: Box[]): SectionLayout['kinds'] => {
 };
 
 /** Where everything stands in a cross-section of this width. Finds and filters move nothing. */
-export const layOutSection = (width: number): SectionLayout => {
-    const signWidth = Math.floor(width * 0.3125);
+export const layOutSection = (width: number, fontScale: number): SectionLayout => {
     const right = width - MARGIN;
+    // Signs widen with their lettering until the tiles are as small as a thumb allows.
+    const widestSign = Math.floor(right - AXIS_WIDTH - LEAST_LANES * (TILE.least + MARGIN));
+    const fitting = Math.min(fontScale, LARGEST_LETTER_SCALE, widestSign / SIGN.width);
+    // In tenths, so that there are few enough layouts to check them all.
+    const letterScale = Math.max(1, Math.floor(fitting * 10) / 10);
+    const signWidth = Math.min(
+        widestSign,
+        Math.floor(Math.max(width * 0.3125, SIGN.width * letterScale)),
+    );
+
     const zones = ZONES.map(({ id, fromM }) => {
         const top = Math.round(yOfHeight(fromM)) - ZONE_LABEL.height;
         return { zoneId: id, box: { ...ZONE_LABEL, left: right - ZONE_LABEL.width, top } };
@@ -125,7 +141,8 @@ export const layOutSection = (width: number): SectionLayout => {
     );
     return {
         kinds: placeKinds(slots),
-        milestones: placeSigns(signWidth),
+        milestones: placeSigns(signWidth, Math.floor(SIGN.height * letterScale)),
         zones,
+        letterScale,
     };
 };

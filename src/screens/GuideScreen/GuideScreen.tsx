@@ -7,20 +7,24 @@ import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '@src/components/ads/AdBanner';
 import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
-import { ChoicePills } from '@src/components/ui/ChoicePills';
-import { KINDS } from '@src/core/catalogue/kinds';
+import { type Kind, KINDS } from '@src/core/catalogue/kinds';
 import type { Milestone } from '@src/core/catalogue/milestones';
-import { GUIDE_FILTERS, passesFilter } from '@src/core/guide/layout';
+import { passesFilter } from '@src/core/guide/listing';
 import { altitudeOf } from '@src/core/timer/readout';
 import { historyQueries } from '@src/data/history/historyQueries';
-import { useApp } from '@src/hooks/useApp';
+import { useApp, useNews } from '@src/hooks/useApp';
 import { useHistory } from '@src/hooks/useHistory';
 import { useAltitude } from '@src/hooks/useTimer';
-import { space } from '@src/theme/metrics';
+import { corner, space } from '@src/theme/metrics';
 
-import { CrossSection, type Sight } from './components/CrossSection';
+import { FilterRow } from './components/FilterRow';
 import { MilestoneNote } from './components/MilestoneNote';
 import { Standing } from './components/Standing';
+import { type GuideView, ViewTabs } from './components/ViewTabs';
+import { useGuideRoom } from './hooks/useGuideRoom';
+import { KindList } from './lists/KindList';
+import { MilestoneList } from './lists/MilestoneList';
+import { CrossSection, type Sight } from './section/CrossSection';
 
 export const GuideScreen = () => {
     const { t } = useTranslation();
@@ -28,6 +32,9 @@ export const GuideScreen = () => {
     const { engine } = useApp();
     const altitudeM = useAltitude();
     const finds = useHistory(historyQueries.finds());
+    const unopenedIds = useNews((news) => news.unopenedKindIds);
+    const room = useGuideRoom();
+    const [view, setView] = useState<GuideView>('section');
     const [sight, setSight] = useState<Sight>({ filter: 'all', nearM: altitudeM });
     const [milestone, setMilestone] = useState<Milestone>();
 
@@ -36,66 +43,112 @@ export const GuideScreen = () => {
         () =>
             navigation.addListener('tabPress', () => {
                 const nearM = altitudeOf(engine.view.getState().timer);
+                setView('section');
                 setSight(({ filter }) => ({ filter, nearM }));
             }),
         [navigation, engine],
     );
 
-    const countOf = (kindId: string) => finds.data?.get(kindId)?.count ?? 0;
-    const shown = KINDS.filter((kind) => passesFilter(kind, sight.filter));
-    const found = shown.filter(({ id }) => countOf(id) > 0).length;
+    const sightingOf = (kind: Kind) => {
+        const count = finds.data?.get(kind.id)?.count ?? 0;
+        return { count, isUnopened: count > 0 && unopenedIds.includes(kind.id) };
+    };
+    const shown = KINDS.filter((kind) => passesFilter(kind, sight.filter)).map(sightingOf);
+    const found = shown.filter(({ count }) => count > 0).length;
+    // A wide window always shows the cross-section, with one of the lists beside it.
+    const shownView = room.isWide && view === 'section' ? 'kinds' : view;
+
+    const tabs = (
+        <ViewTabs
+            views={room.isWide ? ['kinds', 'milestones'] : ['section', 'kinds', 'milestones']}
+            chosen={shownView}
+            unopenedCount={shown.filter(({ isUnopened }) => isUnopened).length}
+            onChoose={setView}
+        />
+    );
+    const filters = (
+        <View style={styles.filters}>
+            <FilterRow
+                chosen={sight.filter}
+                onChoose={(filter) => setSight({ filter, nearM: altitudeM })}
+            />
+            <ReadProblem query={finds} />
+        </View>
+    );
+    const section = (
+        <>
+            <View style={[styles.window, room.isWide ? styles.framed : styles.toTheEdges]}>
+                <CrossSection
+                    {...room.section}
+                    sight={sight}
+                    altitudeM={altitudeM}
+                    sightingOf={sightingOf}
+                    onChooseMilestone={setMilestone}
+                />
+            </View>
+            {milestone && (
+                <MilestoneNote
+                    key={milestone.id}
+                    milestone={milestone}
+                    altitudeM={altitudeM}
+                    onDismiss={() => setMilestone(undefined)}
+                />
+            )}
+        </>
+    );
 
     return (
         <ScreenFrame
             title={t('guide.tab')}
             isScrolling={false}
+            isWide={room.isWide}
             action={
                 <Standing
                     progress={
                         finds.data ? t('guide.progress', { found, total: shown.length }) : ' '
                     }
                     altitudeM={altitudeM}
-                    onPress={() => setSight({ filter: 'all', nearM: altitudeM })}
+                    onPress={() => {
+                        if (!room.isWide) setView('section');
+                        setSight({ filter: 'all', nearM: altitudeM });
+                    }}
                 />
             }
         >
-            <View style={styles.body}>
-                <View style={styles.filters}>
-                    <ChoicePills
-                        label={t('guide.filter')}
-                        isLabelHidden
-                        testIDPrefix="filter"
-                        choices={GUIDE_FILTERS}
-                        chosen={sight.filter}
-                        nameOf={(filter) => t(`guide.filters.${filter}`)}
-                        onChoose={(filter) => setSight({ filter, nearM: altitudeM })}
-                    />
-                    <ReadProblem query={finds} />
-                </View>
-                <CrossSection
-                    sight={sight}
-                    altitudeM={altitudeM}
-                    countOf={countOf}
-                    onChooseMilestone={setMilestone}
-                />
-                {milestone && (
-                    <View style={styles.note}>
-                        <MilestoneNote
-                            key={milestone.id}
-                            milestone={milestone}
-                            altitudeM={altitudeM}
-                            onDismiss={() => setMilestone(undefined)}
-                        />
+            <View style={styles.panes}>
+                {room.isWide && (
+                    <View style={[styles.sidePane, { width: room.section.width }]}>
+                        {filters}
+                        {section}
                     </View>
                 )}
-                <AdBanner />
+                <View style={styles.pane}>
+                    {tabs}
+                    {!room.isWide && shownView !== 'milestones' && filters}
+                    <View style={styles.pane}>
+                        {shownView === 'section' && section}
+                        {shownView === 'kinds' && finds.data && (
+                            <KindList
+                                key={sight.filter}
+                                filter={sight.filter}
+                                sightingOf={sightingOf}
+                            />
+                        )}
+                        {shownView === 'milestones' && <MilestoneList altitudeM={altitudeM} />}
+                    </View>
+                    <AdBanner />
+                </View>
             </View>
         </ScreenFrame>
     );
 };
 
 const styles = StyleSheet.create({
-    body: { flex: 1, marginTop: -space.xs },
-    filters: { gap: space.s, paddingBottom: space.m },
-    note: { paddingVertical: space.s },
+    panes: { flex: 1, flexDirection: 'row', gap: space.xl, marginTop: -space.m },
+    pane: { flex: 1 },
+    sidePane: { paddingBottom: space.s },
+    filters: { gap: space.s, paddingVertical: space.s },
+    window: { flex: 1, overflow: 'hidden' },
+    framed: { borderRadius: corner.card },
+    toTheEdges: { marginHorizontal: -space.l },
 });

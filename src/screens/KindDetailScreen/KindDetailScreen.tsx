@@ -1,18 +1,23 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyState } from '@src/components/layout/EmptyState';
 import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Card } from '@src/components/ui/Card';
+import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { type Kind, kindById, type KindId } from '@src/core/catalogue/kinds';
+import { HIGHEST_RARITY, type Kind, kindById } from '@src/core/catalogue/kinds';
 import type { Find } from '@src/core/encounters/finds';
 import { formatCount } from '@src/core/format';
 import { historyQueries } from '@src/data/history/historyQueries';
+import { useApp, useNews } from '@src/hooks/useApp';
 import { useBandText } from '@src/hooks/useBandText';
 import { useHistory } from '@src/hooks/useHistory';
+import { useIsWatched } from '@src/hooks/useTimer';
 import { formatDay } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
@@ -28,6 +33,14 @@ const PORTRAIT = 184;
 const Entry = ({ kind, find }: EntryProps) => {
     const { t } = useTranslation();
     const band = useBandText(kind);
+    const { news } = useApp();
+    const isUnopened = useNews(({ unopenedKindIds }) => unopenedKindIds.includes(kind.id));
+    const isRead = useIsWatched() && find !== undefined;
+
+    useEffect(() => {
+        if (isRead && isUnopened) news.markOpened(kind.id);
+    }, [news, kind.id, isRead, isUnopened]);
+
     return (
         // A keyboard can scroll only what it can focus.
         <View testID="kind-detail" tabIndex={0} style={styles.entry}>
@@ -50,6 +63,14 @@ const Entry = ({ kind, find }: EntryProps) => {
                 {find && (
                     <>
                         <Fact
+                            glyph="star-outline"
+                            testID="kind-rarity"
+                            text={t('guide.rarity', {
+                                rarity: kind.rarity,
+                                highest: HIGHEST_RARITY,
+                            })}
+                        />
+                        <Fact
                             glyph="eye-outline"
                             testID="times-met"
                             text={t('guide.timesMet', {
@@ -71,7 +92,27 @@ const Entry = ({ kind, find }: EntryProps) => {
     );
 };
 
-export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: KindId }>) => {
+const NoSuchKind = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <EmptyState
+            testID="kind-unknown"
+            glyph="book"
+            title={t('guide.noSuchKind.title')}
+            message={t('guide.noSuchKind.message')}
+        >
+            <PillButton
+                testID="go-guide"
+                label={t('guide.noSuchKind.action')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Guide' }, { pop: true })}
+            />
+        </EmptyState>
+    );
+};
+
+/** In a browser the id comes from the address, so it can be any text. */
+export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: string }>) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const finds = useHistory(historyQueries.finds());
@@ -79,6 +120,7 @@ export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: KindId }
     return (
         <ScreenFrame title={t('guide.tab')} onBack={() => navigation.goBack()}>
             <ReadProblem query={finds} />
+            {!kind && <NoSuchKind />}
             {kind && finds.data && <Entry kind={kind} find={finds.data.get(kind.id)} />}
         </ScreenFrame>
     );

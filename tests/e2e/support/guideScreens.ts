@@ -31,4 +31,10 @@ export const visitGuideScreens = async (app: AppDriver, inspect: Inspect) => {
     await inspect('found kind', ['back']);
     await app.tap('back', 'kind-unfound-ufo');
     await inspect('silhouette', ['back']);
+    await app.tap('back', 'milestone-fuji');
+    await inspect('milestone note', ['dismiss-milestone-note']);
+    await app.tap('guide-view-kinds');
+    await inspect('list of kinds', ['guide-view-section', 'filter-all']);
+    await app.tap('guide-view-milestones');
+    await inspect('list of milestones', ['guide-view-kinds', 'guide-view-milestones']);
 };

@@ -52,7 +52,7 @@ export const kinds = {
     'japanese-dormouse': {
         name: 'Japanese Dormouse',
         description:
-            'Small enough to sit in a palm, it runs upside down along branches. In cold places it hibernates for half the year, curled into a ball.',
+            'Small enough to sit in your palm, it runs upside down along branches. In cold places it hibernates for half the year, curled into a ball.',
     },
     'japanese-larch': {
         name: 'Japanese Larch',
@@ -187,7 +187,7 @@ export const kinds = {
     'himalayan-jumping-spider': {
         name: 'Himalayan Jumping Spider',
         description:
-            'Found at 6,700 m on Everest, it is among the highest-living animals known. Its scientific name means “standing above all”.',
+            'Found at 6,700 m on Everest, it is among the highest-dwelling animals known. Its scientific name means “standing above all”.',
     },
     cirrus: {
         name: 'Wispy Cloud',
@@ -242,7 +242,7 @@ export const kinds = {
     airglow: {
         name: 'Green Airglow',
         description:
-            'Oxygen atoms, split apart by the day’s sunlight, give off a faint green light. Because of it, the night sky is never wholly dark.',
+            'Oxygen atoms, set free by the day’s sunlight, give off a faint green light. Because of it, the night sky is never wholly dark.',
     },
     aurora: {
         name: 'Aurora',
@@ -267,7 +267,7 @@ export const kinds = {
     saturn: {
         name: 'Saturn',
         description:
-            'Its rings are countless pieces of ice, and the planet itself is less dense than water. It orbits about 1,430 million km from the Sun.',
+            'Its rings are countless pieces of ice, and the planet itself is less dense than water. It orbits about 1.43 billion km from the Sun.',
     },
     ufo: {
         name: 'Unidentified Flying Object',

@@ -48,7 +48,7 @@ export const milestones = {
     sanbe: {
         name: 'Mount Sanbe',
         message:
-            'You are as high as the Shimane volcano that, in legend, was a stake for hauling in land.',
+            'You are as high as the Shimane volcano that, in legend, moored land that a god hauled across the sea.',
     },
     aso: {
         name: 'Mount Aso',
@@ -56,7 +56,7 @@ export const milestones = {
     },
     ishizuchi: {
         name: 'Mount Ishizuchi',
-        message: 'You are as high as the highest peak in western Japan.',
+        message: 'You are on the highest peak in western Japan.',
     },
     daisetsuzan: {
         name: 'Daisetsuzan (Asahidake)',
@@ -80,11 +80,11 @@ export const milestones = {
     },
     'everest-base-camp': {
         name: 'Everest South Base Camp',
-        message: 'Everest expeditions start here, in air half as thick as at the sea.',
+        message: 'Everest expeditions start here, where the air is half as dense as at sea level.',
     },
     kilimanjaro: {
         name: 'Kilimanjaro',
-        message: 'You are as high as the highest peak in Africa.',
+        message: 'You are on the highest peak in Africa.',
     },
     aconcagua: {
         name: 'Aconcagua',
@@ -97,7 +97,7 @@ export const milestones = {
     },
     everest: {
         name: 'Mount Everest',
-        message: 'You are as high as the highest peak on Earth. From here on, it is all sky.',
+        message: 'You are on the highest peak on Earth. From here on, it is all sky.',
     },
     'armstrong-limit': {
         name: 'Armstrong Limit',

@@ -1,11 +1,11 @@
 export const milestones = {
     hiyoriyama: {
         name: '日和山',
-        message: '日本の地図でいちばん低い山と同じ高さです。どんな登山も、最初の一歩から。',
+        message: '地図に載る日本一低い山と同じ高さです。どんな登山も、最初の一歩から。',
     },
     'kamakura-buddha': {
         name: '鎌倉大仏',
-        message: '750年以上じっと座り続けている、大仏さまの頭と同じ高さです。',
+        message: '750年以上も座り続けている大仏さまと、同じ高さになりました。',
     },
     'atago-hill': {
         name: '愛宕山',
@@ -13,7 +13,7 @@ export const milestones = {
     },
     'toji-pagoda': {
         name: '東寺五重塔',
-        message: '京都に立つ、日本一高い木造の古塔のてっぺんに並びました。',
+        message: '木造の古塔では日本一高い、京都の五重塔と肩を並べました。',
     },
     'kegon-falls': {
         name: '華厳の滝',
@@ -21,11 +21,11 @@ export const milestones = {
     },
     'nachi-falls': {
         name: '那智の滝',
-        message: '一段の滝としては落差日本一の滝を登りきりました。',
+        message: '一段の落差では日本一の滝を登りきりました。',
     },
     'tokyo-government-building': {
         name: '東京都庁第一本庁舎',
-        message: '新宿にそびえる48階建て、都庁のてっぺんと同じ高さです。',
+        message: '新宿にそびえる48階建ての都庁と同じ高さです。',
     },
     'tokyo-tower': {
         name: '東京タワー',
@@ -45,27 +45,27 @@ export const milestones = {
     },
     sanbe: {
         name: '三瓶山',
-        message: '国引き神話で綱をつなぐ杭になった、島根の火山と同じ高さです。',
+        message: '国引き神話で綱をつなぎ止める杭とされた、島根の火山と同じ高さです。',
     },
     aso: {
         name: '阿蘇山',
-        message: '九州の巨大カルデラにそびえる最高峰、高岳と同じ高さです。',
+        message: '巨大なカルデラにそびえる阿蘇の最高峰、高岳と同じ標高です。',
     },
     ishizuchi: {
         name: '石鎚山',
-        message: '西日本の最高峰と同じ高さです。',
+        message: '西日本の最高峰に立ちました。',
     },
     daisetsuzan: {
         name: '大雪山（旭岳）',
-        message: '北海道の屋根、その最高峰と同じ高さです。',
+        message: '「北海道の屋根」と呼ばれる山々の、最高峰に立ちました。',
     },
     hakusan: {
         name: '白山',
-        message: '日本三霊山の一つ、花の名山と同じ高さです。',
+        message: '日本三霊山の一つに数えられる、花の名山と同じ標高です。',
     },
     kitadake: {
         name: '北岳',
-        message: '日本で2番目に高い頂に立ちました。この上には、あと一座だけです。',
+        message: '日本で2番目に高い頂に立ちました。これより高いのは、富士山だけです。',
     },
     fuji: {
         name: '富士山',
@@ -81,7 +81,7 @@ export const milestones = {
     },
     kilimanjaro: {
         name: 'キリマンジャロ',
-        message: 'アフリカ大陸の最高峰と同じ高さです。',
+        message: 'アフリカ大陸の最高峰と同じ標高です。',
     },
     aconcagua: {
         name: 'アコンカグア',
@@ -89,19 +89,19 @@ export const milestones = {
     },
     manaslu: {
         name: 'マナスル',
-        message: '1956年に日本隊が初登頂した、世界第8位の高峰と同じ高さです。',
+        message: '1956年に日本隊が初登頂した、世界第8位の高峰と同じ標高です。',
     },
     everest: {
         name: 'エベレスト',
-        message: '世界の最高峰と同じ高さです。ここから先は、空を登ります。',
+        message: '世界の最高峰に立ちました。ここから先は、空を登ります。',
     },
     'armstrong-limit': {
         name: 'アームストロング限界',
-        message: '空気がとても薄く、水が体温で沸騰する高さです。',
+        message: '空気がとても薄く、水が体温と同じ温度で沸騰してしまう高度です。',
     },
     'jaxa-balloon': {
         name: 'JAXA超薄膜高高度気球',
-        message: '北海道から放たれた極薄の気球が、世界記録を打ち立てた高さです。',
+        message: '北海道から放たれた極薄の気球が、世界記録を打ち立てた高度です。',
     },
     'karman-line': {
         name: 'カーマン・ライン',
@@ -109,11 +109,11 @@ export const milestones = {
     },
     iss: {
         name: '国際宇宙ステーション',
-        message: '約90分で地球を一周する宇宙飛行士たちと同じ高さです。',
+        message: '約90分で地球を一周する宇宙飛行士たちと同じ高度です。',
     },
     'geostationary-orbit': {
         name: '静止軌道',
-        message: 'ここの衛星は地球の自転に合わせて回るため、止まって見えます。',
+        message: 'この高度の衛星は地球の自転に合わせて回るため、地上からは止まって見えます。',
     },
     moon: {
         name: '月',

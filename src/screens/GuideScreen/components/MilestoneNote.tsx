@@ -1,12 +1,15 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
-import { Notice } from '@src/components/ui/Notice';
+import { Card } from '@src/components/ui/Card';
+import { GlyphButton } from '@src/components/ui/GlyphButton';
 import type { Milestone } from '@src/core/catalogue/milestones';
-import { formatAltitude } from '@src/core/format';
-import { formatHeight } from '@src/core/guide/heightText';
-import { historyQueries } from '@src/data/history/historyQueries';
-import { useHistory } from '@src/hooks/useHistory';
-import { formatDay } from '@src/i18n/dates';
+import { formatDistance } from '@src/core/guide/heightText';
+import { space } from '@src/theme/metrics';
+
+import { useDaysReached } from '../hooks/useDaysReached';
+import { LandmarkSummary } from './LandmarkSummary';
 
 interface MilestoneNoteProps {
     milestone: Milestone;
@@ -14,26 +17,41 @@ interface MilestoneNoteProps {
     onDismiss: () => void;
 }
 
-/** A milestone's message is its reward, so one still ahead shows only the way to go. */
+/** Opens under the cross-section at a tap on a milestone's sign. */
 export const MilestoneNote = ({ milestone, altitudeM, onDismiss }: MilestoneNoteProps) => {
     const { t } = useTranslation();
     const { id, heightM } = milestone;
-    const reachedAt = useHistory(historyQueries.reachedAt(heightM)).data;
-    const isReached = altitudeM >= heightM;
-    const lines = isReached
-        ? [t(`milestones.${id}.message`)]
-        : [t('guide.toGo', { distance: formatAltitude(heightM - altitudeM) })];
-    if (isReached && reachedAt) {
-        lines.push(t('guide.reachedOn', { date: formatDay(reachedAt.day, 'fullDate') }));
-    }
+    const toGoM = Math.max(0, heightM - altitudeM);
+    const days = useDaysReached([heightM]);
+
+    // Browsers read the role instead; there this call does nothing.
+    const spoken =
+        toGoM > 0
+            ? t('guide.toGo', { distance: formatDistance(toGoM) })
+            : t(`milestones.${id}.message`);
+    useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
 
     return (
-        <Notice
-            testID="milestone-note"
-            glyph={isReached ? 'flag' : 'flag-outline'}
-            title={`${t(`milestones.${id}.name`)} · ${formatHeight(heightM)}`}
-            message={lines.join('\n')}
-            onDismiss={onDismiss}
-        />
+        <Card testID="milestone-note" role="status" style={styles.note}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+                <LandmarkSummary
+                    landmark={{ type: 'milestone', ...milestone }}
+                    toGoM={toGoM}
+                    reachedOn={days.data?.get(heightM)}
+                />
+            </ScrollView>
+            <GlyphButton
+                glyph="close"
+                ink="muted"
+                label={t('ui.dismiss')}
+                testID="dismiss-milestone-note"
+                onPress={onDismiss}
+            />
+        </Card>
     );
 };
+
+const styles = StyleSheet.create({
+    note: { maxHeight: '65%', flexDirection: 'row', gap: 0, marginTop: space.s, padding: 0 },
+    words: { paddingVertical: space.m, paddingLeft: space.m },
+});

@@ -28,12 +28,15 @@ const AIR = [
 
 const [first, second, ...rest] = AIR;
 
+// iOS paints a gradient into a bitmap of the view's own size, so a thin strip is stretched sideways.
+const STRIP_WIDTH = 4;
+
 const Scenery = ({ width }: { width: number }) => (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={styles.scenery}>
         <LinearGradient
             colors={[first.colour, second.colour, ...rest.map(({ colour }) => colour)]}
             locations={[first.location, second.location, ...rest.map(({ location }) => location)]}
-            style={[StyleSheet.absoluteFill, { top: AIR_TOP }]}
+            style={[styles.air, { transform: [{ scaleX: width / STRIP_WIDTH + 1 }] }]}
         />
         <Landmarks width={width} />
         <Mountain width={width} />
@@ -41,3 +44,8 @@ const Scenery = ({ width }: { width: number }) => (
 );
 
 export const SectionScenery = memo(Scenery);
+
+const styles = StyleSheet.create({
+    scenery: { position: 'absolute', inset: 0, alignItems: 'center', overflow: 'hidden' },
+    air: { position: 'absolute', top: AIR_TOP, bottom: 0, width: STRIP_WIDTH },
+});

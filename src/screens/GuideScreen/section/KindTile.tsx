@@ -1,50 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Tappable } from '@src/components/ui/Tappable';
 import type { Kind } from '@src/core/catalogue/kinds';
 import { formatCount } from '@src/core/format';
-import { type Box, TILE } from '@src/core/guide/layout';
-import { useBandText } from '@src/hooks/useBandText';
+import type { Box } from '@src/core/guide/layout';
 import { sectionTints } from '@src/theme/guideTints';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 
+import { NewMark } from '../components/NewMark';
+import { type Sighting, useKindEntry } from '../hooks/useKindEntry';
 import { ChartText } from './ChartText';
 
-interface KindTileProps {
-    kind: Kind;
-    box: Box;
-    /** How often it was met. */
-    count: number;
-}
+/** A count from here up is as wide as its tile already. */
+const LONG_COUNT = 1000;
 
-const Tile = ({ kind, box, count }: KindTileProps) => {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    const band = useBandText(kind);
-    const isFound = count > 0;
-    const words = isFound
-        ? [t(`kinds.${kind.id}.name`), t('guide.timesMet', { count, times: formatCount(count) })]
-        : [t('guide.notFound')];
-
+const Tile = ({ kind, box, ...sighting }: { kind: Kind; box: Box } & Sighting) => {
+    const { isFound, label, open } = useKindEntry(kind, sighting);
+    const { count, isUnopened } = sighting;
     return (
         <Tappable
             testID={`kind-${isFound ? 'found' : 'unfound'}-${kind.id}`}
-            label={[...words, band].join(t('guide.separator'))}
-            onPress={() => navigation.navigate('KindDetail', { kindId: kind.id })}
+            label={label}
+            onPress={open}
             style={[styles.tile, box]}
         >
             <View style={!isFound && styles.unfound}>
-                <KindPicture kindId={kind.id} size={TILE} isSilhouette={!isFound} />
+                <KindPicture kindId={kind.id} size={box.width} isSilhouette={!isFound} />
             </View>
             <View style={[styles.rim, isFound && styles.foundRim]} />
+            {isUnopened && <NewMark />}
             {isFound && (
                 <View style={styles.count}>
-                    <ChartText ink="onAccent">×{formatCount(count)}</ChartText>
+                    <ChartText ink="onAccent" mostScale={count < LONG_COUNT ? undefined : 1}>
+                        ×{formatCount(count)}
+                    </ChartText>
                 </View>
             )}
         </Tappable>

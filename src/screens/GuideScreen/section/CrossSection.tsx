@@ -1,25 +1,20 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-    Platform,
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-    type ScrollViewInstance,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
+import type { Kind } from '@src/core/catalogue/kinds';
 import type { Milestone } from '@src/core/catalogue/milestones';
-import { type GuideFilter, layOutSection, middleOf, passesFilter } from '@src/core/guide/layout';
+import { layOutSection, middleOf } from '@src/core/guide/layout';
+import { type GuideFilter, passesFilter } from '@src/core/guide/listing';
 import { SECTION_HEIGHT, yOfHeight } from '@src/core/guide/scale';
 import { sectionTints } from '@src/theme/guideTints';
-import { centredColumn, corner, space } from '@src/theme/metrics';
+import { corner } from '@src/theme/metrics';
 
+import type { Sighting } from '../hooks/useKindEntry';
 import { SectionScenery } from '../scenery/SectionScenery';
 import { Starfield } from '../scenery/Starfield';
 import { Axis } from './Axis';
-import { ChartText } from './ChartText';
+import { ChartText, LetterScale } from './ChartText';
 import { KindTile } from './KindTile';
 import { MilestoneSign } from './MilestoneSign';
 
@@ -30,30 +25,29 @@ export interface Sight {
 }
 
 interface CrossSectionProps {
+    width: number;
+    viewHeight: number;
+    fontScale: number;
     sight: Sight;
     altitudeM: number;
-    countOf: (kindId: string) => number;
+    sightingOf: (kind: Kind) => Sighting;
     onChooseMilestone: (milestone: Milestone) => void;
 }
 
-/** About what the title, filters, advert and tab bar take of the window's height. */
-const FRAME_HEIGHT = 240;
-
 export const CrossSection = ({
+    width,
+    viewHeight,
+    fontScale,
     sight,
     altitudeM,
-    countOf,
+    sightingOf,
     onChooseMilestone,
 }: CrossSectionProps) => {
     const { t } = useTranslation();
-    const window = useWindowDimensions();
-    const insets = useSafeAreaInsets();
-    const width = Math.min(window.width - insets.left - insets.right, centredColumn.maxWidth);
-    const layout = useMemo(() => layOutSection(width), [width]);
+    const layout = useMemo(() => layOutSection(width, fontScale), [width, fontScale]);
     const kinds = layout.kinds.filter(({ kind }) => passesFilter(kind, sight.filter));
 
     const median = sight.filter === 'all' ? undefined : kinds[Math.floor(kinds.length / 2)];
-    const viewHeight = window.height - insets.top - insets.bottom - FRAME_HEIGHT;
     const centre = median ? middleOf(median.box) : yOfHeight(sight.nearM);
     const y = Math.max(0, centre - viewHeight / 2);
     const scroller = useRef<ScrollViewInstance>(null);
@@ -61,7 +55,7 @@ export const CrossSection = ({
     useLayoutEffect(() => scroller.current?.scrollTo({ y, animated: false }), [sight, y]);
 
     return (
-        <View style={styles.window}>
+        <LetterScale value={layout.letterScale}>
             <Starfield />
             <ScrollView
                 ref={scroller}
@@ -75,11 +69,13 @@ export const CrossSection = ({
                 <Axis altitudeM={altitudeM} />
                 {layout.zones.map(({ zoneId, box }) => (
                     <View key={zoneId} style={[styles.zone, box]}>
-                        <ChartText style={styles.zoneName}>{t(`guide.zones.${zoneId}`)}</ChartText>
+                        <ChartText mostScale={1.2} style={styles.zoneName}>
+                            {t(`guide.zones.${zoneId}`)}
+                        </ChartText>
                     </View>
                 ))}
                 {kinds.map(({ kind, box }) => (
-                    <KindTile key={kind.id} kind={kind} box={box} count={countOf(kind.id)} />
+                    <KindTile key={kind.id} kind={kind} box={box} {...sightingOf(kind)} />
                 ))}
                 {layout.milestones.map(({ milestone, box }) => (
                     <MilestoneSign
@@ -91,22 +87,18 @@ export const CrossSection = ({
                     />
                 ))}
             </ScrollView>
-        </View>
+        </LetterScale>
     );
 };
 
 const styles = StyleSheet.create({
-    window: { flex: 1, marginHorizontal: -space.l, overflow: 'hidden' },
     section: { height: SECTION_HEIGHT, overflow: 'hidden' },
     zone: { position: 'absolute', alignItems: 'flex-end', justifyContent: 'center' },
     zoneName: {
-        paddingHorizontal: space.s,
-        paddingVertical: 3,
+        paddingHorizontal: 6,
+        paddingVertical: 2,
         borderRadius: corner.pill,
         overflow: 'hidden',
-        fontSize: 10,
-        letterSpacing: 0.4,
-        textTransform: 'uppercase',
         backgroundColor: sectionTints.plate,
     },
 });

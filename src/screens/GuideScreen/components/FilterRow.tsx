@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ChoicePills } from '@src/components/ui/ChoicePills';
+import { GUIDE_FILTERS, type GuideFilter } from '@src/core/guide/listing';
+
+interface FilterRowProps {
+    chosen: GuideFilter;
+    onChoose: (filter: GuideFilter) => void;
+}
+
+const LEAST_WIDTH = 248;
+
+/** Large text scrolls sideways, since a row for each pill would leave the Guide no room. */
+export const FilterRow = ({ chosen, onChoose }: FilterRowProps) => {
+    const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
+    return (
+        <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.fill}>
+            <View style={[styles.fill, { width: LEAST_WIDTH * fontScale }]}>
+                <ChoicePills
+                    label={t('guide.filter')}
+                    isLabelHidden
+                    testIDPrefix="filter"
+                    choices={GUIDE_FILTERS}
+                    chosen={chosen}
+                    nameOf={(filter) => t(`guide.filters.${filter}`)}
+                    onChoose={onChoose}
+                />
+            </View>
+        </ScrollView>
+    );
+};
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { centredColumn, space, WIDE_FROM } from '@src/theme/metrics';
+
+/** About what the title, controls, advert and tab bar take of the window's height. */
+const FRAME_HEIGHT = { narrow: 300, wide: 180 };
+const FRAME_GROWTH_WITH_TEXT = 100;
+
+/** Worked out and not measured, so that the cross-section is in place in its first frame. */
+export const useGuideRoom = () => {
+    const window = useWindowDimensions();
+    const { top, right, bottom, left } = useSafeAreaInsets();
+    const { fontScale } = window;
+    const isWide = window.width >= WIDE_FROM;
+    const safeWidth = window.width - left - right;
+    const share = isWide ? safeWidth / 2 - space.xl : safeWidth;
+    const frame =
+        FRAME_HEIGHT[isWide ? 'wide' : 'narrow'] + (fontScale - 1) * FRAME_GROWTH_WITH_TEXT;
+    return {
+        isWide,
+        section: {
+            width: Math.floor(Math.min(share, centredColumn.maxWidth)),
+            viewHeight: window.height - top - bottom - frame,
+            fontScale,
+        },
+    };
+};
