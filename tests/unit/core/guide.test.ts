@@ -75,9 +75,10 @@ test('the scale gives each tenfold rise the same room, and ends at the Moon', ()
 });
 
 test('heights and bands drop needless zeros only', () => {
-    expect([0, 10_000, 53_700, 100_000, 384_400_000].map(formatHeight)).toEqual([
+    expect([0, 10_000, 11_278, 53_700, 100_000, 384_400_000].map(formatHeight)).toEqual([
         '0 m',
         '10,000 m',
+        '11,278 m',
         '53.7 km',
         '100 km',
         '384,400 km',

@@ -34,7 +34,7 @@ export const guide = {
     rarity: 'レア度 {{rarity}}（{{highest}}段階）',
     timesMet_one: '{{times}}回出会いました',
     timesMet_other: '{{times}}回出会いました',
-    firstMet: '{{date}}に初めて出会いました',
+    firstMet: '{{date}}に初発見',
     signReached: '{{name}} {{height}}、到達済み',
     signAhead: '{{name}} {{height}}、未到達',
     milestoneProgress: '{{total}}か所中{{reached}}か所に到達',

@@ -19,6 +19,9 @@ interface MilestoneSignProps {
     onChoose: (milestone: Milestone) => void;
 }
 
+/** Below this, the usual padding would break a Japanese name of seven letters. */
+const NARROW_SIGN = 90;
+
 const Sign = ({ milestone, box, isReached, onChoose }: MilestoneSignProps) => {
     const { t } = useTranslation();
     const name = t(`milestones.${milestone.id}.name`);
@@ -30,7 +33,7 @@ const Sign = ({ milestone, box, isReached, onChoose }: MilestoneSignProps) => {
             onPress={() => onChoose(milestone)}
             style={[styles.sign, box]}
         >
-            <View style={styles.plate}>
+            <View style={[styles.plate, box.width < NARROW_SIGN && styles.narrowPlate]}>
                 <ChartText>{name}</ChartText>
                 <View style={styles.heightRow}>
                     {isReached && <Glyph name="flag" size={10} colour={skyPalette.phase.idle} />}
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
         borderRadius: 7,
         backgroundColor: sectionTints.plate,
     },
+    narrowPlate: { paddingHorizontal: 3 },
     heightRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
     reached: { color: skyPalette.phase.idle },
     ahead: { fontWeight: '400' },
