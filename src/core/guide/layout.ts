@@ -29,8 +29,8 @@ const LEAST_LANES = 3;
 
 /** It does not grow with the lettering, because it would crowd out kinds. */
 const ZONE_LABEL = { width: 104, height: 20 };
-/** At the usual size of lettering. */
-const SIGN = { width: 100, height: 46 };
+/** Three lines, at the usual size of lettering. */
+const SIGN = { width: 100, textHeight: 39, padding: 6 };
 /** Any larger, and the closest signs would push each other away from their heights. */
 const LARGEST_LETTER_SCALE = 1.4;
 
@@ -141,7 +141,7 @@ export const layOutSection = (width: number, fontScale: number): SectionLayout =
     );
     return {
         kinds: placeKinds(slots),
-        milestones: placeSigns(signWidth, Math.floor(SIGN.height * letterScale)),
+        milestones: placeSigns(signWidth, Math.ceil(SIGN.textHeight * letterScale) + SIGN.padding),
         zones,
         letterScale,
     };

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChoicePills } from '@src/components/ui/ChoicePills';
 import { GUIDE_FILTERS, type GuideFilter } from '@src/core/guide/listing';
+import { useFontScale } from '@src/platform/device/fontScale';
+import { MOST_FONT_SCALE } from '@src/theme/typeScale';
 
 interface FilterRowProps {
     chosen: GuideFilter;
@@ -14,7 +16,7 @@ const LEAST_WIDTH = 248;
 /** Large text scrolls sideways, since a row for each pill would leave the Guide no room. */
 export const FilterRow = ({ chosen, onChoose }: FilterRowProps) => {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = Math.min(useFontScale(), MOST_FONT_SCALE);
     return (
         <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.fill}>
             <View style={[styles.fill, { width: LEAST_WIDTH * fontScale }]}>

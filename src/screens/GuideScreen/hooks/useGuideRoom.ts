@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFontScale } from '@src/platform/device/fontScale';
 import { centredColumn, space, WIDE_FROM } from '@src/theme/metrics';
 
 /** About what the title, controls, advert and tab bar take of the window's height. */
@@ -11,7 +12,7 @@ const FRAME_GROWTH_WITH_TEXT = 100;
 export const useGuideRoom = () => {
     const window = useWindowDimensions();
     const { top, right, bottom, left } = useSafeAreaInsets();
-    const { fontScale } = window;
+    const fontScale = useFontScale();
     const isWide = window.width >= WIDE_FROM;
     const safeWidth = window.width - left - right;
     const share = isWide ? safeWidth / 2 - space.xl : safeWidth;
