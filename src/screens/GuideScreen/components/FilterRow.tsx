@@ -11,7 +11,8 @@ interface FilterRowProps {
     onChoose: (filter: GuideFilter) => void;
 }
 
-const LEAST_WIDTH = 248;
+/** The three pills side by side, at the usual text size. */
+const LEAST_WIDTH = 232;
 
 /** Large text scrolls sideways, since a row for each pill would leave the Guide no room. */
 export const FilterRow = ({ chosen, onChoose }: FilterRowProps) => {

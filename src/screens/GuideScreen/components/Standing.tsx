@@ -19,6 +19,8 @@ interface StandingProps {
 export const Standing = ({ progress, altitudeM, onPress }: StandingProps) => {
     const { t } = useTranslation();
     const here = t('guide.youAreAt', { altitude: formatAltitude(altitudeM) });
+    // At full size, "90.025 km" reads as ninety thousand.
+    const [before, decimals, after] = here.split(/(\.\d+)/);
     return (
         <Tappable
             testID="show-marker"
@@ -31,8 +33,24 @@ export const Standing = ({ progress, altitudeM, onPress }: StandingProps) => {
             </ThemedText>
             <View style={styles.here}>
                 <Glyph name="locate" size={14} colour={usePalette().text.accent} />
-                <ThemedText kind="note" ink="accent" maxFontSizeMultiplier={1.2}>
-                    {here}
+                <ThemedText
+                    kind="note"
+                    ink="accent"
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.altitude}
+                >
+                    {before}
+                    {decimals !== undefined && (
+                        <ThemedText
+                            kind="note"
+                            ink="accent"
+                            maxFontSizeMultiplier={1.2}
+                            style={styles.decimals}
+                        >
+                            {decimals}
+                        </ThemedText>
+                    )}
+                    {after}
                 </ThemedText>
             </View>
         </Tappable>
@@ -40,6 +58,8 @@ export const Standing = ({ progress, altitudeM, onPress }: StandingProps) => {
 };
 
 const styles = StyleSheet.create({
-    standing: { alignItems: 'flex-end', justifyContent: 'center' },
-    here: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    standing: { maxWidth: '60%', alignItems: 'flex-end', justifyContent: 'center' },
+    altitude: { flexShrink: 1, textAlign: 'right' },
+    decimals: { fontSize: 11 },
+    here: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -6,7 +6,6 @@ import { centredColumn, space, WIDE_FROM } from '@src/theme/metrics';
 
 /** About what the title, controls, advert and tab bar take of the window's height. */
 const FRAME_HEIGHT = { narrow: 300, wide: 180 };
-const FRAME_GROWTH_WITH_TEXT = 100;
 
 /** Worked out and not measured, so that the cross-section is in place in its first frame. */
 export const useGuideRoom = () => {
@@ -16,8 +15,7 @@ export const useGuideRoom = () => {
     const isWide = window.width >= WIDE_FROM;
     const safeWidth = window.width - left - right;
     const share = isWide ? safeWidth / 2 - space.xl : safeWidth;
-    const frame =
-        FRAME_HEIGHT[isWide ? 'wide' : 'narrow'] + (fontScale - 1) * FRAME_GROWTH_WITH_TEXT;
+    const frame = FRAME_HEIGHT[isWide ? 'wide' : 'narrow'];
     return {
         isWide,
         section: {
