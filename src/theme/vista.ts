@@ -20,13 +20,14 @@ export const vistaAt = (meters: number): Vista => {
         if (meters < above.meters) {
             const share = (meters - below.meters) / (above.meters - below.meters);
             return {
+                meters,
                 tints: combine(below.tints, above.tints, blend, share),
                 amounts: combine(below.amounts, above.amounts, between, share),
             };
         }
         below = above;
     }
-    return below;
+    return { ...below, meters };
 };
 
 /** A shade below the ground, for the tab bar. */

@@ -1,6 +1,6 @@
 import { G, Path } from 'react-native-svg';
 
-import { between, blend } from '@src/theme/blend';
+import { between } from '@src/theme/blend';
 import type { Vista } from '@src/theme/vistaStops';
 
 import { firs, hillside } from './outlines';
@@ -12,17 +12,18 @@ const HILLS = [
 ] as const;
 
 /** The three near ridges: wooded and soft low down, bare and broken above the tree line. */
-export const Foothills = ({ tints, amounts }: Vista) => {
-    // They darken first and then sink, leaving the foreground to the clouds.
-    const dusk = Math.min(1, (1 - amounts.mountains) * 3);
+export const Foothills = ({ meters, tints, amounts }: Vista) => {
     return (
         <G transform={`translate(0 ${(1 - amounts.mountains) * 110})`}>
-            {HILLS.map(({ tint, crest, step, tallest }) => (
-                <G key={tint} fill={blend(tints[tint], tints.ground, dusk)}>
+            {HILLS.map(({ tint, crest: still, step, tallest }) => {
+ // The nearer a ridge, the faster it passes.
+ const crest = { ...still, pan: (meters * step) / 5 };
+ return (
+                <G key={tint} fill={tints[tint]}>
                     <Path d={hillside(crest, between(11, 0, amounts.trees))} />
                     {amounts.trees > 0 && <Path d={firs(crest, step, tallest, amounts.trees)} />}
                 </G>
-            ))}
+            );})}
         </G>
     );
 };

@@ -11,8 +11,8 @@ import { Earth } from './Earth';
 import { Foothills } from './Foothills';
 import { STRIP, STRIP_VIEW_BOX } from './outlines';
 import { Range } from './Range';
+import { Aurora, Galaxy, Moon, Sun, Wisps } from './skySights';
 import { Stars } from './Stars';
-import { Sun } from './Sun';
 import { Wash } from './Wash';
 
 const LandscapeLayers = ({ meters, children }: PropsWithChildren<{ meters: number }>) => {
@@ -34,8 +34,12 @@ const LandscapeLayers = ({ meters, children }: PropsWithChildren<{ meters: numbe
                 preserveAspectRatio="xMidYMax slice"
                 style={StyleSheet.absoluteFill}
             >
-                {amounts.sun > 0 && <Sun height={amounts.sun} />}
                 {amounts.earth > 0 && <Stars opacity={amounts.earth * amounts.stars} />}
+{amounts.galaxy > 0 && <Galaxy {...vista} />}
+{amounts.stars > 0 && <Moon {...vista} />}
+{amounts.aurora > 0 && <Aurora {...vista} />}
+{amounts.sun > 0 && <Sun {...vista} />}
+{amounts.wisps > 0 && <Wisps {...vista} />}
                 {amounts.mountains > 0 && (
                     <>
                         <Range {...vista} />
@@ -47,7 +51,7 @@ const LandscapeLayers = ({ meters, children }: PropsWithChildren<{ meters: numbe
                 {amounts.mountains > 0 && <Foothills {...vista} />}
                 <Wash
                     colour={tints.ground}
-                    from={STRIP.height - 8 - amounts.earth * 70}
+                    from={STRIP.height - 8 - amounts.earth * 30}
                     to={STRIP.height - 2}
                 />
                 {children}

@@ -23,7 +23,14 @@ export type GearId = Gear['id'];
 /** `locked`: too low. `premium`: high enough, but it needs the purchase. */
 export type GearStanding = 'unlocked' | 'locked' | 'premium';
 
+export const isPaid = (gear: Gear): boolean => gear.unlockAtM > FREE_GEAR_LIMIT_M;
+
 export const gearStanding = (gear: Gear, altitudeM: number, isPremium: boolean): GearStanding => {
     if (altitudeM < gear.unlockAtM) return 'locked';
-    return isPremium || gear.unlockAtM <= FREE_GEAR_LIMIT_M ? 'unlocked' : 'premium';
+    return isPremium || !isPaid(gear) ? 'unlocked' : 'premium';
 };
+
+export const gearWorn = (altitudeM: number, isPremium: boolean): GearId[] =>
+    GEAR.filter((gear) => gearStanding(gear, altitudeM, isPremium) === 'unlocked').map(
+        ({ id }) => id,
+    );

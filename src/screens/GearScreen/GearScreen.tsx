@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Portrait } from '@src/components/climber/Portrait';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { FREE_GEAR_LIMIT_M, GEAR, gearStanding } from '@src/core/catalogue/gear';
+import { FREE_GEAR_LIMIT_M, GEAR, gearStanding, gearWorn, isPaid } from '@src/core/catalogue/gear';
 import { formatHeight } from '@src/core/guide/heightText';
 import { useEntitlement } from '@src/hooks/useApp';
 import { useAltitude } from '@src/hooks/useTimer';
@@ -16,18 +17,18 @@ export const GearScreen = () => {
     const navigation = useNavigation();
     const altitudeM = useAltitude();
     const isPremium = useEntitlement((state) => state.isPremium);
-    const rows = GEAR.map((gear) => ({ gear, standing: gearStanding(gear, altitudeM, isPremium) }));
-    const unlocked = rows.filter(({ standing }) => standing === 'unlocked').length;
+    const worn = gearWorn(altitudeM, isPremium);
 
     return (
         <ScreenFrame title={t('gear.title')} onBack={() => navigation.goBack()}>
+            <Portrait meters={altitudeM} outfits={[worn]} label={t('gear.portrait')} />
             <ThemedText ink="muted">
-                {t('gear.progress', { unlocked, total: GEAR.length })}
+                {t('gear.progress', { unlocked: worn.length, total: GEAR.length })}
             </ThemedText>
             {/* A keyboard can scroll only what it can focus. */}
             <Card tabIndex={0}>
-                {rows.map((row) => (
-                    <GearRow key={row.gear.id} {...row} />
+                {GEAR.map((gear) => (
+                    <GearRow key={gear.id} gear={gear} standing={gearStanding(gear, altitudeM, isPremium)} needsPurchase={isPaid(gear) && !isPremium} />
                 ))}
             </Card>
             {!isPremium && (

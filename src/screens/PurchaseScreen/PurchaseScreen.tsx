@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PremiumBenefits } from '@src/components/ads/PremiumBenefits';
-import { PremiumVista } from '@src/components/ads/PremiumVista';
+import { Portrait } from '@src/components/climber/Portrait';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { Card } from '@src/components/ui/Card';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { GEAR, gearWorn, isPaid } from '@src/core/catalogue/gear';
 import { useApp, useEntitlement } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 
@@ -15,8 +16,11 @@ import { OutcomeNotice } from './components/OutcomeNotice';
 import { TestStorePanel } from './components/TestStorePanel';
 import { useStoreRequest } from './hooks/useStoreRequest';
 
-/** On a shorter screen the picture would push the buttons out of sight. */
+/** On a shorter screen the full picture would push the buttons out of sight. */
 const HEIGHT_FOR_PICTURE = 700;
+const SNOWFIELD_M = 6000;
+/** The climber as each paid piece is added. */
+const PAID_OUTFITS = GEAR.filter(isPaid).map(({ unlockAtM }) => gearWorn(unlockAtM, true));
 
 export const PurchaseScreen = () => {
     const { t } = useTranslation();
@@ -32,9 +36,7 @@ export const PurchaseScreen = () => {
         <ScreenFrame title={t('purchase.title')} onBack={() => navigation.goBack()}>
             <View style={styles.offer}>
                 <Card>
-                    {height / fontScale >= HEIGHT_FOR_PICTURE && (
-                        <PremiumVista style={styles.picture} />
-                    )}
+                    <Portrait meters={SNOWFIELD_M} outfits={PAID_OUTFITS} label={t('purchase.portrait')} isLow={height / fontScale < HEIGHT_FOR_PICTURE} />
                     <ThemedText kind="heading" role="heading" aria-level={2}>
                         {t(isPremium ? 'purchase.owned' : 'purchase.pitch')}
                     </ThemedText>
@@ -44,6 +46,8 @@ export const PurchaseScreen = () => {
                 {!isPremium && (
                     <PillButton
                         testID="buy"
+// Guarded, since it may open right under the finger that opened the sheet.
+meaning="buy"
                         label={t(isTestStore ? 'purchase.buyInTestStore' : 'purchase.buy')}
                         isBusy={pending === 'buy'}
                         isDisabled={isDisabled}
@@ -67,4 +71,4 @@ export const PurchaseScreen = () => {
     );
 };
 
-const styles = StyleSheet.create({ offer: { gap: space.m }, picture: { aspectRatio: 2 } });
+const styles = StyleSheet.create({ offer: { gap: space.m } });

@@ -1,10 +1,11 @@
 export const gear = {
     title: 'Gear',
-    progress: '{{unlocked}} of {{total}} unlocked. Gear joins your pack as you climb.',
+    progress: '{{unlocked}} of {{total}} unlocked. Your climber puts on each piece at its height.',
+    portrait: 'Your climber, wearing the gear unlocked so far',
     standing: {
         unlocked: 'Unlocked at {{height}}',
         locked: 'At {{height}}',
-        premium: '{{height}} · Needs the purchase',
+        premium: 'At {{height}} · Needs the purchase',
     },
     freeLimit:
         'Gear above {{height}} needs the one-time purchase. Climbing, finds and milestones are never limited.',

@@ -1,6 +1,7 @@
 export const gear = {
     title: '装備',
     progress: '{{total}}点中{{unlocked}}点を入手済み。登るほど装備が増えていきます。',
+    portrait: '入手済みの装備を身につけた登山者',
     standing: {
         unlocked: '{{height}}で入手済み',
         locked: '{{height}}で手に入ります',

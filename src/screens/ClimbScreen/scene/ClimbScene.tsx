@@ -1,6 +1,41 @@
-import { Landscape } from '@src/components/scenery/Landscape';
+import { memo, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { findsByStep, trailOf } from '@src/core/trail/trail';
+import { useEntitlement, useSettings } from '@src/hooks/useApp';
+import { useTimer } from '@src/hooks/useTimer';
 
 import { useSceneryMeters } from '../ground';
+import { type Frame, TrailScene } from './TrailScene';
+
+const MeasuredScene = () => {
+    const climbMinutes = useSettings((state) => state.climbMinutes);
+    const isPremium = useEntitlement((state) => state.isPremium);
+    const trail = useTimer(useShallow(({ timer }) => trailOf(timer, climbMinutes)));
+    const finds = useTimer(useShallow(({ timer }) => findsByStep(timer)));
+    const sceneryMeters = useSceneryMeters();
+    const view = useRef<ComponentRef<typeof View>>(null);
+    const [frame, setFrame] = useState<Frame | null>(null);
+
+    // A tab that is out of sight measures nothing, and its picture is kept for the return.
+    const fitTo = (size?: Frame) => size?.width && size.height && setFrame(size);
+    // `onLayout` alone would leave the first frame empty.
+    useLayoutEffect(() => void fitTo(view.current?.getBoundingClientRect()), []);
+
+    return (
+        <View
+            style={styles.frame}
+ref={view} onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout)}
+        >
+            {frame && <TrailScene {...{ frame, trail, finds, sceneryMeters, isPremium }} />}
+        </View>
+    );
+};
 
 /** Fills its parent, from the sky's tint at the top edge to the ground's at the bottom. */
-export const ClimbScene = () => <Landscape meters={useSceneryMeters()} />;
+export const ClimbScene = memo(MeasuredScene);
+
+const styles = StyleSheet.create({
+    frame: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -19,13 +19,20 @@ const LOOKS: Record<GearStanding, { glyph: GlyphName; ink: Ink }> = {
     premium: { glyph: 'chevron-forward', ink: 'accent' },
 };
 
-export const GearRow = ({ gear, standing }: { gear: Gear; standing: GearStanding }) => {
+interface GearRowProps {
+ gear: Gear; standing: GearStanding;
+/** Said before its height too, so that nobody climbs to it and only then finds a price. */
+ needsPurchase: boolean }
+
+export const GearRow = ({ gear, standing, needsPurchase }: GearRowProps) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { text } = usePalette();
-    const { glyph, ink } = LOOKS[standing];
+    const look = needsPurchase ? 'premium' : standing;
+    const { glyph, ink } = LOOKS[look];
     const name = t(`gear.names.${gear.id}`);
-    const status = t(`gear.standing.${standing}`, { height: formatHeight(gear.unlockAtM) });
+    const line = t(`gear.lines.${gear.id}`);
+    const status = t(`gear.standing.${look}`, { height: formatHeight(gear.unlockAtM) });
     const row = { testID: `gear-${standing}-${gear.id}`, style: styles.row };
 
     const content = (
@@ -38,7 +45,8 @@ export const GearRow = ({ gear, standing }: { gear: Gear; standing: GearStanding
             />
             <View style={styles.words}>
                 <ThemedText kind="strong">{name}</ThemedText>
-                <ThemedText kind="note" ink={standing === 'premium' ? 'accent' : 'muted'}>
+<ThemedText kind="note">{line}</ThemedText>
+                <ThemedText kind="note" ink={needsPurchase ? 'accent' : 'muted'}>
                     {status}
                 </ThemedText>
             </View>
@@ -46,10 +54,10 @@ export const GearRow = ({ gear, standing }: { gear: Gear; standing: GearStanding
         </>
     );
 
-    return standing === 'premium' ? (
+    return needsPurchase ? (
         <Tappable
             {...row}
-            label={`${name} ${status}`}
+            label={`${name} ${line} ${status}`}
             onPress={() => navigation.navigate('Purchase')}
         >
             {content}
