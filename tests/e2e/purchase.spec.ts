@@ -141,3 +141,11 @@ test.describe('when the server does not confirm', () => {
         await expectTier(app, 'free');
     });
 });
+
+test('a paid piece is marked, and leads to the purchase, before its height', async ({ app }) => {
+    await app.tap('open-gear');
+    await expect(app.get('gear-locked-ice-axe')).not.toContainText('purchase');
+    await expect(app.get('gear-locked-crampons')).toContainText('Needs the purchase');
+    await app.tap('gear-locked-crampons');
+    await expect(app.get('buy')).toBeVisible();
+});

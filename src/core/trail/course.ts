@@ -1,9 +1,9 @@
 import { seededRandom } from '../seededRandom';
 
-/** The room that each thing takes round the point where it stands, in drawing units. */
+/** The room that the climber takes round the point between the feet, in drawing units. */
 export const CLIMBER_BOX = { left: -29, top: -64, width: 58, height: 70 };
-export const TENT_BOX = { left: -34, top: -44, width: 68, height: 48 };
-export const FIND_BOX = { left: -17, top: -33, width: 34, height: 34 };
+
+type Box = typeof CLIMBER_BOX;
 
 const FOOT_MARGIN = 38;
 /** From the last step to the middle of the tent, and to the end of its level pitch. */
@@ -35,7 +35,7 @@ export interface Course {
 /** Fits a path into a frame measured in points. Each starting height has a slope of its own. */
 export const courseIn = (frameWidth: number, frameHeight: number, fromM: number): Course => {
     // Things shrink more slowly than the frame, so that a low band still shows a person.
-    const scale = Math.min(frameWidth / 340, (frameHeight + 70) / 290, frameHeight / 120, 1.6);
+    const scale = Math.min(frameWidth / 340, (frameHeight + 110) / 335, frameHeight / 120, 1.6);
     const width = frameWidth / scale;
     const height = frameHeight / scale;
     const span = Math.min(width - FOOT_MARGIN - CAMP_WIDTH, LONGEST_SPAN);
@@ -66,8 +66,14 @@ export const courseIn = (frameWidth: number, frameHeight: number, fromM: number)
     return { scale, width, height, foot, top, tent, levelAt, spotAt };
 };
 
+/** A find's room, which is less on a long climb, where the steps lie closer together. */
+export const findBox = ({ foot, top }: Course, steps: number): Box => {
+    const side = Math.min(34, (6.5 * (top.x - foot.x)) / steps);
+    return { left: -side / 2, top: 1 - side, width: side, height: side };
+};
+
 /** Where a thing's box lies in the frame, in points. */
-export const placed = ({ scale }: Course, { x, y }: Spot, box: typeof CLIMBER_BOX) => ({
+export const placed = ({ scale }: Course, { x, y }: Spot, box: Box): Box => ({
     left: (x + box.left) * scale,
     top: (y + box.top) * scale,
     width: box.width * scale,

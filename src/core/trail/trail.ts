@@ -49,7 +49,7 @@ export type Terrain = Land | 'cloud' | 'stars';
 
 export const isLand = (terrain: Terrain): terrain is Land => terrain !== 'cloud' && terrain !== 'stars';
 
-export const EVEREST_M = 8849;
+const EVEREST_M = 8849;
 
 /** What is underfoot. Land ends at the highest summit. */
 export const terrainAt = (altitudeM: number): Terrain => {

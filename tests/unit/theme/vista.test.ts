@@ -19,6 +19,12 @@ test('the view passes from forest through snow and cloud to space', () => {
     expect(vistaAt(384_400_000).amounts).toMatchObject({ clouds: 0, earth: 1, stars: 1 });
 });
 
+test('no land is in view above Everest', () => {
+    for (const meters of [8849, ...VISTA_STOPS.map((stop) => stop.meters)]) {
+        if (meters >= 8849) expect(vistaAt(meters).amounts.mountains).toBe(0);
+    }
+});
+
 test('no single climb changes the view abruptly', () => {
     const acrossEachStop = VISTA_STOPS.map(({ meters }): [number] => [Math.max(0, meters - 25)]);
     fc.assert(

@@ -24,10 +24,10 @@ const tent = (isLit: boolean): Shape[] => [
 
 const flag = (isReached: boolean): Shape[] => [
     [ink, oval(0, -1, 4, 1.6), 0, 0.35],
-    [ink, 'M0 -1V-37', 2.4, 0.3],
-    [white, 'M0 -1V-37', 1.4],
-    [isReached ? skyPalette.phase.climbing : red, 'M.7 -37q5 -1 8 2t9 3q-5 4 -9 3.500t-8 3z'],
-    [yellow, oval(0, -38, 1.8)],
+    [ink, 'M0 -1V-45', 2.4, 0.3],
+    [white, 'M0 -1V-45', 1.4],
+    [isReached ? skyPalette.phase.climbing : red, 'M.7 -45q5 -1 8 2t9 3q-5 4 -9 3.500t-8 3z'],
+    [yellow, oval(0, -46, 1.8)],
 ];
 
 /** The colours of a step that is taken and of one to come, to stand out from each path. */

@@ -9,7 +9,7 @@ import { Landscape } from '@src/components/scenery/Landscape';
 import { gearWorn } from '@src/core/catalogue/gear';
 import type { Kind } from '@src/core/catalogue/kinds';
 import { landmarksBetween } from '@src/core/catalogue/waymarks';
-import { CLIMBER_BOX, courseIn, FIND_BOX, placed } from '@src/core/trail/course';
+import { CLIMBER_BOX, courseIn, findBox, placed } from '@src/core/trail/course';
 import { isLand, poseOf, terrainAt, type Trail } from '@src/core/trail/trail';
 import { landmarkName } from '@src/i18n/names';
 import { vistaAt } from '@src/theme/vista';
@@ -54,7 +54,7 @@ export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: Tr
             <View style={[StyleSheet.absoluteFill, isLand(terrain) && styles.lifted]}>
                 <Landscape meters={sceneryMeters} />
             </View>
-            <Underfoot {...{ course, fromM, terrain }} meters={sceneryMeters} />
+            <Underfoot {...{ course, fromM, terrain }} />
             <View style={[styles.hem, { backgroundColor: vistaAt(sceneryMeters).tints.ground }]} />
             <Progress
                 {...{ course, trail, terrain }}
@@ -72,7 +72,7 @@ export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: Tr
                         source={KIND_DRAWINGS[kind.id]}
                         alt=""
                         contentFit="contain"
-                        style={[styles.placed, placed(course, { x, y }, FIND_BOX)]}
+                        style={[styles.placed, placed(course, { x, y }, findBox(course, steps))]}
                     />
                 );
             })}

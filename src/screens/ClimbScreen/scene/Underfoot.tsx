@@ -17,14 +17,12 @@ interface UnderfootProps {
     course: Course;
     fromM: number;
     terrain: Terrain;
-    /** The height whose colours it takes. */
-    meters: number;
 }
 
-const UnderfootLayer = ({ course, fromM, terrain, meters }: UnderfootProps) => {
+const UnderfootLayer = ({ course, fromM, terrain }: UnderfootProps) => {
     const id = useId();
     const { width, height, foot, top } = course;
-    const { tints } = vistaAt(meters);
+    const { tints } = vistaAt(fromM);
     // Seeded by the foot of the trail, so a climb keeps its scenery and the next has another.
     const random = seededRandom(`underfoot/${fromM}`);
     const passer = sightAt(SKY_SIGHTS, fromM, random());

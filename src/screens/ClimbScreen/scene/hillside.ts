@@ -34,7 +34,7 @@ const broadleaf =
         const middle = y - size * 0.46;
         return [
             [dim('#5B4232'), `M${x} ${y}V${middle}`, size * 0.07],
-            [dim(blend(crown, '#1E4A3C', 0.36)), oval(x - r * 0.7, middle + r * 0.3, r) + oval(x + r * 0.75, middle + r * 0.2, r * 1.05)],
+            [dim(blend(crown, '#3A2F45', 0.26)), oval(x - r * 0.7, middle + r * 0.3, r) + oval(x + r * 0.75, middle + r * 0.2, r * 1.05)],
             [dim(crown), oval(x - r * 0.1, middle - r * 0.7, r * 1.1) + oval(x - r * 0.85, middle, r * 0.8)],
         ];
     };
@@ -117,7 +117,7 @@ export const hillside = ({ course, tints, random }: Wayside, land: Land, fromM: 
         [fromM < 4000 ? blossom : snow, specks(land === 'forest' ? 11 : 29, 0.5, 'h.1m3 2h.1'), 1.9, 0.85],
         ...stand(inGroves(16, middle, 30), (x) => middle(x) + 5, 32, 0.12),
         [dimmedBy(0.62)(tints.underfoot), face(near, 0)],
-        ...stand(inGroves(21, near, 40), (x) => near(x) + 7, 46, 0.45),
+        ...stand(inGroves(21, near, 40), (x) => near(x) + 7, 46, 0.22),
     ];
     const sight = sightAt(LAND_SIGHTS, fromM, random());
     const sightY = Math.max(middle(sightX) + 14, levelAt(sightX) + 42);

@@ -1,0 +1,33 @@
+import type { AppDriver } from './support/driver';
+import { expect, test } from './support/fixtures';
+import { minutes, seconds } from './support/time';
+
+const placeOf = async (app: AppDriver) => {
+    const { x, y } = (await app.get('climber').boundingBox())!;
+    return { x, y };
+};
+
+test('the climber takes a step a minute, and nothing on the trail changes between two', async ({ app }) => {
+    const climber = app.get('climber');
+    await expect(climber).toHaveAccessibleName(/waits at the foot/);
+    await expect(app.get('trail-landmark')).toContainText('Hiyori');
+
+    await app.tap('start');
+    await app.skip(minutes(1));
+    await expect(climber).toHaveAccessibleName('Your climber is 1 m up a trail of 25 m');
+    const first = await placeOf(app);
+    const scene = climber.locator('..');
+    const drawn = await scene.innerHTML();
+    await app.skip(seconds(59));
+    expect(await scene.innerHTML()).toBe(drawn);
+
+    await app.skip(seconds(1));
+    const second = await placeOf(app);
+    expect(second.x).toBeGreaterThan(first.x);
+    expect(second.y).toBeLessThan(first.y);
+
+    await app.skip(minutes(1));
+    await expect(app.get('trail-landmark')).toContainText('Kamakura');
+    await app.tap('pause');
+    await expect(climber).toHaveAccessibleName(/paused 3 m up/);
+});
