@@ -3,7 +3,18 @@ export type VistaTint =
     'zenith' | 'sky' | 'horizon' | 'peak' | 'ridge' | 'slope' | 'ground' | 'underfoot';
 
 const NONE = {
-    sun: 0, trees: 0, snow: 0, wisps: 0, clouds: 0, mountains: 0, earth: 0, curve: 0, stars: 0, airglow: 0, aurora: 0, galaxy: 0,
+    sun: 0,
+    trees: 0,
+    snow: 0,
+    wisps: 0,
+    clouds: 0,
+    mountains: 0,
+    earth: 0,
+    curve: 0,
+    stars: 0,
+    airglow: 0,
+    aurora: 0,
+    galaxy: 0,
 };
 
 export interface Vista {

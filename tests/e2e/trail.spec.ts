@@ -7,7 +7,9 @@ const placeOf = async (app: AppDriver) => {
     return { x, y };
 };
 
-test('the climber takes a step a minute, and nothing on the trail changes between two', async ({ app }) => {
+test('the climber takes a step a minute, and nothing on the trail changes between two', async ({
+    app,
+}) => {
     const climber = app.get('climber');
     await expect(climber).toHaveAccessibleName(/waits at the foot/);
     await expect(app.get('trail-landmark')).toContainText('Hiyori');

@@ -77,7 +77,10 @@ export const Climber = ({ pose, gear, scale }: ClimberProps) => {
             <Shapes of={shapesWorn(BACK, gear)} transform={upright} />
             {leg(NEAR)}
             <Shapes
-                of={[[clothes.top, 'M.3 -12V-3.5', 11.5 + clothes.bulk], ...shapesWorn(FRONT, gear)]}
+                of={[
+                    [clothes.top, 'M.3 -12V-3.5', 11.5 + clothes.bulk],
+                    ...shapesWorn(FRONT, gear),
+                ]}
                 transform={upright}
             />
             {arm(NEAR)}

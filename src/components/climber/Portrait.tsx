@@ -32,7 +32,9 @@ export const Portrait = ({ meters, outfits, label, isLow = false }: PortraitProp
             {outfits.map((gear, place) => (
                 <View key={place}>
                     <Climber
-                        pose={outfits.length === 1 ? 'waiting' : place % 2 ? 'leftStep' : 'rightStep'}
+                        pose={
+                            outfits.length === 1 ? 'waiting' : place % 2 ? 'leftStep' : 'rightStep'
+                        }
                         gear={gear}
                         scale={scale}
                     />

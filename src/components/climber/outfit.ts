@@ -15,7 +15,12 @@ export const shapesWorn = (layers: Layers, gear: readonly GearId[]): Shape[] =>
 export const clothesOf = (gear: readonly GearId[]) => {
     if (gear.includes('pressure-suit')) return { top: orange, legs: orange, hands: white, bulk: 2 };
     if (gear.includes('down-suit')) return { top: red, legs: red, hands: ink, bulk: 2 };
-    return { top: gear.includes('rain-shell') ? yellow : teal, legs: trousers, hands: skin, bulk: 0 };
+    return {
+        top: gear.includes('rain-shell') ? yellow : teal,
+        legs: trousers,
+        hands: skin,
+        bulk: 0,
+    };
 };
 
 // The back and the front are drawn upright from the hip at 0, 0.

@@ -95,14 +95,30 @@ export const Earth = ({ meters, tints, amounts }: Vista) => {
                 </RadialGradient>
             </Defs>
             <Circle {...centre} r={outer} fill={`url(#${id})`} />
-            <Circle {...centre} r={radius + 13} fill="none" stroke={airglow} strokeWidth={3} strokeOpacity={amounts.airglow * 0.55} />
-<Shapes of={[
-[dimmed(land), filled(patchesOn(radius, pan, LAND)), 0, 0.85],
-[cityLight, cities, 1.3, night],
-[dimmed(cloud), filled(patchesOn(radius, pan * 1.3, WEATHER)), 0, 0.6],
-]} />
-{/* The sun on the limb, at dusk and dawn. */}
-<Glow x={-50} y={onGlobe(radius, -50, 0)[1]} radius={130} flatness={0.3} colour={sun} opacity={4 * night * (1 - night)} />
+            <Circle
+                {...centre}
+                r={radius + 13}
+                fill="none"
+                stroke={airglow}
+                strokeWidth={3}
+                strokeOpacity={amounts.airglow * 0.55}
+            />
+            <Shapes
+                of={[
+                    [dimmed(land), filled(patchesOn(radius, pan, LAND)), 0, 0.85],
+                    [cityLight, cities, 1.3, night],
+                    [dimmed(cloud), filled(patchesOn(radius, pan * 1.3, WEATHER)), 0, 0.6],
+                ]}
+            />
+            {/* The sun on the limb, at dusk and dawn. */}
+            <Glow
+                x={-50}
+                y={onGlobe(radius, -50, 0)[1]}
+                radius={130}
+                flatness={0.3}
+                colour={sun}
+                opacity={4 * night * (1 - night)}
+            />
             <Wash colour={tints.ground} from={LIMB_Y + 20} to={240} />
         </G>
     );

@@ -16,14 +16,17 @@ export const Foothills = ({ meters, tints, amounts }: Vista) => {
     return (
         <G transform={`translate(0 ${(1 - amounts.mountains) * 110})`}>
             {HILLS.map(({ tint, crest: still, step, tallest }) => {
- // The nearer a ridge, the faster it passes.
- const crest = { ...still, pan: (meters * step) / 5 };
- return (
-                <G key={tint} fill={tints[tint]}>
-                    <Path d={hillside(crest, between(11, 0, amounts.trees))} />
-                    {amounts.trees > 0 && <Path d={firs(crest, step, tallest, amounts.trees)} />}
-                </G>
-            );})}
+                // The nearer a ridge, the faster it passes.
+                const crest = { ...still, pan: (meters * step) / 5 };
+                return (
+                    <G key={tint} fill={tints[tint]}>
+                        <Path d={hillside(crest, between(11, 0, amounts.trees))} />
+                        {amounts.trees > 0 && (
+                            <Path d={firs(crest, step, tallest, amounts.trees)} />
+                        )}
+                    </G>
+                );
+            })}
         </G>
     );
 };

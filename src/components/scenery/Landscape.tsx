@@ -35,11 +35,11 @@ const LandscapeLayers = ({ meters, children }: PropsWithChildren<{ meters: numbe
                 style={StyleSheet.absoluteFill}
             >
                 {amounts.earth > 0 && <Stars opacity={amounts.earth * amounts.stars} />}
-{amounts.galaxy > 0 && <Galaxy {...vista} />}
-{amounts.stars > 0 && <Moon {...vista} />}
-{amounts.aurora > 0 && <Aurora {...vista} />}
-{amounts.sun > 0 && <Sun {...vista} />}
-{amounts.wisps > 0 && <Wisps {...vista} />}
+                {amounts.galaxy > 0 && <Galaxy {...vista} />}
+                {amounts.stars > 0 && <Moon {...vista} />}
+                {amounts.aurora > 0 && <Aurora {...vista} />}
+                {amounts.sun > 0 && <Sun {...vista} />}
+                {amounts.wisps > 0 && <Wisps {...vista} />}
                 {amounts.mountains > 0 && (
                     <>
                         <Range {...vista} />

@@ -16,7 +16,13 @@ export const Sun = ({ meters, amounts }: Vista) => {
     const y = between(164, 100 - 66 * cycle(meters, 560) * amounts.mountains, amounts.sun);
     return (
         <>
-            <Glow x={x} y={y} radius={Math.min(96, y + 6)} colour={sun} opacity={0.85 * amounts.sun} />
+            <Glow
+                x={x}
+                y={y}
+                radius={Math.min(96, y + 6)}
+                colour={sun}
+                opacity={0.85 * amounts.sun}
+            />
             <Shapes of={[[sun, oval(x, y, 19), 0, Math.min(1, amounts.sun * 4)]]} />
         </>
     );
@@ -38,7 +44,12 @@ export const Moon = ({ meters, amounts }: Vista) => {
                 of={[
                     [snow, oval(0, 0, 11), 0, 0.1],
                     [sun, lit],
-                    [natureTints.shadow, oval(4, -4, 2.4) + oval(-3, 2, 3) + oval(5, 4, 1.5), 0, 0.13],
+                    [
+                        natureTints.shadow,
+                        oval(4, -4, 2.4) + oval(-3, 2, 3) + oval(5, 4, 1.5),
+                        0,
+                        0.13,
+                    ],
                 ]}
             />
         </G>
@@ -73,13 +84,19 @@ export const Aurora = ({ meters, tints, amounts }: Vista) => {
     const veil = (share: number) =>
         polygon([
             ...across(10).map((x): Point => [x, hemAt(x)]),
-            ...across(10).map((x): Point => [x, hemAt(x) - reachAt(x) * share]).reverse(),
+            ...across(10)
+                .map((x): Point => [x, hemAt(x) - reachAt(x) * share])
+                .reverse(),
         ]);
     const rays = across(6)
         .map((slot) => {
             const x = slot + scatter(slot, 1) * 6;
             const length = reachAt(x) * between(0.4, 1.2, scatter(slot, 2));
-            return polygon([[x - 1.6, hemAt(x)], [x + 3, hemAt(x) - length], [x + 1.6, hemAt(x)]]);
+            return polygon([
+                [x - 1.6, hemAt(x)],
+                [x + 3, hemAt(x) - length],
+                [x + 1.6, hemAt(x)],
+            ]);
         })
         .join('');
     return (

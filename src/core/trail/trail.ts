@@ -47,7 +47,8 @@ export const poseOf = ({ phase, stepsTaken }: Trail): Pose => {
 export type Land = 'forest' | 'rock' | 'snow';
 export type Terrain = Land | 'cloud' | 'stars';
 
-export const isLand = (terrain: Terrain): terrain is Land => terrain !== 'cloud' && terrain !== 'stars';
+export const isLand = (terrain: Terrain): terrain is Land =>
+    terrain !== 'cloud' && terrain !== 'stars';
 
 const EVEREST_M = 8849;
 

@@ -28,7 +28,12 @@ export const GearScreen = () => {
             {/* A keyboard can scroll only what it can focus. */}
             <Card tabIndex={0}>
                 {GEAR.map((gear) => (
-                    <GearRow key={gear.id} gear={gear} standing={gearStanding(gear, altitudeM, isPremium)} needsPurchase={isPaid(gear) && !isPremium} />
+                    <GearRow
+                        key={gear.id}
+                        gear={gear}
+                        standing={gearStanding(gear, altitudeM, isPremium)}
+                        needsPurchase={isPaid(gear) && !isPremium}
+                    />
                 ))}
             </Card>
             {!isPremium && (

@@ -36,7 +36,12 @@ export const PurchaseScreen = () => {
         <ScreenFrame title={t('purchase.title')} onBack={() => navigation.goBack()}>
             <View style={styles.offer}>
                 <Card>
-                    <Portrait meters={SNOWFIELD_M} outfits={PAID_OUTFITS} label={t('purchase.portrait')} isLow={height / fontScale < HEIGHT_FOR_PICTURE} />
+                    <Portrait
+                        meters={SNOWFIELD_M}
+                        outfits={PAID_OUTFITS}
+                        label={t('purchase.portrait')}
+                        isLow={height / fontScale < HEIGHT_FOR_PICTURE}
+                    />
                     <ThemedText kind="heading" role="heading" aria-level={2}>
                         {t(isPremium ? 'purchase.owned' : 'purchase.pitch')}
                     </ThemedText>
@@ -46,8 +51,8 @@ export const PurchaseScreen = () => {
                 {!isPremium && (
                     <PillButton
                         testID="buy"
-// Guarded, since it may open right under the finger that opened the sheet.
-meaning="buy"
+                        // Guarded, since it may open right under the finger that opened the sheet.
+                        meaning="buy"
                         label={t(isTestStore ? 'purchase.buyInTestStore' : 'purchase.buy')}
                         isBusy={pending === 'buy'}
                         isDisabled={isDisabled}

@@ -6,7 +6,10 @@ import { isLand, terrainAt } from '@src/core/trail/trail';
 const TENT_BOX = { left: -34, top: -44, width: 68, height: 48 };
 
 test('in any frame, the path only rises and the climber and the tent are whole', () => {
-    const [widths, heights] = [fc.integer({ min: 240, max: 2600 }), fc.integer({ min: 40, max: 900 })];
+    const [widths, heights] = [
+        fc.integer({ min: 240, max: 2600 }),
+        fc.integer({ min: 40, max: 900 }),
+    ];
     fc.assert(
         fc.property(widths, heights, fc.nat(500_000), (width, height, fromM) => {
             const course = courseIn(width, height, fromM);
@@ -37,6 +40,12 @@ test('each climb of a day has a slope of its own', () => {
 });
 
 test('the ground suits the height, and land ends at the top of Everest', () => {
-    expect([0, 3776, 8849, 8850, 400_000].map(terrainAt)).toEqual(['forest', 'rock', 'snow', 'cloud', 'stars']);
+    expect([0, 3776, 8849, 8850, 400_000].map(terrainAt)).toEqual([
+        'forest',
+        'rock',
+        'snow',
+        'cloud',
+        'stars',
+    ]);
     expect(isLand(terrainAt(8850))).toBe(false);
 });

@@ -26,7 +26,8 @@ const MeasuredScene = () => {
     return (
         <View
             style={styles.frame}
-ref={view} onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout)}
+            ref={view}
+            onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout)}
         >
             {frame && <TrailScene {...{ frame, trail, finds, sceneryMeters, isPremium }} />}
         </View>

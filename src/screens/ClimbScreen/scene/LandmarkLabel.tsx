@@ -40,8 +40,22 @@ export const LandmarkLabel = ({ name, course, spot, meters }: LandmarkLabelProps
 };
 
 const styles = StyleSheet.create({
-    row: { position: 'absolute', left: 0, right: 0, bottom: 2, flexDirection: 'row', alignItems: 'flex-end' },
-    thread: { position: 'absolute', top: 0, bottom: space.s, width: 1, backgroundColor: skyPalette.text, opacity: 0.45 },
+    row: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 2,
+        flexDirection: 'row',
+        alignItems: 'flex-end',
+    },
+    thread: {
+        position: 'absolute',
+        top: 0,
+        bottom: space.s,
+        width: 1,
+        backgroundColor: skyPalette.text,
+        opacity: 0.45,
+    },
     plate: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 2, borderRadius: corner.pill },
     name: { fontSize: 12, lineHeight: 17 },
 });

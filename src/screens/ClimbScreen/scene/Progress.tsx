@@ -71,7 +71,9 @@ export const Progress = ({ course, trail, terrain, flagSteps }: ProgressProps) =
                 return <Shapes key={step} of={flag(step <= stepsTaken)} transform={transform} />;
             })}
             <Shapes of={tent(isResting)} transform={`translate(${camp.x} ${camp.y})`} />
-            {isResting && <Glow x={camp.x - 9} y={camp.y - 8} radius={46} colour={light} opacity={0.6} />}
+            {isResting && (
+                <Glow x={camp.x - 9} y={camp.y - 8} radius={46} colour={light} opacity={0.6} />
+            )}
         </Layer>
     );
 };

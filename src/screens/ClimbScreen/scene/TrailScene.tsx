@@ -26,7 +26,9 @@ const ALOFT = 26;
 const BEHIND = 28;
 
 export interface Frame {
- width: number; height: number }
+    width: number;
+    height: number;
+}
 
 interface TrailSceneProps {
     frame: Frame;
@@ -101,6 +103,9 @@ export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: Tr
     );
 };
 
-const styles = StyleSheet.create({ lifted: { bottom: '14%' }, placed: { position: 'absolute' },
-// Hides the pale line that shows where the frame ends between two pixels.
-hem: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 3 } });
+const styles = StyleSheet.create({
+    lifted: { bottom: '14%' },
+    placed: { position: 'absolute' },
+    // Hides the pale line that shows where the frame ends between two pixels.
+    hem: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 3 },
+});

@@ -13,7 +13,12 @@ export const cloudWay = ({ course, tints, random }: Wayside): Shape[] => {
             .map((x) => {
                 const bank = 1 + 0.6 * Math.exp(-(((x - tent.x + 8) / 40) ** 2));
                 const radius = between(smallest, largest, random()) * bank;
-                return oval(x, levelAt(x) + drop * bank + radius * 0.7 - 3, radius * 1.25, radius * 0.8);
+                return oval(
+                    x,
+                    levelAt(x) + drop * bank + radius * 0.7 - 3,
+                    radius * 1.25,
+                    radius * 0.8,
+                );
             })
             .join('');
     const shaded = (share: number) => blend(tints.underfoot, tints.sky, share);
@@ -37,7 +42,8 @@ export const starWay = ({ course, tints, random }: Wayside): Shape[] => {
             .map((x) => draw(x + random() * gap, levelAt(x) + 3 + random() ** 2 * 24))
             .join('');
     const { x, y } = tent;
-    const stone = (share: number) => blend(blend('#C9C6DC', tints.underfoot, 0.2), tints.sky, share);
+    const stone = (share: number) =>
+        blend(blend('#C9C6DC', tints.underfoot, 0.2), tints.sky, share);
     return [
         ...[28, 22, 17, 13].map((width): Shape => [tints.underfoot, ribbon, width, 0.07]),
         [tints.underfoot, ribbon, 9.5],
@@ -46,7 +52,10 @@ export const starWay = ({ course, tints, random }: Wayside): Shape[] => {
         [natureTints.snow, strewn(34, (x, y) => sparkle(x, y + 5, between(2, 5, random())))],
         [stone(0.42), `M${x - 72} ${y + 2}l9 13 16 5 12 15 17 8 14 -11 17 -4 10 -13 12 -5 3 -8z`],
         [stone(0.6), `M${x - 18} ${y + 43}l14 -11 17 -4 10 -13 12 -5 3 -8h-44l-11 20z`],
-        [stone(0.6), oval(x - 42, y + 14, 5, 3) + oval(x - 28, y + 26, 3, 2) + oval(x - 2, y + 47, 3, 2.4)],
+        [
+            stone(0.6),
+            oval(x - 42, y + 14, 5, 3) + oval(x - 28, y + 26, 3, 2) + oval(x - 2, y + 47, 3, 2.4),
+        ],
         [stone(0), oval(x - 17, y + 1.5, 55.5, 6)],
     ];
 };

@@ -20,9 +20,11 @@ const LOOKS: Record<GearStanding, { glyph: GlyphName; ink: Ink }> = {
 };
 
 interface GearRowProps {
- gear: Gear; standing: GearStanding;
-/** Said before its height too, so that nobody climbs to it and only then finds a price. */
- needsPurchase: boolean }
+    gear: Gear;
+    standing: GearStanding;
+    /** Said before its height too, so that nobody climbs to it and only then finds a price. */
+    needsPurchase: boolean;
+}
 
 export const GearRow = ({ gear, standing, needsPurchase }: GearRowProps) => {
     const { t } = useTranslation();
@@ -45,7 +47,7 @@ export const GearRow = ({ gear, standing, needsPurchase }: GearRowProps) => {
             />
             <View style={styles.words}>
                 <ThemedText kind="strong">{name}</ThemedText>
-<ThemedText kind="note">{line}</ThemedText>
+                <ThemedText kind="note">{line}</ThemedText>
                 <ThemedText kind="note" ink={needsPurchase ? 'accent' : 'muted'}>
                     {status}
                 </ThemedText>
