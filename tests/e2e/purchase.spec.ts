@@ -149,3 +149,28 @@ test('a paid piece is marked, and leads to the purchase, before its height', asy
     await app.tap('gear-locked-crampons');
     await expect(app.get('buy')).toBeVisible();
 });
+
+test('a double tap on "Buy or restore" does not reach Buy', async ({ app }) => {
+    await app.page.setViewportSize({ width: 390, height: 568 });
+    await app.tap(...OPEN_SHEET);
+    const buy = (await app.get('buy').boundingBox())!;
+    await app.tap('back');
+    await app.hesitate();
+    // Settings is scrolled until its button lies where Buy will be.
+    await app.get('open-purchase').evaluate((button: HTMLElement, top) => {
+        button.style.scrollMarginBottom = `${innerHeight - top - button.offsetHeight}px`;
+        button.scrollIntoView({ block: 'end' });
+    }, buy.y);
+    await app.hesitate();
+    const tapThere = () => app.page.mouse.click(buy.x + buy.width / 2, buy.y + buy.height / 2);
+
+    await tapThere();
+    await app.watch(150);
+    await expect(app.get('buy')).toBeVisible();
+    await tapThere();
+    await app.hesitate();
+    await expect(app.get('buy')).toBeEnabled();
+
+    await tapThere();
+    await expect(app.get('purchase-done')).toBeVisible();
+});

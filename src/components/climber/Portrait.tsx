@@ -1,14 +1,18 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Landscape } from '@src/components/scenery/Landscape';
+import { oval, Shapes } from '@src/components/scenery/Shapes';
 import type { GearId } from '@src/core/catalogue/gear';
 import { CLIMBER_BOX } from '@src/core/trail/course';
 import { centredColumn, corner, space } from '@src/theme/metrics';
+import { vistaAt } from '@src/theme/vista';
 
 import { Climber } from './Climber';
 
 /** The page's padding and a card's, on both sides. */
 const SURROUND = 4 * space.l;
+/** Something to stand on, in the landscape's coordinates. */
+const KNOLL = oval(0, 268, 900, 60);
 
 interface PortraitProps {
     /** The height of the view behind. */
@@ -28,7 +32,9 @@ export const Portrait = ({ meters, outfits, label, isLow = false }: PortraitProp
     );
     return (
         <View accessible role="img" aria-label={label} style={[styles.frame, { height }]}>
-            <Landscape meters={meters} />
+            <Landscape meters={meters}>
+                <Shapes of={[[vistaAt(meters).tints.underfoot, KNOLL]]} />
+            </Landscape>
             {outfits.map((gear, place) => (
                 <View key={place}>
                     <Climber

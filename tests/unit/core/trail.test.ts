@@ -34,7 +34,7 @@ test('in any frame, the path only rises and the climber and the tent are whole',
 test('each climb of a day has a slope of its own', () => {
     const slopes = Array.from({ length: 10 }, (_, climb) => {
         const { spotAt } = courseIn(390, 230, climb * 25);
-        return [0.2, 0.4, 0.6, 0.8].map((share) => Math.round(spotAt(share).y)).join();
+        return Array.from({ length: 25 }, (_, step) => Math.round(spotAt(step / 25).y)).join();
     });
     expect(new Set(slopes).size).toBe(10);
 });

@@ -6,6 +6,10 @@ import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 import { bedrockOf, vistaAt } from '@src/theme/vista';
 
+/** In points: the width of a long name, and the way from the path to the plate's lower edge. */
+const LONG_NAME = 200;
+const DROP = 34;
+
 interface LandmarkLabelProps {
     name: string;
     course: Course;
@@ -16,9 +20,12 @@ interface LandmarkLabelProps {
 
 /** Hangs below the path on a thread. Only the next flag is named, so no two names can collide. */
 export const LandmarkLabel = ({ name, course, spot, meters }: LandmarkLabelProps) => {
-    const { scale, width } = course;
+    const { scale, width, height, levelAt } = course;
+    // The path falls to the left, so the plate hangs low enough for its left end to clear it.
+    const pathUnderPlate = levelAt(spot.x - (LONG_NAME / scale) * (spot.x / width));
+    const bottom = Math.max(space.s, (height - pathUnderPlate) * scale - DROP);
     return (
-        <View aria-hidden style={[styles.row, { top: (spot.y + 4) * scale }]}>
+        <View aria-hidden style={[styles.row, { top: (spot.y + 4) * scale, bottom }]}>
             <View style={[styles.thread, { left: spot.x * scale - 0.5 }]} />
             {/* Sharing the spare room in this ratio keeps any name under its flag and in the frame. */}
             <View style={{ flexGrow: spot.x }} />
@@ -44,7 +51,6 @@ const styles = StyleSheet.create({
         position: 'absolute',
         left: 0,
         right: 0,
-        bottom: 2,
         flexDirection: 'row',
         alignItems: 'flex-end',
     },
