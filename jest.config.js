@@ -25,7 +25,6 @@ module.exports = {
             preset: 'jest-expo',
             testMatch: ['<rootDir>/tests/{unit,integration}/**/*.native.test.{ts,tsx}'],
             moduleNameMapper,
-            setupFilesAfterEnv: ['<rootDir>/tests/helpers/measuredViews.ts'],
             // It picks the parts of Reanimated that run without their native half.
             resolver: 'react-native-reanimated/jest/resolver',
             // These ship ES modules for React Native.

@@ -10,8 +10,15 @@ const LEAVE_SHEET = ['back', 'back'];
 const verifiedAt = async (app: AppDriver) =>
     JSON.parse((await app.readStorage())['purchase.entitlement'] ?? '{}').verifiedAt;
 
+/** Buy ignores a tap that comes at once, where the tap that opened its sheet was. */
+const tapBuy = async (app: AppDriver) => {
+    await app.tap(...OPEN_SHEET);
+    await app.hesitate();
+    await app.tap('buy');
+};
+
 const buy = async (app: AppDriver) => {
-    await app.tap(...OPEN_SHEET, 'buy');
+    await tapBuy(app);
     await expect(app.get('purchase-done')).toBeVisible();
     await app.tap(...LEAVE_SHEET);
 };
@@ -79,6 +86,7 @@ test('a declined, a cancelled and an empty restore all keep the free tier', asyn
     await expect(app.get('buy')).toBeEnabled();
     await expect(app.get('error')).toHaveCount(0);
 
+    await app.hesitate();
     await app.tap('restore');
     await expect(app.page.getByText('has not bought Premium')).toBeVisible();
     await app.tap(...LEAVE_SHEET);
@@ -93,7 +101,7 @@ test('a purchase that cannot be saved says so, holds, and is saved later', async
             (window as any).setItem.call(localStorage, key, value);
         };
     });
-    await app.tap(...OPEN_SHEET, 'buy');
+    await tapBuy(app);
     await expect(app.get('error')).toContainText('could not be saved');
     await expect(app.get('buy')).toHaveCount(0);
 
@@ -133,7 +141,7 @@ test.describe('when the server does not confirm', () => {
 
     test('a receipt found invalid removes premium, also after a relaunch', async ({ app }) => {
         await answerVerifyWith(app, 422);
-        await app.tap(...OPEN_SHEET, 'buy');
+        await tapBuy(app);
         await expect(app.get('error')).toContainText('invalid');
 
         await app.page.route(VERIFY, (route) => route.abort());

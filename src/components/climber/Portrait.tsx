@@ -4,6 +4,7 @@ import { Landscape } from '@src/components/scenery/Landscape';
 import { oval, Shapes } from '@src/components/scenery/Shapes';
 import type { GearId } from '@src/core/catalogue/gear';
 import { CLIMBER_BOX } from '@src/core/trail/course';
+import { blend } from '@src/theme/blend';
 import { centredColumn, corner, space } from '@src/theme/metrics';
 import { vistaAt } from '@src/theme/vista';
 
@@ -25,6 +26,7 @@ interface PortraitProps {
 
 export const Portrait = ({ meters, outfits, label, isLow = false }: PortraitProps) => {
     const room = Math.min(useWindowDimensions().width, centredColumn.maxWidth) - SURROUND;
+    const { tints, amounts } = vistaAt(meters);
     const height = isLow ? 72 : 168;
     const scale = Math.min(
         (height * 0.86) / CLIMBER_BOX.height,
@@ -33,7 +35,7 @@ export const Portrait = ({ meters, outfits, label, isLow = false }: PortraitProp
     return (
         <View accessible role="img" aria-label={label} style={[styles.frame, { height }]}>
             <Landscape meters={meters}>
-                <Shapes of={[[vistaAt(meters).tints.underfoot, KNOLL]]} />
+                <Shapes of={[[blend(tints.underfoot, tints.sky, 0.15 + amounts.earth * 0.5), KNOLL]]} />
             </Landscape>
             {outfits.map((gear, place) => (
                 <View key={place}>

@@ -37,8 +37,13 @@ test('finds stand at the step where they were met, also after a sync moves the f
         await phone.wait(25 * MINUTE);
     }
     const { fromM } = trailOf(timer(), 25);
-    const met = timer().run!.session.encounters.map(({ kindId, altitudeM }) => [altitudeM - fromM, kindId]);
+    const met = timer().run!.session.encounters.map(({ kindId, altitudeM }) => [
+        altitudeM - fromM,
+        kindId,
+    ]);
     for (const state of [timer(), { ...timer(), historyMeters: timer().historyMeters + 700 }]) {
-        expect(findsByStep(state).flatMap((kind, step) => (kind ? [[step, kind.id]] : []))).toEqual(met);
+        expect(findsByStep(state).flatMap((kind, step) => (kind ? [[step, kind.id]] : []))).toEqual(
+            met,
+        );
     }
 });

@@ -1,5 +1,5 @@
 import { memo, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { findsByStep, trailOf } from '@src/core/trail/trail';
@@ -19,9 +19,13 @@ const MeasuredScene = () => {
     const [frame, setFrame] = useState<Frame | null>(null);
 
     // A tab that is out of sight measures nothing, and its picture is kept for the return.
-    const fitTo = (size?: Frame) => size?.width && size.height && setFrame(size);
-    // `onLayout` alone would leave the first frame empty.
-    useLayoutEffect(() => void fitTo(view.current?.getBoundingClientRect()), []);
+    const fitTo = (size?: Frame) => {
+ if (size?.width && size.height) setFrame(size);
+};
+    // A browser reports its layout from a timer, which would leave the first frames empty.
+    useLayoutEffect(() => {
+        if (Platform.OS === 'web') fitTo(view.current?.getBoundingClientRect());
+    }, []);
 
     return (
         <View

@@ -23,7 +23,7 @@ export const LandmarkLabel = ({ name, course, spot, meters }: LandmarkLabelProps
     const { scale, width, height, levelAt } = course;
     // The path falls to the left, so the plate hangs low enough for its left end to clear it.
     const pathUnderPlate = levelAt(spot.x - (LONG_NAME / scale) * (spot.x / width));
-    const bottom = Math.max(space.s, (height - pathUnderPlate) * scale - DROP);
+    const bottom = Math.max(1, (height - pathUnderPlate) * scale - DROP);
     return (
         <View aria-hidden style={[styles.row, { top: (spot.y + 4) * scale, bottom }]}>
             <View style={[styles.thread, { left: spot.x * scale - 0.5 }]} />

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Climber } from '@src/components/climber/Climber';
 import { KIND_DRAWINGS } from '@src/components/pictures/kindDrawings';
@@ -41,6 +41,7 @@ interface TrailSceneProps {
 /** Back to front in order of how often each layer changes, so a step redraws only the last few. */
 export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: TrailSceneProps) => {
     const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
     const { phase, fromM, steps, stepsTaken } = trail;
     const { width, height } = frame;
     const course = useMemo(() => courseIn(width, height, fromM), [width, height, fromM]);
@@ -91,7 +92,7 @@ export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: Tr
                     scale={course.scale}
                 />
             </View>
-            {next && height >= HEIGHT_FOR_LABEL && (
+            {next && height >= HEIGHT_FOR_LABEL * fontScale && (
                 <LandmarkLabel
                     name={landmarkName(next)}
                     course={course}
