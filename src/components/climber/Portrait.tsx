@@ -35,7 +35,9 @@ export const Portrait = ({ meters, outfits, label, isLow = false }: PortraitProp
     return (
         <View accessible role="img" aria-label={label} style={[styles.frame, { height }]}>
             <Landscape meters={meters}>
-                <Shapes of={[[blend(tints.underfoot, tints.sky, 0.15 + amounts.earth * 0.5), KNOLL]]} />
+                <Shapes
+                    of={[[blend(tints.underfoot, tints.sky, 0.15 + amounts.earth * 0.5), KNOLL]]}
+                />
             </Landscape>
             {outfits.map((gear, place) => (
                 <View key={place}>

@@ -20,8 +20,8 @@ const MeasuredScene = () => {
 
     // A tab that is out of sight measures nothing, and its picture is kept for the return.
     const fitTo = (size?: Frame) => {
- if (size?.width && size.height) setFrame(size);
-};
+        if (size?.width && size.height) setFrame(size);
+    };
     // A browser reports its layout from a timer, which would leave the first frames empty.
     useLayoutEffect(() => {
         if (Platform.OS === 'web') fitTo(view.current?.getBoundingClientRect());
