@@ -58,6 +58,12 @@ test("a card's time runs only while it is in view and uncovered", async ({ app }
     await expect(card).toHaveCount(0);
 });
 
+test('a kind met above its band is seen far below', async ({ app }) => {
+    await startAt(app, 9100);
+    await app.skip(minutes(5));
+    await expect(app.get('encounter-card')).toContainText(/far below/i);
+});
+
 test('milestones passed while away come in turn, and a double tap closes one', async ({ app }) => {
     const banner = app.get('milestone-banner');
     await startAt(app, 0);

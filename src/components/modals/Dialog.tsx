@@ -7,6 +7,8 @@ import { Card } from '@src/components/ui/Card';
 import { space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
+import { useCoverScreen } from './covering';
+
 interface DialogProps {
     title: string;
     /** Keeps to the top, so that its field stays put when the keyboard opens or its list changes. */
@@ -26,6 +28,7 @@ export const Dialog = ({
 }: PropsWithChildren<DialogProps>) => {
     const styles = useSheet();
     const isFocused = useIsFocused();
+    useCoverScreen();
     const close = useEffectEvent(onClose);
     useEffect(() => {
         if (!isFocused) close();

@@ -7,6 +7,7 @@ export interface FindStory {
     type: 'find';
     kind: Kind;
     isNew: boolean;
+    heightM: number;
 }
 
 type Topic = Landmark | FindStory | { type: 'gear'; id: GearId };
@@ -18,7 +19,7 @@ const topicOf = (item: NewsItem, isPremium: boolean): Topic | undefined => {
     const { heightM } = item;
     if (item.type === 'find') {
         const kind = kindById(item.kindId);
-        return kind && { type: 'find', kind, isNew: item.isNew === true };
+        return kind && { type: 'find', kind, isNew: item.isNew === true, heightM };
     }
     if (item.type === 'landmark') return landmarksBetween(heightM - 1, heightM)[0];
     const gear = GEAR.find(({ unlockAtM }) => unlockAtM === heightM);

@@ -25,11 +25,12 @@ const CARDS = {
     find: { testID: 'find-card', seconds: 20 },
 } satisfies Record<Story['type'], { testID: string; seconds: number }>;
 
-const Encounter = ({ kind, isNew, onOpen }: Omit<FindStory, 'type'> & { onOpen: () => void }) => {
+const Encounter = ({ story, onOpen }: { story: FindStory; onOpen: () => void }) => {
+    const { kind, isNew, heightM } = story;
     const { t } = useTranslation();
     const navigation = useNavigation();
     const name = t(`kinds.${kind.id}.name`);
-    const band = useBandText(kind);
+    const band = useBandText(kind, heightM);
     const words = [name, isNew && t('news.isNew'), kind.scientificName, band, t('news.openEntry')];
     const openEntry = () => {
         navigation.navigate('KindDetail', { kindId: kind.id });
@@ -82,7 +83,7 @@ export const PassingNews = () => {
             onClose={close}
         >
             {story.type === 'find' ? (
-                <Encounter kind={story.kind} isNew={story.isNew} onOpen={close} />
+                <Encounter story={story} onOpen={close} />
             ) : (
                 <StoryRow story={story} canShare />
             )}
