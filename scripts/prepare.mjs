@@ -21,7 +21,7 @@ if (!isInstallInCheckout) {
     const run = (...args) =>
         execFileSync(process.execPath, args, { cwd: root, env, stdio: [0, 2, 2] });
     run('scripts/install.mjs');
-    run('scripts/expo.mjs', 'export', '--platform', 'web');
+    run('scripts/build.mjs');
 
     const { build } = await import('esbuild');
     await build({

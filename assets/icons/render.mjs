@@ -1,4 +1,4 @@
-// Renders each drawing in source/ to a PNG of the size that it declares.
+// Renders each drawing in source/ to a PNG of the size that it declares, and the web app's icons.
 // Usage: node assets/icons/render.mjs PATH_TO_CHROMIUM
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -13,6 +13,13 @@ for (const file of await readdir(sources)) {
     await page.locator('svg').screenshot({
         path: path.join(import.meta.dirname, `${path.parse(file).name}.png`),
         omitBackground: true,
+    });
+}
+await page.setContent(await readFile(path.join(sources, 'icon.svg'), 'utf8'));
+for (const size of [192, 512]) {
+    await page.addStyleTag({ content: `svg { width: ${size}px; height: ${size}px }` });
+    await page.locator('svg').screenshot({
+        path: path.join(import.meta.dirname, `../../public/icons/${size}.png`),
     });
 }
 await browser.close();

@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { Refusal } from '../refusal';
 
-const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
+const HASHED_FILE = /[.-][\da-f]{32}(@\dx)?\.[\w.]+$/;
 
 export const hasWebBuild = (folder: string): boolean => existsSync(join(folder, 'index.html'));
 
@@ -16,10 +16,13 @@ export const serveWebBuild = async (server: FastifyInstance, folder: string) => 
         await server.register(fastifyStatic, {
             root: folder,
             dotfiles: 'ignore',
+            // The build leaves a .br and a .gz beside each file that gains by it.
+            preCompressed: true,
             cacheControl: false,
             setHeaders: (response, path) => {
                 const age = HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache';
                 response.setHeader('cache-control', `public, ${age}`);
+                response.setHeader('vary', 'accept-encoding');
             },
         });
     }

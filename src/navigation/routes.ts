@@ -21,6 +21,24 @@ export type StackRoutes = {
 };
 /* eslint-enable @typescript-eslint/consistent-type-definitions */
 
+/** Each screen's address in a browser. None may be a route of the API, which shares the origin. */
+export const TAB_ADDRESSES: Record<keyof TabRoutes, string> = {
+    Climb: '',
+    Guide: 'guide',
+    Ridge: 'climbers',
+    Records: 'records',
+};
+
+/** Opened by its address, a screen lies on the one whose address is a step shorter. */
+export const STACKED_ADDRESSES: Record<Exclude<keyof StackRoutes, 'Tabs'>, string> = {
+    Settings: 'settings',
+    KindDetail: 'guide/:kindId',
+    Gear: 'gear',
+    Share: 'records/share',
+    Purchase: 'premium',
+    SignIn: 'settings/sign-in',
+};
+
 // Types `useNavigation()` in every screen without an import from this layer.
 declare global {
     // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point

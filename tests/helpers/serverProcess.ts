@@ -19,10 +19,10 @@ const TEST_SETTINGS = { PORT: '0', HOST: '127.0.0.1', DATABASE_URL: '' };
 /** Starts a server on a free loopback port. It ends with this process at the latest. */
 export const forkServer = async (
     env: Record<string, string | undefined>,
-    { entry = 'server/main.ts', args = [] as string[], isQuiet = false } = {},
+    { entry = 'server/main.ts', args = [] as string[], isQuiet = false, cwd = ROOT } = {},
 ): Promise<ServerProcess> => {
     const child = fork(entry, args, {
-        cwd: ROOT,
+        cwd,
         execArgv: ['--import', 'tsx'],
         env: { ...process.env, ...TEST_SETTINGS, ...env },
         silent: true,

@@ -7,11 +7,12 @@ import { forkServer, ROOT } from './serverProcess';
 
 export interface WebApp {
     url: string;
+    webDir: string;
     stop: () => Promise<void>;
 }
 
 const buildInto = (folder: string) => {
-    const command = ['scripts/expo.mjs', 'export', '--platform', 'web', '--output-dir', folder];
+    const command = ['scripts/build.mjs', '--output-dir', folder];
     const env = { ...process.env, TEST_STORE: '1', EXPO_PUBLIC_API_URL: undefined };
     execFileSync(process.execPath, command, { cwd: ROOT, env, stdio: 'inherit' });
     return folder;
@@ -34,5 +35,5 @@ export const serveWebApp = async (): Promise<WebApp> => {
         await server.stop();
         rmSync(scratch, { recursive: true, force: true });
     };
-    return { url: server.url, stop };
+    return { url: server.url, webDir, stop };
 };

@@ -3,13 +3,18 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { gunzipSync } from 'node:zlib';
 
 import type { FastifyInstance } from 'fastify';
+
+import { STACKED_ADDRESSES, TAB_ADDRESSES } from '@src/navigation/routes';
 
 import { ALLOWANCES } from '../../server/http/rateLimits';
 import { readServerSettings } from '../../server/settings';
 import { assertRefused, useBackend } from './support/backend';
+
+const SCREEN_ADDRESSES = Object.values({ ...TAB_ADDRESSES, ...STACKED_ADDRESSES }).map(
+    (address) => `/${address}`,
+);
 
 describe('HTTP', () => {
     const backend = useBackend();
@@ -100,19 +105,32 @@ describe('HTTP', () => {
         }
     });
 
-    test('serves the web build: hashed files for a year, the page afresh', async (t) => {
+    test('serves the web build: hashed files for a year and compressed ahead, the page afresh', async (t) => {
         const WEB_DIR = mkdtempSync(join(tmpdir(), 'climb-static-'));
         t.after(() => rmSync(WEB_DIR, { recursive: true }));
         const [bundle, code] = [`index-${'a1'.repeat(16)}.js`, 'climb();'.repeat(9000)];
         writeFileSync(join(WEB_DIR, bundle), code);
+        writeFileSync(join(WEB_DIR, `${bundle}.br`), 'ready as br');
+        writeFileSync(join(WEB_DIR, `${bundle}.gz`), 'ready as gzip');
         writeFileSync(join(WEB_DIR, 'index.html'), '<p>app');
         writeFileSync(join(WEB_DIR, '.env'), 'private');
         const server = await backend.instance({ WEB_DIR });
 
-        const script = await server.inject({ url: bundle, headers: { 'accept-encoding': 'gzip' } });
-        assert.equal(gunzipSync(script.rawPayload).toString(), code);
-        assert.match(String(script.headers['cache-control']), /max-age=31536000, immutable/);
-        for (const url of ['/', '/ridge', '/guide/sika-deer']) {
+        for (const [accepted, encoding, body] of [
+            ['gzip, br', 'br', 'ready as br'],
+            ['gzip', 'gzip', 'ready as gzip'],
+            ['identity', undefined, code],
+        ]) {
+            const script = await server.inject({
+                url: bundle,
+                headers: { 'accept-encoding': accepted },
+            });
+            assert.deepEqual([script.headers['content-encoding'], script.body], [encoding, body]);
+            assert.match(String(script.headers['content-type']), /javascript/);
+            assert.match(String(script.headers.vary), /accept-encoding/);
+            assert.match(String(script.headers['cache-control']), /max-age=31536000, immutable/);
+        }
+        for (const url of SCREEN_ADDRESSES) {
             const { statusCode, body, headers } = await server.inject({
                 url,
                 headers: { accept: 'text/html' },
@@ -122,7 +140,7 @@ describe('HTTP', () => {
             assert.match(String(headers['content-security-policy']), /default-src 'self' blob:/);
             assert.doesNotMatch(String(headers['content-security-policy']), /upgrade-insecure/);
         }
-        for (const url of ['/gone.js', '/.env']) {
+        for (const url of ['/gone.js', '/.env', '/sessions/nowhere']) {
             assertRefused(await server.inject(url), 404, 'not_found');
         }
     });

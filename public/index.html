@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>%WEB_TITLE%</title>
+        <link rel="manifest" href="/manifest.webmanifest" />
+        <link rel="apple-touch-icon" href="/icons/192.png" />
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+            }
+            /* The trailhead's dawn, seen until the app draws over it. */
+            body {
+                overflow: hidden;
+                color: #fff;
+                background: linear-gradient(
+                    #173f66,
+                    #35738f 55%,
+                    #fbd9a5 74%,
+                    #467f70 74%,
+                    #12332b
+                );
+            }
+            #root {
+                display: flex;
+            }
+            /* Two tones, so that one shows on any sky or page. Inside, so that no list clips them. */
+            :focus-visible:not([tabindex='-1']) {
+                outline: 2px solid #101418 !important;
+                outline-offset: -2px;
+                box-shadow:
+                    inset 0 0 0 4px #fff,
+                    0 0 0 2px #fff !important;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>This timer needs JavaScript. このタイマーにはJavaScriptが必要です。</noscript>
+        <div id="root"></div>
+    </body>
+</html>
