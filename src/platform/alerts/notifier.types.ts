@@ -11,7 +11,7 @@ export interface AlertText {
     isShownInFront: boolean;
 }
 
-/** `unavailable`: this browser has no notifications. `blocked`: only system settings can allow them. */
+/** `unavailable`: this browser cannot show one. `blocked`: only system settings can allow them. */
 export type AlertPermission = 'granted' | 'askable' | 'blocked' | 'unavailable';
 
 /** System settings that hold back an alert which is allowed. `inexact`: it may come late. */
@@ -29,6 +29,8 @@ export interface Notifier {
     getPermission: () => Promise<AlertPermission>;
     getHindrances: () => Promise<AlertHindrance[]>;
     requestPermission: () => Promise<AlertPermission>;
+    /** Where the permission can change with the app in front. */
+    onPermissionChange?: (listener: () => void) => void;
     /** Reports each "Start next climb" press, the one that launched the app included, with a key unique to its alert. */
     onStartNextClimb: (listener: (alertKey: string) => void) => () => void;
 }

@@ -1,35 +1,19 @@
 import { SIGNAL_WITHIN_MS } from '@src/core/timer/alerts';
 
-import type { AlertId, AlertPermission, AlertText, Notifier } from './notifier.types';
+import { onPermissionChange, readPermission, showNotification } from './browserNotifications';
+import type { AlertId, AlertText, Notifier } from './notifier.types';
 
 /** Timers stop while a laptop sleeps and ignore clock changes, so the clock is read this often. */
 const CHECK_EVERY_MS = 1000;
 
-const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'blocked' } as const;
-
 const pending = new Map<AlertId, { at: number; text: AlertText }>();
-let shown: { id: AlertId; notification: Notification } | null = null;
+let shown: { id: AlertId; close: () => void } | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
-
-const readPermission = (): AlertPermission =>
-    typeof Notification === 'undefined' ? 'unavailable' : PERMISSIONS[Notification.permission];
 
 const isPageHidden = (): boolean => document.visibilityState === 'hidden';
 
 const show = ({ id, title, body, isShownInFront }: AlertText): void => {
-    if (readPermission() !== 'granted' || !(isShownInFront || isPageHidden())) return;
-    // One tag keeps only the latest alert on screen; renotify makes the replacement sound too.
-    const options = { body, tag: 'study-timer-climbing', renotify: true };
-    try {
-        const notification = new Notification(title, options);
-        notification.onclick = () => {
-            window.focus();
-            notification.close();
-        };
-        shown = { id, notification };
-    } catch {
-        // Chrome on Android shows notifications only from a service worker.
-    }
+    if (isShownInFront || isPageHidden()) shown = { id, close: showNotification(title, body) };
 };
 
 const armTimer = (): void => {
@@ -72,7 +56,7 @@ export const notifier: Notifier = {
         pending.delete(id);
         armTimer();
         if (shown?.id === id) {
-            shown.notification.close();
+            shown.close();
             shown = null;
         }
         return Promise.resolve();
@@ -83,9 +67,11 @@ export const notifier: Notifier = {
     getHindrances: () => Promise.resolve([]),
 
     requestPermission: async () => {
-        if (readPermission() !== 'askable') return readPermission();
-        return PERMISSIONS[await Notification.requestPermission()];
+        if (readPermission() === 'askable') await Notification.requestPermission();
+        return readPermission();
     },
+
+    onPermissionChange,
 
     // A page's own notifications cannot carry buttons.
     onStartNextClimb: () => () => undefined,

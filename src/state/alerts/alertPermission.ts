@@ -13,7 +13,10 @@ export interface AlertStanding {
 }
 
 interface AlertPermissionParts {
-    notifier: Pick<Notifier, 'getPermission' | 'getHindrances' | 'requestPermission'>;
+    notifier: Pick<
+        Notifier,
+        'getPermission' | 'getHindrances' | 'requestPermission' | 'onPermissionChange'
+    >;
     /** Android 13 shows its prompt only once a channel exists. */
     register: () => Promise<void>;
     onGranted: () => void;
@@ -46,9 +49,12 @@ export const createAlertPermission = (parts: AlertPermissionParts): AlertPermiss
         view.setState({ hindrances });
     };
 
+    const refresh = () => learn(notifier.getPermission());
+    notifier.onPermissionChange?.(() => void refresh());
+
     return {
         view,
-        refresh: () => learn(notifier.getPermission()),
+        refresh,
         request: () => learn(parts.register().then(notifier.requestPermission)),
     };
 };

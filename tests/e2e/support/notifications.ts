@@ -39,6 +39,12 @@ const replaceNotification = () => {
 
         close() {}
     };
+    // A page that is not served over HTTP, such as a blank one, has no workers.
+    if (!page.ServiceWorkerRegistration) return;
+    page.ServiceWorkerRegistration.prototype.showNotification = (
+        title: string,
+        options?: NotificationOptions,
+    ) => page.reportAlert({ at: Date.now(), title, body: options?.body ?? '' });
 };
 
 /** Replaces the Notification API in every tab with one that records what it would show. */

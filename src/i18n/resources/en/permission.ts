@@ -4,6 +4,8 @@ export const permission = {
     openSystem: 'Open system settings',
     granted:
         'Alerts are on. One comes when a climb or a rest ends while you are away from the app.',
+    grantedInBrowser:
+        'Alerts are on. One comes when a climb or a rest ends with this tab out of sight.',
     askable: 'Alerts are off. Turn them on to hear when a climb or a rest ends.',
     blocked: 'Alerts are off. Allow notifications for this app in the system settings.',
     blockedInBrowser: 'Alerts are blocked. Allow notifications in your browser’s site settings.',
@@ -19,7 +21,9 @@ export const permission = {
         ios: 'A Focus holds alerts back unless it allows this app or time-sensitive notifications. On silent, the phone only vibrates.',
         android:
             'Do Not Disturb can hold alerts back. Force-stopping the app cancels them until you open it again. On vibrate, they make no sound.',
-        web: 'Alerts need this tab to stay open and the computer awake. The system’s Do Not Disturb can hide them.',
+        web: 'Alerts need this tab to stay open and the computer awake: a closed tab cannot alert. The system’s Do Not Disturb can hide them.',
+        phoneBrowser:
+            'A closed tab cannot alert, and a phone may put a hidden one to sleep, so an alert can be late or not come. Keep this page in sight to hear the chime. Your minutes count either way.',
     },
     sendTest: 'Send a test alert',
     testSent:

@@ -11,6 +11,7 @@ export const sound = {
     browserHint:
         'A stream and birds, then wind as you climb. Plays while the timer runs, also when this tab is hidden.',
     volume: 'Mountain volume',
+    volumeFixed: 'This browser leaves the volume to the device’s buttons.',
     percent: '{{percent}}%',
     failed: 'The sound could not be played. The timer is not affected. Switch the sound off and on to try again.',
 };

@@ -8,9 +8,20 @@ import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { useAlerts } from '@src/hooks/useAlerts';
 import { useAlertPermission, useApp, useSignals } from '@src/hooks/useApp';
+import { browser } from '@src/platform/device/browser';
 import { TEST_ALERT_SECONDS } from '@src/state/alerts/signals';
 
-const SYSTEM = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
+const SYSTEM = Platform.select({
+    ios: 'ios',
+    android: 'android',
+    default: browser.isOnPhone ? 'phoneBrowser' : 'web',
+} as const);
+
+const Limits = () => (
+    <ThemedText testID="alerts-limits" kind="note" ink="muted">
+        {useTranslation().t(`permission.limits.${SYSTEM}`)}
+    </ThemedText>
+);
 
 const AllowedAlerts = () => {
     const { t } = useTranslation();
@@ -25,9 +36,7 @@ const AllowedAlerts = () => {
                 </ThemedText>
             ))}
             {(hasFailed || test.isError) && <ProblemBanner message={t('permission.failed')} />}
-            <ThemedText testID="alerts-limits" kind="note" ink="muted">
-                {t(`permission.limits.${SYSTEM}`)}
-            </ThemedText>
+            <Limits />
             <PillButton
                 testID="test-alert"
                 rank="secondary"
@@ -56,9 +65,12 @@ export const AlertsSection = () => {
     const { t } = useTranslation();
     const { standing, ask } = useAlerts();
     if (standing === null) return null;
+    const isInBrowser = Platform.OS === 'web';
+    const state = standing === 'granted' && isInBrowser ? 'grantedInBrowser' : standing;
     return (
         <TitledSection title={t('permission.title')}>
-            <ThemedText testID="alerts-state">{t(`permission.${standing}`)}</ThemedText>
+            <ThemedText testID="alerts-state">{t(`permission.${state}`)}</ThemedText>
+            {standing === 'askable' && isInBrowser && <Limits />}
             {standing === 'granted' && <AllowedAlerts />}
             {(standing === 'askable' || standing === 'blocked' || standing === 'unknown') && (
                 <PillButton

@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 import { TitledSection } from '@src/components/layout/TitledSection';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { SwitchRow } from '@src/components/ui/SwitchRow';
+import { ThemedText } from '@src/components/ui/ThemedText';
 import { useApp, useSettings, useSound } from '@src/hooks/useApp';
+import { browser } from '@src/platform/device/browser';
 
 import { VolumeSlider } from './VolumeSlider';
 
@@ -30,7 +32,13 @@ export const SoundSection = () => {
                 isOn={isOn}
                 onChange={sound.switchSound}
             />
-            <VolumeSlider />
+            {browser.isVolumeFixed ? (
+                <ThemedText testID="volume-fixed" kind="note" ink="muted">
+                    {t('sound.volumeFixed')}
+                </ThemedText>
+            ) : (
+                <VolumeSlider />
+            )}
             {hasFailed && <ProblemBanner message={t('sound.failed')} />}
         </TitledSection>
     );
