@@ -63,6 +63,8 @@ const config: ExpoConfig = {
         ),
     },
     web: { output: 'single', favicon: './assets/icons/favicon.png', themeColor: DAY_SKY },
+    // Otherwise what two downloads share is added to the first screen's.
+    experiments: { chunking: { mode: 'granular' } },
     plugins: [
         // Plugins edit a file in reverse order, so this one stays above expo-notifications.
         './plugins/withoutPush.ts',

@@ -1,6 +1,7 @@
 import { Component, type PropsWithChildren } from 'react';
 
 import { reportError } from '@src/platform/crashReports/crashReports';
+import { page } from '@src/platform/page/page';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 
 /** The timer lives outside React, so drawing the screens afresh loses nothing. */
@@ -13,8 +14,13 @@ export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: bo
         reportError(error, 'render');
     }
 
+    retry = () => {
+        page.resetAddress();
+        this.setState({ hasCrashed: false });
+    };
+
     render() {
         if (!this.state.hasCrashed) return this.props.children;
-        return <FaultScreen fault="crash" onRetry={() => this.setState({ hasCrashed: false })} />;
+        return <FaultScreen fault="crash" onRetry={this.retry} />;
     }
 }

@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { noteReturnToFront } from '@src/components/ui/tapGuard';
 import { AppContext, useApp, useLogbook, useSettings } from '@src/hooks/useApp';
 import { i18n } from '@src/i18n';
+import { page } from '@src/platform/page/page';
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 import { OnboardingScreen } from '@src/screens/OnboardingScreen/OnboardingScreen';
 import type { App } from '@src/state/createApp';
@@ -17,21 +18,32 @@ import { PaletteProvider, usePalette } from '@src/theme/PaletteProvider';
 import { bundledFonts } from '@src/theme/typeScale';
 
 import { CrashBoundary } from './CrashBoundary';
+import { laterDownload, stackDownload } from './downloads';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
-import { Stack } from './Stack';
 import { useDeviceFormats } from './useDeviceFormats';
+
+const Stack = stackDownload.screen((code) => code.Stack);
 
 const ThemedStatusBar = () => <StatusBar style={usePalette().isDark ? 'light' : 'dark'} />;
 
 const CurrentScreen = () => {
-    const { start } = useApp();
+    const { start, settings } = useApp();
     const status = useLogbook((state) => state.status);
     const hasOnboarded = useSettings((state) => state.hasOnboarded);
+
+    // After the account is deleted, onboarding leads to Climb and not back to Settings.
+    useEffect(
+        () =>
+            settings.view.subscribe((now, before) => {
+                if (before.hasOnboarded && !now.hasOnboarded) page.resetAddress();
+            }),
+        [settings],
+    );
 
     if (status === 'loading') return null;
     if (status === 'unavailable')
         return <FaultScreen fault={status} onRetry={() => void start()} />;
-    if (status === 'newer') return <FaultScreen fault={status} />;
+    if (status === 'newer') return <FaultScreen fault={status} onRetry={page.loadNewest} />;
     if (!hasOnboarded) return <OnboardingScreen />;
     return (
         <>
@@ -51,7 +63,10 @@ const Shell = () => {
 
     useDeviceFormats();
     useEffect(() => {
-        if (canDraw) SplashScreen.hide();
+        if (!canDraw) return;
+        SplashScreen.hide();
+        // In this order, so that nothing shares a slow link with what is needed sooner.
+        void stackDownload.load().then(laterDownload.load).then(page.keepForOffline);
     }, [canDraw]);
 
     return (

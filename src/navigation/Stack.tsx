@@ -5,23 +5,28 @@ import {
     useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 
 import { AdInterstitial } from '@src/components/ads/AdInterstitial';
-import { GearScreen } from '@src/screens/GearScreen/GearScreen';
-import { KindDetailScreen } from '@src/screens/KindDetailScreen/KindDetailScreen';
-import { PurchaseScreen } from '@src/screens/PurchaseScreen/PurchaseScreen';
-import { SettingsScreen } from '@src/screens/SettingsScreen/SettingsScreen';
-import { ShareScreen } from '@src/screens/ShareScreen/ShareScreen';
-import { SignInScreen } from '@src/screens/SignInScreen/SignInScreen';
+import { page } from '@src/platform/page/page';
 import type { Palette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
+import { addressesLeadingTo, linking } from './addresses';
+import { laterDownload } from './downloads';
 import type { StackRoutes } from './routes';
+import { stackedLayout } from './screenLayouts';
 import { Tabs } from './Tabs';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
 
-const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+const { Navigator, Group, Screen } = createNativeStackNavigator<StackRoutes>();
+
+const Settings = laterDownload.screen(({ screens }) => screens.Settings());
+const KindDetail = laterDownload.screen(({ screens }) => screens.KindDetail());
+const Gear = laterDownload.screen(({ screens }) => screens.Gear());
+const Share = laterDownload.screen(({ screens }) => screens.Share());
+const Purchase = laterDownload.screen(({ screens }) => screens.Purchase());
+const SignIn = laterDownload.screen(({ screens }) => screens.SignIn());
 
 const navigationTheme = (palette: Palette): Theme => ({
     ...DefaultTheme,
@@ -44,16 +49,24 @@ export const Stack = () => {
     const theme = useMemo(() => navigationTheme(palette), [palette]);
     const navigation = useNavigationContainerRef<StackRoutes>();
     useSignInOnExpiry(navigation);
+    useLayoutEffect(() => page.layTrailTo(addressesLeadingTo), []);
     return (
-        <NavigationContainer ref={navigation} theme={theme} documentTitle={documentTitle}>
+        <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            linking={linking}
+            documentTitle={documentTitle}
+        >
             <Navigator screenOptions={{ headerShown: false }}>
                 <Screen name="Tabs" component={Tabs} />
-                <Screen name="Settings" getComponent={() => SettingsScreen} />
-                <Screen name="KindDetail" getComponent={() => KindDetailScreen} />
-                <Screen name="Gear" getComponent={() => GearScreen} />
-                <Screen name="Share" getComponent={() => ShareScreen} />
-                <Screen name="Purchase" getComponent={() => PurchaseScreen} />
-                <Screen name="SignIn" getComponent={() => SignInScreen} />
+                <Group screenLayout={stackedLayout}>
+                    <Screen name="Settings" component={Settings} />
+                    <Screen name="KindDetail" component={KindDetail} />
+                    <Screen name="Gear" component={Gear} />
+                    <Screen name="Share" component={Share} />
+                    <Screen name="Purchase" component={Purchase} />
+                    <Screen name="SignIn" component={SignIn} />
+                </Group>
             </Navigator>
             <AdInterstitial onOpenPurchase={() => navigation.navigate('Purchase')} />
         </NavigationContainer>

@@ -3,21 +3,25 @@ import {
     createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Glyph, type GlyphName } from '@src/components/ui/Glyph';
 import { useNews } from '@src/hooks/useApp';
 import { ClimbScreen } from '@src/screens/ClimbScreen/ClimbScreen';
 import { GroundBackdrop } from '@src/screens/ClimbScreen/ground';
-import { GuideScreen } from '@src/screens/GuideScreen/GuideScreen';
-import { RecordsScreen } from '@src/screens/RecordsScreen/RecordsScreen';
-import { RidgeScreen } from '@src/screens/RidgeScreen/RidgeScreen';
 import { darkPalette } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 
+import { laterDownload } from './downloads';
 import type { TabRoutes } from './routes';
+import { tabLayout } from './screenLayouts';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const Guide = laterDownload.screen(({ screens }) => screens.Guide());
+const Ridge = laterDownload.screen(({ screens }) => screens.Ridge());
+const Records = laterDownload.screen(({ screens }) => screens.Records());
 
 const BAR_HEIGHT = 56;
 
@@ -45,6 +49,9 @@ export const Tabs = () => {
     const unopenedCount = useNews((news) => news.unopenedKindIds.length);
     return (
         <Tab.Navigator
+            // A browser's Back retraces every step; Android's goes to the first tab.
+            backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+            screenLayout={tabLayout}
             screenOptions={{
                 headerShown: false,
                 tabBarActiveTintColor: text.accent,
@@ -65,7 +72,7 @@ export const Tabs = () => {
             />
             <Tab.Screen
                 name="Guide"
-                getComponent={() => GuideScreen}
+                component={Guide}
                 options={{
                     ...tabOptions('tab-guide', t('guide.tab'), 'book'),
                     ...(unopenedCount > 0 && {
@@ -77,12 +84,12 @@ export const Tabs = () => {
             />
             <Tab.Screen
                 name="Ridge"
-                getComponent={() => RidgeScreen}
+                component={Ridge}
                 options={tabOptions('tab-ridge', t('ridge.tab'), 'people')}
             />
             <Tab.Screen
                 name="Records"
-                getComponent={() => RecordsScreen}
+                component={Records}
                 options={tabOptions('tab-records', t('records.tab'), 'stats-chart')}
             />
         </Tab.Navigator>

@@ -1,5 +1,4 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { useEscape } from '@src/hooks/useKeys';
 import { centredColumn, space, wideColumn } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
@@ -34,11 +34,11 @@ export const ScreenFrame = ({
 }: PropsWithChildren<ScreenFrameProps>) => {
     const { t } = useTranslation();
     const styles = useSheet();
-    const isFocused = useIsFocused();
     const { top, left, right, bottom } = useSafeAreaInsets();
     // Inside a tab, the tab bar already keeps clear of the home bar.
     const foot = use(TabBarLayoutContext) === undefined ? bottom : 0;
     const column = isWide && wideColumn;
+    useEscape(onBack);
 
     return (
         <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -49,7 +49,7 @@ export const ScreenFrame = ({
                             <GlyphButton
                                 glyph="chevron-back"
                                 label={t('ui.back')}
-                                testID={isFocused ? 'back' : undefined}
+                                testID="back"
                                 onPress={onBack}
                             />
                         </View>

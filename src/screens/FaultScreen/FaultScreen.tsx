@@ -9,6 +9,7 @@ import { themedSheet } from '@src/theme/themedSheet';
 const GLYPHS = {
     unavailable: 'lock-closed-outline',
     newer: 'arrow-up-circle-outline',
+    unloaded: 'cloud-offline-outline',
     crash: 'bandage-outline',
 } as const;
 
@@ -17,7 +18,7 @@ interface FaultScreenProps {
     onRetry?: () => void;
 }
 
-/** Stands in for the whole app when it cannot run. */
+/** Stands in for the whole app, or one screen, when it cannot run. */
 export const FaultScreen = ({ fault, onRetry }: FaultScreenProps) => {
     const { t } = useTranslation();
     const styles = useSheet();

@@ -121,8 +121,9 @@ export class AppDriver {
         await this.show();
     }
 
+    /** Loads the app afresh, on Climb whichever screen was open. */
     async reload() {
-        await this.page.reload();
+        await this.page.goto('/');
     }
 
     /** Ends the app with no chance to save, and launches it when the clock has moved by `offset`. */

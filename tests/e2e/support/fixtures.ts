@@ -22,12 +22,14 @@ interface Fixtures {
 }
 
 const FAILED_REQUEST = /^Failed to load resource: /;
+const WORKER_BLOCKED = 'Service Worker registration blocked by Playwright';
 
 const collectComplaints = (context: BrowserContext, allowsFailedRequests: boolean) => {
     const complaints: string[] = [];
     context.on('weberror', (failure) => complaints.push(String(failure.error().stack)));
     context.on('console', (message) => {
         if (!['error', 'warning'].includes(message.type())) return;
+        if (message.text() === WORKER_BLOCKED) return;
         if (allowsFailedRequests && FAILED_REQUEST.test(message.text())) return;
         complaints.push(`${message.type()}: ${message.text()} (${message.location().url})`);
     });

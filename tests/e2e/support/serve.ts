@@ -2,8 +2,9 @@ import { serveWebApp } from '../../helpers/webApp';
 
 /** Playwright's global set-up; what it returns is the tear-down. */
 const serve = async () => {
-    const { url, stop } = await serveWebApp();
+    const { url, webDir, stop } = await serveWebApp();
     process.env.E2E_URL = url;
+    process.env.E2E_DIST = webDir;
     return stop;
 };
 

@@ -11,6 +11,11 @@ export const faults = {
         title: 'Update the app to carry on',
         message: 'Your climbs were saved by a newer version. They are left just as they are.',
     },
+    unloaded: {
+        title: 'This screen has not loaded',
+        message:
+            'Check the connection and try again, or reload the page. Your timer is not affected.',
+    },
     crash: {
         title: 'Something went wrong',
         message: 'This screen could not be shown. Your altitude and your timer are not affected.',
