@@ -25,5 +25,7 @@ export const useSound = viewHook((app) => app.sound.view);
 export const useSignals = viewHook((app) => app.signals.view);
 export const useAlertPermission = viewHook((app) => app.alertPermission.view);
 export const useAccount = viewHook((app) => app.account.view);
+export const useSync = viewHook((app) => app.sync.view);
+export const useRidge = viewHook((app) => app.ridge.view);
 export const useEntitlement = viewHook((app) => app.purchases.view);
 export const usePresence = viewHook((app) => app.presence);

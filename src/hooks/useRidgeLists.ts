@@ -1,17 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { ridgeQueries } from '@src/data/ridge/ridgeQueries';
-
 import { useApp } from './useApp';
 
 /** The lights and rankings of the account named `owner`. Asks the server only while `isWatched`. */
 export const useRidgeLists = (owner: string, isWatched: boolean) => {
-    const { store, account } = useApp();
-    const kept = useQuery(ridgeQueries.kept(store, owner));
-    const live = useQuery({
-        ...ridgeQueries.live(store, account.request, owner),
-        enabled: isWatched,
-    });
+    const { ridge } = useApp();
+    const kept = useQuery(ridge.keptQuery(owner));
+    const live = useQuery({ ...ridge.liveQuery(owner), enabled: isWatched });
 
     // What happened before the last sign-in, such as the 401 that led to it, is no news.
     const hasAnswer = live.isFetchedAfterMount;

@@ -1,22 +1,35 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { phaseOf } from '@src/core/timer/readout';
 import { useApp } from '@src/hooks/useApp';
 
 import type { StackRoutes } from './routes';
 
-/** A refused token leads to sign-in, but never during a climb: Ridge and Settings then ask instead. */
+/** A token that no longer works leads to sign-in once a launch, but only when no climb is on. */
 export const useSignInOnExpiry = (navigation: NavigationContainerRef<StackRoutes>): void => {
     const { account, engine } = useApp();
-    useEffect(
-        () =>
-            account.view.subscribe(({ hasExpired }, before) => {
-                if (!hasExpired || before.status !== 'signedIn') return;
-                const isPromptInSight = navigation.getCurrentRoute()?.name === 'Ridge';
-                if (engine.view.getState().timer.run === null && !isPromptInSight) {
-                    navigation.navigate('SignIn');
-                }
-            }),
-        [navigation, account, engine],
-    );
+    useEffect(() => {
+        let isTold = false;
+        const check = () => {
+            const { status } = account.view.getState();
+            if (status !== 'refused' && status !== 'gone') {
+                isTold = false;
+                return;
+            }
+            const phase = phaseOf(engine.view.getState().timer);
+            if (isTold || phase === 'climbing' || phase === 'paused' || !navigation.isReady())
+                return;
+            isTold = true;
+            // The Ridge shows the same prompt.
+            if (navigation.getCurrentRoute()?.name !== 'Ridge') navigation.navigate('SignIn');
+        };
+        check();
+        const stops = [
+            account.view.subscribe(check),
+            engine.view.subscribe(check),
+            navigation.addListener('ready', check),
+        ];
+        return () => stops.forEach((stop) => stop());
+    }, [navigation, account, engine]);
 };

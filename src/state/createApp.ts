@@ -1,11 +1,11 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-import { altitudeOf, deadlineOf, isRunning, phaseOf, secondsLeft } from '@src/core/timer/readout';
+import { altitudeOf, isRunning } from '@src/core/timer/readout';
 import type { TimerState } from '@src/core/timer/timerState';
-import { createAccountClient } from '@src/data/account/accountClient';
+import { tokenOf } from '@src/data/account/accountState';
 import { HELD_PURCHASE_KEY } from '@src/data/purchase/heldPurchase';
-import { ridgeKeys } from '@src/data/ridge/ridgeQueries';
+import { createRidge } from '@src/data/ridge/ridge';
 import { createSync } from '@src/data/sync/sync';
 import { applyLanguage } from '@src/i18n';
 import { CREDENTIALS_KEY, isBesideLogbookKey } from '@src/storage/keys';
@@ -81,36 +81,28 @@ export const createApp = (parts: AppParts) => {
     const purchases = createPurchases(parts);
     const backup = createBackup({ ...parts, logbook, settings });
 
-    const client = createAccountClient({ ...parts, logbook });
     const wipeTheRest = async () => {
         await store.multiRemove((await store.getAllKeys()).filter(isBesideLogbookKey));
         await settings.load();
         queryClient.clear();
     };
-    const account = createAccount({ ...parts, client, logbook, wipeTheRest });
-    const refreshRidge = () => void queryClient.invalidateQueries({ queryKey: ridgeKeys.all });
-    const sync = createSync({
-        ...parts,
-        account: client,
-        logbook,
-        climbingSecondsLeft: () => (phaseOf(timer()) === 'climbing' ? secondsLeft(timer()) : 0),
-        onSynced: refreshRidge,
-    });
+    const account = createAccount({ ...parts, logbook, wipeTheRest });
+    const onChange = (): void => ridge.refresh();
+    const sync = createSync({ ...parts, account, logbook, timer, onChange });
+    const ridge = createRidge({ ...parts, account, logbook, sync, queryClient });
 
     const followOwnState = () => {
         engine.view.subscribe((view, before) => {
             sound.match();
             if (view.isSaveFailing !== before.isSaveFailing)
                 tabs.askBeforeClosing(view.isSaveFailing);
-            if (deadlineOf(view.timer) !== deadlineOf(before.timer)) void sync();
         });
-        logbook.view.subscribe((view, before) => {
-            if (view.queuedCount > before.queuedCount) void sync();
-        });
-        client.credentials.subscribe((credentials, before) => {
-            if (credentials?.token === before?.token) return;
-            refreshRidge();
-            void sync();
+        logbook.view.subscribe(sync.followDevice);
+        account.view.subscribe((state, before) => {
+            sync.followDevice();
+            if (tokenOf(state) === tokenOf(before)) return;
+            void sync.restart();
+            ridge.refresh();
         });
         settings.view.subscribe((view, before) => {
             sound.match();
@@ -122,7 +114,8 @@ export const createApp = (parts: AppParts) => {
             sound.match();
             if (now.isInFront === before.isInFront) return;
             if (!now.isInFront) return void engine.leave();
-            void engine.comeBack().then(sync);
+            void sync.runAfter(engine.comeBack);
+            if (account.view.getState().status === 'unreadable') void account.load();
             void alertPermission.refresh();
             void purchases.reconcile();
         });
@@ -130,7 +123,7 @@ export const createApp = (parts: AppParts) => {
 
     const followDevice = () => {
         appState.watch(presence.setState);
-        parts.onOnline(() => void sync());
+        parts.onOnline(() => void sync.run());
         parts.notifier.onStartNextClimb((alertKey) => void engine.start(alertKey));
         tabs.watch({
             onClose: () => void logbook.open(),
@@ -140,7 +133,7 @@ export const createApp = (parts: AppParts) => {
                 sound.recheckTab();
                 void logbook.followOtherTab(key);
                 if (isSettingKey(key)) void settings.load();
-                if (key === CREDENTIALS_KEY) void client.load();
+                if (key === CREDENTIALS_KEY) void account.load();
                 if (key === HELD_PURCHASE_KEY) void purchases.load();
             },
         });
@@ -163,7 +156,7 @@ export const createApp = (parts: AppParts) => {
         sound.match();
         void alertPermission.refresh();
         void purchases.open();
-        await client.load();
+        await account.load();
         return true;
     };
 
@@ -175,7 +168,8 @@ export const createApp = (parts: AppParts) => {
     };
 
     const services = { engine, logbook, settings, news, signals, alertPermission, sound };
-    return { ...services, purchases, backup, account, sync, presence, queryClient, store, start };
+    const online = { account, sync, ridge };
+    return { ...services, ...online, purchases, backup, presence, queryClient, store, start };
 };
 
 export type App = ReturnType<typeof createApp>;

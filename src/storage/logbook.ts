@@ -12,12 +12,12 @@ import { createHeadStore } from './head/headStore';
 import { file, type FilingTools, recordWriter, sweep, todayOf } from './history/filing';
 import { EMPTY_INDEX } from './history/historyIndex';
 import { createPageReader, DamagedRecordError } from './history/pageReader';
-import * as queries from './history/queries';
 import { type Ask, historyQuestions } from './history/questions';
 import { rebuild, recoverUnread } from './history/repair';
 import { isOfKind, keysOfKind } from './keys';
 import { guardWrites, type KeyValueStore } from './keyValueStore';
 import type { Logbook, LogbookView, TimerListener } from './logbook.types';
+import { createSyncQueue } from './syncQueue';
 
 interface LogbookParts {
     /** For the head. */
@@ -211,41 +211,6 @@ export const createLogbook = (parts: LogbookParts): Logbook => {
                 return head.save();
             }),
 
-        lastAccount: () => head.get().sync,
-        linkAccount: async (displayName) => {
-            if (head.get().sync?.displayName === displayName) return;
-            await ask(({ index }) =>
-                file(tools, {
-                    // The index alone can queue a whole page, so none is copied.
-                    base: {
-                        ...index,
-                        pages: index.pages.map((page) => ({ ...page, queued: page.count })),
-                    },
-                    change: (current) => ({ ...current, sync: { displayName, cursor: null } }),
-                }),
-            );
-        },
-        unfiled: () => unfiledSessionsOf(timerOf(head.get())),
-        queued: async (limit) => {
-            const { queuedCount, needsRebuild } = head.get().history;
-            if (queuedCount === 0 && !needsRebuild) return [];
-            return ask((snapshot) => queries.queuedSessions(snapshot, limit));
-        },
-        acknowledge: async (sessions) => {
-            await withRepair(() => file(tools, { sessions, origin: 'server' }));
-        },
-        cursor: () => head.get().sync?.cursor ?? null,
-        receive: async (sessions, { from, to }) => {
-            await withRepair(() =>
-                file(tools, {
-                    sessions,
-                    origin: 'server',
-                    change: ({ sync, ...rest }) => ({
-                        ...rest,
-                        sync: sync?.cursor === from ? { ...sync, cursor: to } : sync,
-                    }),
-                }),
-            );
-        },
+        ...createSyncQueue({ tools, ask, withRepair }),
     };
 };

@@ -10,6 +10,7 @@ import type { TimerCommand } from '@src/core/timer/transition';
 import type { Outcome } from './history/mergeRows';
 import type { historyQuestions } from './history/questions';
 import type { SessionsLeftIn } from './history/repair';
+import type { SyncQueue } from './syncQueue';
 
 export interface LogbookView {
     /** `unavailable`: storage did not answer. `newer`: its data is from a newer version. */
@@ -61,25 +62,6 @@ interface HistoryEdits {
     /** Forgets everything, damaged values included. */
     erase: () => Promise<void>;
     dismissDamageNotice: () => Promise<void>;
-}
-
-/** For sync, which runs only in the tab that writes. */
-interface SyncQueue {
-    /** Null if history was never synced. The name is null if it was lost. */
-    lastAccount: () => { displayName: string | null } | null;
-    /** An account other than the last is offered everything, and downloaded from its start. */
-    linkAccount: (displayName: string) => Promise<void>;
-    /** The timer's own sessions, which have no place in the queue yet. */
-    unfiled: () => Session[];
-    queued: (limit: number) => Promise<Session[]>;
-    /** The server holds these copies. A session that has changed since stays queued. */
-    acknowledge: (sessions: readonly Session[]) => Promise<void>;
-    cursor: () => string | null;
-    /** Merges a download, and moves the cursor on unless a repair has reset it meanwhile. */
-    receive: (
-        sessions: readonly Session[],
-        cursor: { from: string | null; to: string },
-    ) => Promise<void>;
 }
 
 /** Everything climbed on this device. */

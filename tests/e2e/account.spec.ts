@@ -1,7 +1,15 @@
 import { backupAtAltitude, backupOfSessions } from '../helpers/backupFiles';
-import { addClimber, createAccount, rankingOf, signInByApi, submitKey } from './support/climbers';
+import {
+    addClimber,
+    bearer,
+    createAccount,
+    rankingOf,
+    signInByApi,
+    submitKey,
+} from './support/climbers';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
+import { watchRequests } from './support/requests';
 import { minutes } from './support/time';
 
 const UNKNOWN_KEY = '2345-6789-ABCD-EFGH-JKMN-PQRS-TVWX';
@@ -9,17 +17,19 @@ const UNKNOWN_KEY = '2345-6789-ABCD-EFGH-JKMN-PQRS-TVWX';
 const toFullWidth = (text: string) =>
     text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
 
-/** Signs the device out on the server behind the app's back, with the token that the app sends. */
+/** Signs the device out on the server behind the app's back. */
 const revokeToken = async (app: AppDriver) => {
+    const { token } = JSON.parse((await app.readStorage())['climb.credentials']);
+    await expect(await app.page.request.post('/auth/sign-out', bearer({ token }))).toBeOK();
+};
+
+/** Signed in, and on Climb with no call under way. */
+const signUp = async (app: AppDriver) => {
+    const requests = watchRequests(app);
+    const key = await createAccount(app);
     await app.tap('tab-climb');
-    const call = app.page.waitForRequest(/ridge\/nearby/);
-    await app.tap('tab-ridge');
-    const { authorization } = await (await call).allHeaders();
-    await app.tap('tab-climb');
-    await app.page.waitForTimeout(1000);
-    await expect(
-        await app.page.request.post('/auth/sign-out', { headers: { authorization } }),
-    ).toBeOK();
+    await requests.settle();
+    return key;
 };
 
 const readHistory = async (app: AppDriver) => {
@@ -131,6 +141,38 @@ test('a different account takes these climbs only after a yes', async ({ app, re
     await expect.poll(async () => (await rankingOf(request, other)).own.meters).toBe(90);
 });
 
+test('Replace key shows a new key, which alone signs in', async ({ app, request }) => {
+    const old = await signUp(app);
+    await app.tap('open-settings', 'replace-key');
+    await app.hesitate();
+    await app.tap('confirm');
+    await expect(app.get('climber-key')).not.toHaveText(old);
+    await signInByApi(request, { key: await app.get('climber-key').innerText() });
+    expect((await request.post('/auth/sign-in', { data: { key: old } })).status()).toBe(401);
+});
+
+test('Start asks about a climb on another device: first if it is known, else at once', async ({
+    app,
+    request,
+}) => {
+    const other = await signInByApi(request, { key: await signUp(app) });
+    const data = { sessions: [], climbingSecondsLeft: 1500 };
+    await request.post('/sessions/sync', { data, ...bearer(other) });
+
+    const answer = async (testId: string, phaseWhileAsked: string, phase: string) => {
+        await app.tap('start');
+        await expect(app.page.getByRole('dialog')).toContainText('another device');
+        await app.expectReadout({ phase: phaseWhileAsked });
+        await app.hesitate();
+        await app.tap(testId);
+        await expect(app.page.getByRole('dialog')).toHaveCount(0);
+        await app.expectReadout({ phase });
+    };
+    await answer('cancel', 'Climbing', 'Idle');
+    await answer('cancel', 'Idle', 'Idle');
+    await answer('confirm', 'Idle', 'Climbing');
+});
+
 test('deleting the account empties the server and the device', async ({ app, request }) => {
     await app.importBackup(backupAtAltitude(60));
     const key = await createAccount(app);
@@ -185,6 +227,10 @@ test.describe('when a request fails', () => {
         }
         await app.tap('open-settings');
         await expect(app.get('sync-state')).toHaveText('3 waiting');
+        await expect(app.get('sync-detail')).toContainText('cannot be reached');
+        await app.tap('sign-out');
+        await expect(app.page.getByRole('dialog')).toContainText('not in your account');
+        await app.tap('cancel');
         await app.page.context().setOffline(false);
         await expect(app.get('sync-state')).toHaveText('All synced');
         await app.tap('back', 'tab-ridge');
@@ -194,7 +240,7 @@ test.describe('when a request fails', () => {
     test('a 401 during a climb does not interrupt it, and one tap signs in again', async ({
         app,
     }) => {
-        const key = await createAccount(app);
+        const key = await signUp(app);
         await revokeToken(app);
         const refusal = app.page.waitForResponse((response) => response.status() === 401);
         await app.tap('start');
@@ -210,8 +256,39 @@ test.describe('when a request fails', () => {
         await expect(app.get('own-place')).toHaveAttribute('aria-label', /climbing now/);
     });
 
+    test('a 401 at Start leads to sign-in once the climb is over', async ({ app }) => {
+        await signUp(app);
+        await revokeToken(app);
+        await app.tap('start', 'open-settings');
+        await expect(app.get('sync-state')).toHaveText('Sync has stopped');
+        await app.tap('back');
+        await app.lockFor(minutes(31));
+        await expect(app.page.getByText('This device was signed out')).toBeVisible();
+    });
+
+    test('a key replaced elsewhere, or an account deleted there, is said to be so', async ({
+        app,
+        request,
+    }) => {
+        const other = await signInByApi(request, { key: await signUp(app) });
+        const { key } = await (await request.post('/auth/replace-key', bearer(other))).json();
+        await app.lockFor(minutes(1));
+        await app.tap('sign-in');
+        await expect(app.get('error')).toContainText('This key no longer works');
+        await submitKey(app, key);
+        await app.tap('open-settings');
+        await expect(app.get('sync-state')).toHaveText('All synced');
+
+        await request.delete('/account', bearer(other));
+        await app.lockFor(minutes(1));
+        await expect(app.get('account-notice')).toHaveText('This account no longer exists');
+        await app.hesitate();
+        await app.tap('account-way-on');
+        await expect(app.get('sync-state')).toHaveText('Only on this phone');
+    });
+
     test('a 401 while idle opens sign-in, which closes when it is done', async ({ app }) => {
-        await createAccount(app);
+        await signUp(app);
         await revokeToken(app);
         await app.lockFor(minutes(1));
         await expect(app.get('back')).toBeVisible();

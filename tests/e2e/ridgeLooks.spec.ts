@@ -1,4 +1,4 @@
-import { createAccount } from './support/climbers';
+import { answerRidge, createAccount } from './support/climbers';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -11,7 +11,7 @@ test('30 lights at one height, with the longest names, neither overlap nor leave
         cumulativeMeters: 384_400_000,
         isClimbing: index % 2 === 0,
     }));
-    await app.page.route(/ridge\/nearby/, (route) => route.fulfill({ json: { lights } }));
+    await answerRidge(app, () => ({ lights }));
     await createAccount(app);
 
     const boxes = await app

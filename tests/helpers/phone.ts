@@ -13,6 +13,8 @@ type Outcome = 'delivered' | 'requestLost' | 'replyLost' | Response;
 const createNetwork = (serverUrl: string, isDead: () => boolean, decide) => {
     const network = {
         calls: [] as { method: string; path: string; body?: any }[],
+        /** May change each answer that arrives, or only look at it. */
+        onAnswer: ((answer) => answer) as (answer: any, call) => any,
         decide: decide as (call) => Outcome | Promise<Outcome>,
         request: createApiRequest(serverUrl, async (url, init) => {
             const body = init.body && JSON.parse(String(init.body));
@@ -22,9 +24,12 @@ const createNetwork = (serverUrl: string, isDead: () => boolean, decide) => {
             if (typeof outcome !== 'string') return outcome;
             if (outcome === 'requestLost') throw new TypeError('Network request failed');
             const response = await fetch(url, init);
-            if (outcome === 'delivered') return response;
-            await response.text();
-            throw new TypeError('Network request failed');
+            const text = await response.text();
+            if (outcome === 'replyLost') throw new TypeError('Network request failed');
+            if (text === '') return new Response(null, { status: response.status });
+            return Response.json(await network.onAnswer(JSON.parse(text), call), {
+                status: response.status,
+            });
         }),
     };
     return network;

@@ -11,13 +11,15 @@ import { themedSheet } from '@src/theme/themedSheet';
 
 import { CopyableKey } from './CopyableKey';
 
-/** Shows the key of a new account until it is dismissed, and nothing otherwise. */
+/** Shows a new key until it is dismissed, and nothing otherwise. */
 export const NewKeyCard = ({ onDismiss }: { onDismiss?: () => void }) => {
     const { t } = useTranslation();
     const styles = useSheet();
     const isFocused = useIsFocused();
     const { account } = useApp();
-    const key = useAccount((view) => (view.isKeyNew ? view.key : null));
+    const key = useAccount((state) =>
+        'key' in state && state.keyState === 'new' ? state.key : null,
+    );
     if (key === null) return null;
 
     return (

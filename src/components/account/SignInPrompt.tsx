@@ -3,19 +3,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
 import { Card } from '@src/components/ui/Card';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { KEY_LENGTH } from '@src/core/climberKey';
+import { canSignIn } from '@src/data/account/accountState';
 import { useAccount } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 
 import { KeyField } from './KeyField';
+import { SignInQuestionPrompt } from './SignInQuestionPrompt';
 import { type SignInFailure, type SignInWay, useSignIn } from './useSignIn';
 
-const KEY_FAULTS: SignInFailure['problem'][] = ['emptyKey', 'malformedKey', 'unauthorized'];
+const KEY_FAULTS: SignInFailure['problem'][] = [
+    'emptyKey',
+    'malformedKey',
+    'unauthorized',
+    'keyReplaced',
+    'accountGone',
+];
 
 const Intro = ({ topic }: { topic: 'create' | 'returning' | 'expired' }) => {
     const { t } = useTranslation();
@@ -29,14 +36,19 @@ const Intro = ({ topic }: { topic: 'create' | 'returning' | 'expired' }) => {
     );
 };
 
-/** The two ways in. After a 401 the kept key comes first, already filled in. */
-export const SignInPrompt = ({ onKeyAccepted }: { onKeyAccepted?: () => void }) => {
+interface SignInPromptProps {
+    onKeyAccepted?: () => void;
+}
+
+const WaysIn = ({ onKeyAccepted }: SignInPromptProps) => {
     const { t } = useTranslation();
     const isFocused = useIsFocused();
-    const keptKey = useAccount(({ hasExpired, key }) => (hasExpired ? key : null));
+    const keptKey = useAccount((state) => (state.status === 'refused' ? state.key : null));
     const [edited, setEdited] = useState<string | null>(null);
-    const { running, failure, question, create, submitKey, clearFailure } =
-        useSignIn(onKeyAccepted);
+    const { running, failure, question, create, submitKey, clearFailure } = useSignIn(
+        keptKey,
+        onKeyAccepted,
+    );
 
     const typed = edited ?? keptKey ?? '';
     const mainWay: SignInWay = keptKey === null ? 'create' : 'key';
@@ -85,17 +97,13 @@ export const SignInPrompt = ({ onKeyAccepted }: { onKeyAccepted?: () => void }) 
     return (
         <View style={styles.cards}>
             {mainWay === 'create' ? cards : cards.reverse()}
-            {question && (
-                <ConfirmPrompt
-                    title={t(`account.switch.${question.way}`)}
-                    message={t('account.switch.message')}
-                    confirmLabel={t('account.switch.confirm')}
-                    onConfirm={() => question.answer(true)}
-                    onCancel={() => question.answer(false)}
-                />
-            )}
+            {question && <SignInQuestionPrompt key={question.question.topic} {...question} />}
         </View>
     );
 };
+
+/** The two ways in, while there is no session. After a 401 the kept key comes first, filled in. */
+export const SignInPrompt = (props: SignInPromptProps) =>
+    useAccount(canSignIn) && <WaysIn {...props} />;
 
 const styles = StyleSheet.create({ cards: { gap: space.l }, intro: { gap: space.xs } });

@@ -2,14 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { normalizeClimberKey } from '@src/core/climberKey';
-import { type AccountProblem, accountProblemOf } from '@src/data/account/accountClient';
+import { type Problem, problemOf } from '@src/data/api/apiRequest';
 import { useApp } from '@src/hooks/useApp';
+import type { AskUser, SignInChoice, SignInQuestion } from '@src/state/account/signIn';
 
 export type SignInWay = 'create' | 'key';
 
 export interface SignInFailure {
     way: SignInWay;
-    problem: AccountProblem | 'emptyKey' | 'malformedKey';
+    problem: Problem | 'emptyKey' | 'malformedKey' | 'keyReplaced';
 }
 
 interface Attempt {
@@ -17,30 +18,33 @@ interface Attempt {
     typedKey?: string;
 }
 
-interface SwitchQuestion {
+export interface OpenQuestion {
     way: SignInWay;
-    answer: (isAgreed: boolean) => void;
+    question: SignInQuestion;
+    answer: (choice: SignInChoice) => void;
 }
 
-const failureOf = ({ way, typedKey }: Attempt, error: unknown): SignInFailure => {
-    if (typedKey?.trim() === '') return { way, problem: 'emptyKey' };
-    const isMalformed = typedKey !== undefined && normalizeClimberKey(typedKey) === null;
-    return { way, problem: isMalformed ? 'malformedKey' : accountProblemOf(error) };
+const problemWith = (typedKey: string | undefined, keptKey: string | null, error: unknown) => {
+    const problem = problemOf(error);
+    if (typedKey === undefined) return problem;
+    if (typedKey.trim() === '') return 'emptyKey';
+    const key = normalizeClimberKey(typedKey);
+    if (key === null) return 'malformedKey';
+    // The app filled this key in, so there is no typing slip in it.
+    return key === keptKey && problem === 'unauthorized' ? 'keyReplaced' : problem;
 };
 
-export const useSignIn = (onKeyAccepted?: () => void) => {
+export const useSignIn = (keptKey: string | null, onKeyAccepted?: () => void) => {
     const { account } = useApp();
-    const [question, setQuestion] = useState<SwitchQuestion | null>(null);
+    const [question, setQuestion] = useState<OpenQuestion | null>(null);
 
     const entry = useMutation({
         mutationFn: ({ way, typedKey }: Attempt) => {
-            const confirmSwitch = () =>
-                new Promise<boolean>((answer) => setQuestion({ way, answer })).finally(() =>
-                    setQuestion(null),
-                );
-            return typedKey === undefined
-                ? account.create(confirmSwitch)
-                : account.signIn(typedKey, confirmSwitch);
+            const ask: AskUser = (asked) =>
+                new Promise<SignInChoice>((answer) =>
+                    setQuestion({ way, question: asked, answer }),
+                ).finally(() => setQuestion(null));
+            return typedKey === undefined ? account.create(ask) : account.signIn(typedKey, ask);
         },
         onSuccess: (isSignedIn, { way }) => {
             if (isSignedIn && way === 'key') onKeyAccepted?.();
@@ -51,10 +55,17 @@ export const useSignIn = (onKeyAccepted?: () => void) => {
         if (!entry.isPending) entry.mutate(next);
     };
 
+    const failure: SignInFailure | null = entry.isError
+        ? {
+              way: entry.variables.way,
+              problem: problemWith(entry.variables.typedKey, keptKey, entry.error),
+          }
+        : null;
+
     return {
         question,
         running: entry.isPending ? entry.variables.way : null,
-        failure: entry.isError ? failureOf(entry.variables, entry.error) : null,
+        failure,
         create: () => attempt({ way: 'create' }),
         submitKey: (typedKey: string) => attempt({ way: 'key', typedKey }),
         clearFailure: () => {

@@ -1,12 +1,18 @@
 import type { z } from 'zod';
 
-import { errorAnswerSchema } from '@src/core/api';
+import { ACCOUNT_DELETED, errorAnswerSchema } from '@src/core/api';
 import { parseStored } from '@src/storage/keyValueStore';
 
 const TIMEOUT_MS = 20_000;
 
 export type ApiProblem =
-    'unreachable' | 'unauthorized' | 'refused' | 'rateLimited' | 'serverFault' | 'noServer';
+    | 'unreachable'
+    | 'unauthorized'
+    | 'accountGone'
+    | 'refused'
+    | 'rateLimited'
+    | 'serverFault'
+    | 'noServer';
 
 export class ApiError extends Error {
     constructor(
@@ -22,6 +28,12 @@ export class ApiError extends Error {
 export const hasProblem = (error: unknown, problem: ApiProblem): error is ApiError =>
     error instanceof ApiError && error.problem === problem;
 
+export type Problem = ApiProblem | 'device';
+
+/** What is not the server's doing is the device's: its storage or its keychain. */
+export const problemOf = (error: unknown): Problem =>
+    error instanceof ApiError ? error.problem : 'device';
+
 export interface ApiCall<Answer> {
     method: 'GET' | 'POST' | 'DELETE';
     path: string;
@@ -33,8 +45,8 @@ export interface ApiCall<Answer> {
 
 export type ApiRequest = <Answer>(call: ApiCall<Answer>) => Promise<Answer>;
 
-const problemOf = (status: number): ApiProblem => {
-    if (status === 401) return 'unauthorized';
+const problemOfAnswer = (status: number, code?: string): ApiProblem => {
+    if (status === 401) return code === ACCOUNT_DELETED ? 'accountGone' : 'unauthorized';
     if (status === 429) return 'rateLimited';
     return status >= 400 && status < 500 ? 'refused' : 'serverFault';
 };
@@ -67,9 +79,6 @@ export const createApiRequest =
         // A sync that is refused in part is still answered in full.
         const parsed = ok || status === 422 ? parseStored(text, answer) : undefined;
         if (parsed !== undefined) return parsed;
-        throw new ApiError(
-            problemOf(status),
-            status,
-            parseStored(text, errorAnswerSchema)?.error.code,
-        );
+        const code = parseStored(text, errorAnswerSchema)?.error.code;
+        throw new ApiError(problemOfAnswer(status, code), status, code);
     };

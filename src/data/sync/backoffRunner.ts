@@ -8,7 +8,7 @@ const LONGEST_DELAY_MS = 300_000;
 export const createBackoffRunner = (
     job: () => Promise<void>,
     onFailure: (error: unknown) => void,
-): (() => Promise<void>) => {
+) => {
     let running: Promise<void> | undefined;
     let isWanted = false;
     let failures = 0;
@@ -32,8 +32,9 @@ export const createBackoffRunner = (
 
     const run = (): Promise<void> => {
         isWanted = true;
-        running ??= drain();
+        // Not at once, so that all that asks in one step gets one run.
+        running ??= Promise.resolve().then(drain);
         return running;
     };
-    return run;
+    return { run, isRunning: () => running !== undefined, whenDone: async () => running };
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AccountNotice } from '@src/components/account/AccountNotice';
 import { KeyboardRoom } from '@src/components/account/KeyboardRoom';
 import { SignInPrompt } from '@src/components/account/SignInPrompt';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
@@ -13,10 +14,9 @@ import { SignedInRidge } from './components/SignedInRidge';
 
 export const RidgeScreen = () => {
     const { t } = useTranslation();
-    const status = useAccount((account) => account.status);
-    const name = useAccount((account) => account.displayName);
+    const name = useAccount((state) => (state.status === 'signedIn' ? state.displayName : null));
 
-    if (status === 'signedIn' && name !== null) return <SignedInRidge key={name} name={name} />;
+    if (name !== null) return <SignedInRidge key={name} name={name} />;
     return (
         <KeyboardRoom>
             <ScreenFrame title={t('ridge.tab')}>
@@ -25,7 +25,8 @@ export const RidgeScreen = () => {
                         {t('ridge.invitation')}
                     </ThemedText>
                 </NightRidge>
-                {status === 'signedOut' && <SignInPrompt />}
+                <AccountNotice />
+                <SignInPrompt />
             </ScreenFrame>
         </KeyboardRoom>
     );

@@ -1,79 +1,76 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
-import type { AccountClient, ConfirmSwitch } from '@src/data/account/accountClient';
-import type { Logbook } from '@src/storage/logbook.types';
+import { accountCalls } from '@src/data/account/accountCalls';
+import { type AccountState, tokenOf } from '@src/data/account/accountState';
+import { ApiError, type ApiRequest, problemOf } from '@src/data/api/apiRequest';
 
-export interface AccountView {
-    status: 'loading' | 'signedOut' | 'signedIn';
-    displayName: string | null;
-    key: string | null;
-    /** Signed out by the server. The key is still here to sign in again. */
-    hasExpired: boolean;
-    /** The account was just created, and its owner has yet to say that the key is saved. */
-    isKeyNew: boolean;
-}
+import { createCurrentAccount, type CurrentAccountParts } from './currentAccount';
+import { createDeletion, type Deletion, type DeletionParts } from './deletion';
+import { createWaysIn, type WaysIn } from './signIn';
 
-/** `create` and `signIn` give false if the climber cancels. */
-export interface Account {
-    view: StoreApi<AccountView>;
-    create: (confirmSwitch: ConfirmSwitch) => Promise<boolean>;
-    signIn: (typedKey: string, confirmSwitch: ConfirmSwitch) => Promise<boolean>;
+export interface Account extends WaysIn, Deletion {
+    view: StoreApi<AccountState>;
+    /** Reads the secure store. A failure shows as the status. */
+    load: () => Promise<void>;
+    /** A call to the API as this climber. A 401 changes the status and keeps all local data. */
+    request: ApiRequest;
     confirmKeySaved: () => void;
+    /** The old key stops working, and every other device is signed out. */
+    replaceKey: () => Promise<void>;
     signOut: () => Promise<void>;
-    /** Deletes the account on the server, then wipes the device. The purchase is the store's and stays. */
-    remove: () => Promise<void>;
-    /** A call to the API as this climber. */
-    request: AccountClient['request'];
 }
 
-interface AccountParts {
-    client: AccountClient;
-    logbook: Pick<Logbook, 'open'>;
-    /** Forgets what the device holds outside the logbook. */
-    wipeTheRest: () => Promise<void>;
-    conceal: (...secrets: string[]) => void;
-}
+export const createAccount = (parts: CurrentAccountParts & DeletionParts): Account => {
+    const { logbook } = parts;
+    const current = createCurrentAccount(parts);
 
-export const createAccount = ({ client, logbook, wipeTheRest, conceal }: AccountParts): Account => {
-    const view = createStore<AccountView>(() => ({
-        status: 'loading',
-        displayName: null,
-        key: null,
-        hasExpired: false,
-        isKeyNew: false,
-    }));
+    const signedIn = () => {
+        const state = current.get();
+        if (state.status !== 'signedIn') throw new ApiError('unauthorized');
+        return state;
+    };
 
-    client.credentials.subscribe((credentials) => {
-        const { displayName = null, key = null, token } = credentials ?? {};
-        conceal(...[displayName, key, token].flatMap((secret) => secret ?? []));
-        view.setState((shown) => ({
-            status: token ? 'signedIn' : 'signedOut',
-            displayName,
-            key,
-            hasExpired: token === null,
-            isKeyNew: shown.isKeyNew && key === shown.key,
-        }));
-    });
+    const request: ApiRequest = async (call) => {
+        const used = signedIn().token;
+        try {
+            return await parts.request({ ...call, token: used });
+        } catch (error) {
+            const [state, problem] = [current.get(), problemOf(error)];
+            if (state.status === 'signedIn' && state.token === used) {
+                const { token, ...rest } = state;
+                if (problem === 'unauthorized') await current.learn({ ...rest, status: 'refused' });
+                if (problem === 'accountGone') await current.learn({ ...rest, status: 'gone' });
+            }
+            throw error;
+        }
+    };
 
-    // The tab that signs in is the one that should sync, so each way in opens the logbook here.
     return {
-        view,
-        request: client.request,
-        create: async (confirmSwitch) => {
-            await logbook.open();
-            const isCreated = await client.create(confirmSwitch);
-            if (isCreated) view.setState({ isKeyNew: true });
-            return isCreated;
+        ...createWaysIn({ ...parts, current }),
+        ...createDeletion(current, parts),
+        view: current.view,
+        load: current.load,
+        request,
+        confirmKeySaved: () => {
+            const state = current.get();
+            if ('key' in state && state.keyState === 'new')
+                current.show({ ...state, keyState: 'saved' });
         },
-        signIn: async (typedKey, confirmSwitch) => {
-            await logbook.open();
-            return client.signIn(typedKey, confirmSwitch);
+        replaceKey: async () => {
+            // If the answer is lost, the stored key is dead and nothing else would say so.
+            await current.keep({ ...signedIn(), keyState: 'inDoubt' });
+            const { key } = await request(accountCalls.replaceKey);
+            await current.learn({ ...signedIn(), key, keyState: 'new' });
         },
-        confirmKeySaved: () => view.setState({ isKeyNew: false }),
-        signOut: client.signOut,
-        remove: async () => {
-            await client.remove();
-            await wipeTheRest();
+        signOut: async () => {
+            const state = current.get();
+            if (state.status === 'gone') {
+                await logbook.open();
+                await logbook.forgetHeard();
+            }
+            await current.keep({ status: 'signedOut' });
+            const token = tokenOf(state);
+            if (token !== null) current.endToken(token);
         },
     };
 };

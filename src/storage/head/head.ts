@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import { NO_TOTALS, totalsSchema } from '@src/core/sessions/totals';
 import { markFiled } from '@src/core/timer/history';
 import { type TimerState, timerStateSchema, TRAILHEAD } from '@src/core/timer/timerState';
 import { timerFromVersion1 } from '@src/core/timer/version1';
 import { migrate, type Migration, NewerVersionError } from '@src/core/versions';
+
+import { accountLinkSchema } from './accountLink';
 
 const countSchema = z.int().min(0);
 
@@ -13,6 +16,8 @@ const historySummarySchema = z.object({
     /** The index is to be made again from the pages before anything reads it. */
     needsRebuild: z.boolean(),
     meters: countSchema,
+    /** Of the sessions in the pages, so without the metres of any gap. */
+    totals: totalsSchema.default(NO_TOTALS),
     filedIds: z.array(z.string()),
     queuedCount: countSchema,
     lastDay: z.int().nullable(),
@@ -26,10 +31,7 @@ const headSchema = z.object({
     /** Damaged values, kept for good. One with `unreadAt` failed to read and is tried at each launch. */
     setAside: z.array(z.object({ key: z.string(), unreadAt: z.int().optional() })),
     hasDamageNotice: z.boolean(),
-    /** The account last synced with, whose name is null if that was lost, and how far it is downloaded. */
-    sync: z
-        .object({ displayName: z.string().nullable(), cursor: z.string().nullable() })
-        .nullable(),
+    sync: accountLinkSchema.nullable(),
 });
 
 /** The one small record that launch reads. Writing it commits every change. */
@@ -44,6 +46,7 @@ export const FIRST_HEAD: Head = {
         indexKey: null,
         needsRebuild: false,
         meters: 0,
+        totals: NO_TOTALS,
         filedIds: [],
         queuedCount: 0,
         lastDay: null,

@@ -3,6 +3,7 @@ import type { GiveWay, OnProgress } from '@src/core/scheduling';
 import { mergeCopies } from '@src/core/sessions/merge';
 import { creditedMetersOf, totalOnDay } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
+import { addTotals, NO_TOTALS } from '@src/core/sessions/totals';
 import { sumOf } from '@src/core/sumOf';
 import type { TimerCommand } from '@src/core/timer/transition';
 
@@ -128,6 +129,7 @@ export const file = async (tools: FilingTools, filing: Filing = {}): Promise<Fil
                 : before.indexKey,
             needsRebuild: false,
             meters: metersOf(index),
+            totals: index.pages.reduce((sum, page) => addTotals(sum, page), NO_TOTALS),
             filedIds: finished.map(({ id }) => id),
             queuedCount: sumOf(index.pages, ({ queued }) => queued),
             lastDay:

@@ -1,5 +1,5 @@
 import { backupAtAltitude } from '../../helpers/backupFiles';
-import { addCrowd, createAccount, submitKey } from './climbers';
+import { addCrowd, createAccount, RIDGE_CALLS, submitKey } from './climbers';
 import type { AppDriver } from './driver';
 import { expect } from './fixtures';
 import type { Inspect } from './screens';
@@ -22,7 +22,7 @@ export const visitAccountScreens = async (app: AppDriver, inspect: Inspect) => {
     await expect(app.get('own-rank')).toBeInViewport({ ratio: 1 });
     await inspect('ridge, rankings', ['scope-cumulative', 'scope-week', 'scope-day']);
 
-    await app.page.route(/ridge\/nearby/, (route) => route.abort());
+    await app.page.route(RIDGE_CALLS, (route) => route.abort());
     await app.tap('tab-climb', 'tab-ridge');
     await app.get('refresh-ridge').scrollIntoViewIfNeeded();
     await inspect('ridge, offline', ['refresh-ridge']);
@@ -37,7 +37,7 @@ export const visitAccountScreens = async (app: AppDriver, inspect: Inspect) => {
     await app.tap('confirm', 'open-sign-in');
     await inspect('sign in', ['back', 'create-account']);
     await app.tap('create-account');
-    await inspect('question about another account', ['confirm', 'cancel']);
+    await inspect('question about another account', ['confirm', 'keep-apart', 'cancel']);
     await app.tap('confirm');
     await expect(app.get('dismiss-key')).toBeVisible();
     await inspect('sign in, new key', ['copy-key', 'dismiss-key']);

@@ -61,3 +61,17 @@ export const submitKey = async (app: AppDriver, key: string) => {
     await app.get('key-input').fill(key);
     await app.tap('sign-in');
 };
+
+export const RIDGE_CALLS = /\/ridge\?scope=/;
+
+/** Answers for the Ridge in the server's place. What is left out is empty. */
+export const answerRidge = (app: AppDriver, answerFor: (scope: string) => object) =>
+    app.page.route(RIDGE_CALLS, (route) => {
+        const empty = {
+            lights: [],
+            ranking: { top: [], own: { rank: 1, meters: 0 } },
+            above: null,
+        };
+        const scope = new URL(route.request().url()).searchParams.get('scope');
+        return route.fulfill({ json: { ...empty, ...answerFor(scope) } });
+    });

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
-import { keepRidge, readKeptRidge } from '@src/data/ridge/ridgeQueries';
+import { keepRidge, readKeptRidge } from '@src/data/ridge/ridgeLists';
+import { applyLanguage } from '@src/i18n';
+import { climberName } from '@src/i18n/climberName';
+import { standingsOf } from '@src/screens/RidgeScreen/standings';
 import { switchbacksOf } from '@src/screens/RidgeScreen/trail';
+
+import { ADJECTIVES, ANIMALS } from '../../../server/accounts/names';
 
 describe('the trail', () => {
     const light = fc.record({
@@ -28,6 +33,49 @@ describe('the trail', () => {
             { seed: 6 },
         );
     });
+});
+
+test('between syncs, the standings are what the server would answer', () => {
+    const answerFor = (heights: number[], meters: number) => {
+        const rankOf = (height: number) =>
+            1 + [...heights, meters].filter((other) => other > height).length;
+        const rows = [meters, ...heights]
+            .map((height, place) => ({ displayName: `No. ${place}`, meters: height }))
+            .sort((a, b) => b.meters - a.meters);
+        const top = rows.filter((row) => row.meters > 0).slice(0, 100);
+        return {
+            top: top.map((row) => ({ ...row, rank: rankOf(row.meters) })),
+            own: { rank: rankOf(meters), meters },
+            above: rows.findLast((row) => row.meters > meters) ?? null,
+        };
+    };
+    const heights = fc.array(fc.integer({ min: 1, max: 200 }), { maxLength: 160, size: 'max' });
+    fc.assert(
+        fc.property(heights, fc.nat(200), fc.nat(10), (others, sent, unsent) => {
+            const { top, own, above } = standingsOf(
+                answerFor(others, sent),
+                'No. 0',
+                sent + unsent,
+            );
+            const truth = answerFor(others, sent + unsent);
+            expect(top).toEqual(truth.top);
+            // Below the list, a rank is known only up to the next climber.
+            if (above === null && own.rank > 100) {
+                expect(own.rank).toBeGreaterThanOrEqual(truth.own.rank);
+            } else expect([own, above?.meters]).toEqual([truth.own, truth.above?.meters]);
+        }),
+        { seed: 6, numRuns: 300 },
+    );
+});
+
+test("in Japanese each of the server's words has a translation of its own, and others stay", () => {
+    expect(climberName('Snowy Fennec 618')).toBe('Snowy Fennec 618');
+    applyLanguage('ja');
+    const words = [...ADJECTIVES, ...ANIMALS].map(climberName);
+    expect(words.filter((word) => /\w/.test(word))).toEqual([]);
+    expect(new Set(words).size).toBe(words.length);
+    expect(climberName('Snowy Fennec 618')).toBe('雪のフェネック 618');
+    expect(climberName('Snowy Dodo 618')).toBe('雪の Dodo 618');
 });
 
 describe('the kept lists', () => {

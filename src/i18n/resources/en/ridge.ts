@@ -1,7 +1,9 @@
 export const ridge = {
     tab: 'Ridge',
     invitation: 'Sign in to see the lights of climbers near your altitude, and your rank.',
-    caption: 'Climbers near you. A glow means climbing now.',
+    noneClimbing: 'Climbers near you. None of them is climbing now.',
+    climbing_one: 'Climbers near you. 1 is climbing now, and glows.',
+    climbing_other: 'Climbers near you. {{count}} are climbing now, and glow.',
     loading: 'Looking for lights…',
     unavailable: 'The ridge is out of sight',
     light: { still: '{{name}}, {{altitude}}', climbing: '{{name}}, {{altitude}}, climbing now' },
@@ -14,8 +16,7 @@ export const ridge = {
     updated: {
         offline: 'No connection',
         failed: 'Could not update',
-        today: 'Last updated at {{time}}',
-        earlier: 'Last updated on {{day}} at {{time}}',
+        at: 'Last updated {{moment}}',
     },
     rankings: {
         title: 'Rankings',
@@ -23,6 +24,8 @@ export const ridge = {
         measures: { cumulative: 'Altitude', week: 'Climbed this week', day: 'Climbed today' },
         own: 'Your rank',
         place: '#{{rank}}',
+        unranked: 'Not yet',
+        gap: '{{distance}} to reach {{name}}',
         turnover: 'The top 100. Days turn over at midnight Tokyo time, and weeks on Monday.',
         empty: {
             cumulative: 'No one has climbed yet. Start a climb to be the first.',

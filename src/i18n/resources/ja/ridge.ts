@@ -1,7 +1,9 @@
 export const ridge = {
     tab: '稜線',
     invitation: 'サインインすると、近くを登る人の灯りと、あなたの順位が見られます。',
-    caption: '標高の近い人たち。輝く灯りは登山中です。',
+    noneClimbing: '標高の近い人たち。いま登山中の人はいません。',
+    climbing_one: '標高の近い人たち。輝く灯りの1人が登山中です。',
+    climbing_other: '標高の近い人たち。輝く灯りの{{count}}人が登山中です。',
     loading: '灯りを探しています…',
     unavailable: '稜線を表示できません',
     light: { still: '{{name}}、{{altitude}}', climbing: '{{name}}、{{altitude}}、登山中' },
@@ -14,8 +16,7 @@ export const ridge = {
     updated: {
         offline: '接続できません',
         failed: '更新できませんでした',
-        today: '最終更新 {{time}}',
-        earlier: '最終更新 {{day}} {{time}}',
+        at: '最終更新 {{moment}}',
     },
     rankings: {
         title: 'ランキング',
@@ -23,6 +24,8 @@ export const ridge = {
         measures: { cumulative: '標高', week: '今週登った高さ', day: '今日登った高さ' },
         own: 'あなたの順位',
         place: '{{rank}}位',
+        unranked: '順位なし',
+        gap: '{{name}}まで、あと{{distance}}',
         turnover: '上位100人です。「今日」は日本時間の0時、「今週」は月曜の0時に切り替わります。',
         empty: {
             cumulative: 'まだ誰も登っていません。一番乗りを目指しましょう。',

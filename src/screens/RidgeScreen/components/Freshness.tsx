@@ -1,39 +1,36 @@
-import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@src/components/ui/Glyph';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { accountProblemOf } from '@src/data/account/accountClient';
-import { formatDate, formatTime } from '@src/i18n/dates';
+import { problemOf } from '@src/data/api/apiRequest';
+import type { RidgeLists } from '@src/data/ridge/ridgeLists';
+import { formatMoment } from '@src/i18n/moments';
 import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
 interface FreshnessProps {
-    fetchedAt: number;
+    lists: RidgeLists;
     isCurrent: boolean;
     error: Error | null;
     onRetry: () => void;
 }
 
 /** The caption over the lights: what they are, or how old they are when they are not current. */
-export const Freshness = ({ fetchedAt, isCurrent, error, onRetry }: FreshnessProps) => {
+export const Freshness = ({ lists, isCurrent, error, onRetry }: FreshnessProps) => {
     const { t } = useTranslation();
     const { text } = usePalette();
     if (isCurrent) {
+        const count = lists.lights.filter(({ isClimbing }) => isClimbing).length;
         return (
-            <ThemedText kind="note" ink="muted">
-                {t('ridge.caption')}
+            <ThemedText testID="climbing-now" kind="note" ink="muted">
+                {count === 0 ? t('ridge.noneClimbing') : t('ridge.climbing', { count })}
             </ThemedText>
         );
     }
 
-    const isOffline = accountProblemOf(error) === 'unreachable';
-    const updated = t(isToday(fetchedAt) ? 'ridge.updated.today' : 'ridge.updated.earlier', {
-        time: formatTime(fetchedAt),
-        day: formatDate(fetchedAt, 'dateWithYear'),
-    });
+    const isOffline = problemOf(error) === 'unreachable';
     return (
         <View role="status" style={styles.row}>
             {error && <Glyph name="cloud-offline-outline" colour={text.muted} />}
@@ -44,7 +41,7 @@ export const Freshness = ({ fetchedAt, isCurrent, error, onRetry }: FreshnessPro
                     </ThemedText>
                 )}
                 <ThemedText testID="last-updated" kind="note" ink="muted">
-                    {updated}
+                    {t('ridge.updated.at', { moment: formatMoment(lists.fetchedAt) })}
                 </ThemedText>
             </View>
             {error && (

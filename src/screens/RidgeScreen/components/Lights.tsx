@@ -2,21 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
-import type { RidgeLight } from '@src/core/api';
 import { phaseOf } from '@src/core/timer/readout';
-import { useAltitude, useTimer } from '@src/hooks/useTimer';
+import type { RidgeLists } from '@src/data/ridge/ridgeLists';
+import { useTimer } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
 
+import { ownHeightOf } from '../standings';
 import { switchbacksOf } from '../trail';
 import { NightRidge } from './NightRidge';
 import { SwitchbackRow } from './SwitchbackRow';
 
-/** The others as the server last told, and the user at the altitude that Climb shows. */
-export const Lights = ({ lights, ownName }: { lights: RidgeLight[]; ownName: string }) => {
+/** The others as the server last told, and the user among them. */
+export const Lights = ({ lists }: { lists: RidgeLists }) => {
+    const { lights, owner } = lists;
     const { t } = useTranslation();
-    const cumulativeMeters = useAltitude();
+    const cumulativeMeters = useTimer(({ timer }) => ownHeightOf(lists, timer));
     const isClimbing = useTimer(({ timer }) => phaseOf(timer) === 'climbing');
-    const own = { displayName: ownName, cumulativeMeters, isClimbing };
+    const own = { displayName: owner, cumulativeMeters, isClimbing };
 
     return (
         <NightRidge>

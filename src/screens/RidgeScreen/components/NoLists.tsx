@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@src/components/layout/EmptyState';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { accountProblemOf } from '@src/data/account/accountClient';
+import { problemOf } from '@src/data/api/apiRequest';
 import { space } from '@src/theme/metrics';
 import { nightTints } from '@src/theme/nightTints';
 
@@ -36,7 +36,7 @@ export const NoLists = ({ error, isFetching, onRetry }: NoListsProps) => {
             testID="ridge-unavailable"
             glyph="cloud-offline-outline"
             title={t('ridge.unavailable')}
-            message={t(`account.problems.${accountProblemOf(error)}`)}
+            message={t(`account.problems.${problemOf(error)}`)}
         >
             <PillButton
                 testID="refresh-ridge"

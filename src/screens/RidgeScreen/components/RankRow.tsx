@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { RankedClimber } from '@src/core/api';
 import { formatAltitude, formatCount } from '@src/core/format';
+import { climberName } from '@src/i18n/climberName';
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
@@ -12,7 +13,8 @@ const PODIUM_PLACES = 3;
 export const RankRow = ({ climber, isOwn }: { climber: RankedClimber; isOwn: boolean }) => {
     const { t } = useTranslation();
     const styles = useSheet();
-    const { rank, displayName: name, meters } = climber;
+    const { rank, meters } = climber;
+    const name = climberName(climber.displayName);
     const isOnPodium = rank <= PODIUM_PLACES;
     return (
         <View

@@ -1,21 +1,27 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@src/components/ui/Card';
 import { ChoicePills } from '@src/components/ui/ChoicePills';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { RANKING_SCOPES, type RankingScope } from '@src/core/api';
-import { formatAltitude, formatCount } from '@src/core/format';
-import type { RidgeLists } from '@src/data/ridge/ridgeQueries';
+import { RANKING_SCOPES } from '@src/core/api';
+import type { RidgeLists } from '@src/data/ridge/ridgeLists';
+import { useApp, useRidge } from '@src/hooks/useApp';
+import { useTimer } from '@src/hooks/useTimer';
+import { formatMoment } from '@src/i18n/moments';
 import { space } from '@src/theme/metrics';
 
+import { ownMetersOf, standingsOf } from '../standings';
+import { OwnRank } from './OwnRank';
 import { RankRow } from './RankRow';
 
-export const Rankings = ({ lists }: { lists: RidgeLists }) => {
+export const Rankings = ({ lists, isCurrent }: { lists: RidgeLists; isCurrent: boolean }) => {
     const { t } = useTranslation();
-    const [scope, setScope] = useState<RankingScope>('cumulative');
-    const { top, own } = lists.rankings[scope];
+    const { ridge } = useApp();
+    const scope = useRidge((view) => view.scope);
+    const meters = useTimer(({ timer }) => ownMetersOf(lists, scope, timer, isCurrent));
+    const { fetchedAt = lists.fetchedAt, ...ranking } = lists.rankings[scope];
+    const { top, own, above } = standingsOf(ranking, lists.owner, meters);
 
     return (
         <View style={styles.section}>
@@ -29,24 +35,14 @@ export const Rankings = ({ lists }: { lists: RidgeLists }) => {
                 choices={RANKING_SCOPES}
                 chosen={scope}
                 nameOf={(choice) => t(`ridge.rankings.scopes.${choice}`)}
-                onChoose={setScope}
+                onChoose={ridge.showScope}
             />
-            <Card testID="own-rank" accessible style={styles.own}>
-                <View>
-                    <ThemedText kind="note" ink="muted">
-                        {t('ridge.rankings.own')}
-                    </ThemedText>
-                    <ThemedText kind="title" ink="accent">
-                        {t('ridge.rankings.place', { rank: formatCount(own.rank) })}
-                    </ThemedText>
-                </View>
-                <View style={styles.meters}>
-                    <ThemedText kind="note" ink="muted">
-                        {t(`ridge.rankings.measures.${scope}`)}
-                    </ThemedText>
-                    <ThemedText kind="title">{formatAltitude(own.meters)}</ThemedText>
-                </View>
-            </Card>
+            <OwnRank scope={scope} own={own} above={above} />
+            {!isCurrent && fetchedAt !== lists.fetchedAt && (
+                <ThemedText kind="note" ink="muted">
+                    {t('ridge.updated.at', { moment: formatMoment(fetchedAt) })}
+                </ThemedText>
+            )}
             <ThemedText kind="note" ink="muted">
                 {t('ridge.rankings.turnover')}
             </ThemedText>
@@ -73,7 +69,5 @@ export const Rankings = ({ lists }: { lists: RidgeLists }) => {
 
 const styles = StyleSheet.create({
     section: { gap: space.m },
-    own: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: space.m },
-    meters: { flexGrow: 1, alignItems: 'flex-end' },
     list: { gap: 0, padding: space.xs },
 });

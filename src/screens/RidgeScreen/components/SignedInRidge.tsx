@@ -12,6 +12,7 @@ import {
 import { NewKeyCard } from '@src/components/account/NewKeyCard';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { PillButton } from '@src/components/ui/PillButton';
+import { useFreshSync } from '@src/hooks/useFreshSync';
 import { useRidgeLists } from '@src/hooks/useRidgeLists';
 import { useIsWatched } from '@src/hooks/useTimer';
 import { space } from '@src/theme/metrics';
@@ -28,6 +29,7 @@ export const SignedInRidge = ({ name }: { name: string }) => {
     const { t } = useTranslation();
     const { text } = usePalette();
     const { lists, isCurrent, error, isFetching, refresh } = useRidgeLists(name, useIsWatched());
+    useFreshSync();
     const [isPulled, setIsPulled] = useState(false);
     const scroller = useRef<ScrollViewInstance>(null);
     const rankings = useRef<ViewInstance>(null);
@@ -77,14 +79,14 @@ export const SignedInRidge = ({ name }: { name: string }) => {
                         ) : (
                             <>
                                 <Freshness
-                                    fetchedAt={lists.fetchedAt}
+                                    lists={lists}
                                     isCurrent={isCurrent}
                                     error={error}
                                     onRetry={retry}
                                 />
-                                <Lights lights={lists.lights} ownName={name} />
+                                <Lights lists={lists} />
                                 <View ref={rankings} collapsable={false} style={styles.rankings}>
-                                    <Rankings lists={lists} />
+                                    <Rankings lists={lists} isCurrent={isCurrent} />
                                 </View>
                             </>
                         )}

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { scatter } from '@src/components/scenery/outlines';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
+import { climberName } from '@src/i18n/climberName';
 import { between } from '@src/theme/blend';
 import { space } from '@src/theme/metrics';
 import { nightTints } from '@src/theme/nightTints';
@@ -26,7 +27,8 @@ interface PlaceProps {
 
 const Place = ({ place, side, swing }: PlaceProps) => {
     const { t } = useTranslation();
-    const { displayName: name, isOwn, isClimbing } = place;
+    const { isOwn, isClimbing } = place;
+    const name = climberName(place.displayName);
     const altitude = formatAltitude(place.cumulativeMeters);
     const isLeft = side === 'left';
     const inner = isLeft ? 'right' : 'left';

@@ -2,41 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountNotice } from '@src/components/account/AccountNotice';
 import { CopyableKey } from '@src/components/account/CopyableKey';
 import { TitledSection } from '@src/components/layout/TitledSection';
-import { Glyph } from '@src/components/ui/Glyph';
+import { Notice } from '@src/components/ui/Notice';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { formatCount } from '@src/core/format';
-import { useAccount, useLogbook } from '@src/hooks/useApp';
+import { canSignIn, type Identity } from '@src/data/account/accountState';
+import { useAccount } from '@src/hooks/useApp';
+import { useFreshSync } from '@src/hooks/useFreshSync';
+import { climberName } from '@src/i18n/climberName';
 import { space } from '@src/theme/metrics';
-import { usePalette } from '@src/theme/PaletteProvider';
 
-import { AccountExits } from './AccountExits';
+import { AccountActions } from './AccountActions';
+import { AccountSyncLine } from './AccountSyncLine';
 
-const SYNC_LOOKS = {
-    synced: { glyph: 'cloud-done-outline', ink: 'success' },
-    waiting: { glyph: 'cloud-upload-outline', ink: 'accent' },
-    local: { glyph: 'phone-portrait-outline', ink: 'muted' },
-} as const;
-
-const SyncState = ({ isSignedIn }: { isSignedIn: boolean }) => {
+const KeyBlock = ({ identity: { key, keyState } }: { identity: Identity }) => {
     const { t } = useTranslation();
-    const waitingCount = useLogbook((view) => view.queuedCount);
-    const queueState = waitingCount === 0 ? 'synced' : 'waiting';
-    const state = isSignedIn ? queueState : 'local';
-    const { glyph, ink } = SYNC_LOOKS[state];
     return (
-        <View style={styles.sync}>
-            <Glyph name={glyph} colour={usePalette().text[ink]} />
-            <View style={styles.fill}>
-                <ThemedText testID="sync-state" kind="strong">
-                    {t(`account.sync.${state}`, { climbs: formatCount(waitingCount) })}
+        <View style={styles.key}>
+            <View>
+                <ThemedText kind="strong">
+                    {t(keyState === 'new' ? 'account.key.saveTitle' : 'account.key.label')}
                 </ThemedText>
                 <ThemedText kind="note" ink="muted">
-                    {t(`account.syncHints.${state}`)}
+                    {t('account.key.about')}
                 </ThemedText>
             </View>
+            {keyState === 'inDoubt' && (
+                <Notice
+                    testID="key-in-doubt"
+                    glyph="alert-circle"
+                    message={t('account.key.inDoubt')}
+                />
+            )}
+            <CopyableKey key={key} climberKey={key} />
         </View>
     );
 };
@@ -44,48 +44,43 @@ const SyncState = ({ isSignedIn }: { isSignedIn: boolean }) => {
 export const AccountSection = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { status, displayName, key, hasExpired } = useAccount((view) => view);
+    const state = useAccount((all) => all);
+    useFreshSync();
+    const { status } = state;
     if (status === 'loading') return null;
-    const isSignedIn = status === 'signedIn';
+    const isRefused = status === 'refused';
 
     return (
         <TitledSection title={t('account.title')}>
-            {isSignedIn && (
+            {'token' in state && (
                 <View>
                     <ThemedText testID="display-name" kind="heading" selectable>
-                        {displayName}
+                        {climberName(state.displayName)}
                     </ThemedText>
                     <ThemedText kind="note" ink="muted">
                         {t('account.nameNote')}
                     </ThemedText>
                 </View>
             )}
-            <SyncState isSignedIn={isSignedIn} />
-            {!isSignedIn && (
+            <AccountNotice isPlain />
+            {(status === 'signedIn' || status === 'signedOut' || isRefused) && (
+                <AccountSyncLine isRefused={isRefused} />
+            )}
+            {canSignIn(state) && (
                 <PillButton
                     testID="open-sign-in"
-                    label={t(hasExpired ? 'account.prompt.expired.title' : 'account.signIn')}
+                    label={t(isRefused ? 'account.prompt.expired.title' : 'account.signIn')}
                     onPress={() => navigation.navigate('SignIn')}
                 />
             )}
-            {key !== null && (
-                <View style={styles.key}>
-                    <View>
-                        <ThemedText kind="strong">{t('account.key.label')}</ThemedText>
-                        <ThemedText kind="note" ink="muted">
-                            {t('account.key.about')}
-                        </ThemedText>
-                    </View>
-                    <CopyableKey climberKey={key} />
-                </View>
+            {'key' in state && status !== 'gone' && (
+                <>
+                    <KeyBlock identity={state} />
+                    <AccountActions identity={state} canReplaceKey={status === 'signedIn'} />
+                </>
             )}
-            {(isSignedIn || hasExpired) && <AccountExits />}
         </TitledSection>
     );
 };
 
-const styles = StyleSheet.create({
-    sync: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-    fill: { flex: 1 },
-    key: { gap: space.s },
-});
+const styles = StyleSheet.create({ key: { gap: space.s } });
