@@ -7,6 +7,7 @@ export const ROOT = resolve(__dirname, '../..');
 
 export interface ServerProcess {
     url: string;
+    pid: number;
     /** Everything it has printed, on both streams. */
     output: () => string;
     /** Resolves to the exit code, or null if the signal killed it. */
@@ -45,5 +46,5 @@ export const forkServer = async (
         child.kill(signal);
         return (await closed)[0];
     };
-    return { url, output: () => output, stop };
+    return { url, pid: child.pid!, output: () => output, stop };
 };

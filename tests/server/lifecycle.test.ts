@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { afterEach, beforeEach, describe, test } from 'node:test';
 import { setTimeout as wait } from 'node:timers/promises';
@@ -34,9 +36,9 @@ describe('the server process', () => {
     const running: ServerProcess[] = [];
     let storage: { DATA_DIR: string; DATABASE_URL: string };
 
-    const start = async (env = {}) => {
+    const start = async (env = {}, entry?: string) => {
         const settings = { ...storage, RATE_LIMITS: 'off', ...env };
-        const server = await forkServer(settings, { isQuiet: true });
+        const server = await forkServer(settings, { entry, isQuiet: true });
         running.push(server);
         return server;
     };
@@ -98,6 +100,25 @@ describe('the server process', () => {
         assert.equal((await create(first)).status, 200);
     });
 
+    test('waits out a full disk, and acknowledges nothing that it cannot flush', onlyEmbedded, async () => {
+        const server = await start({}, 'tests/server/support/faultyDiskMain.ts');
+        const { token } = await create(server);
+        const outcomes = async () =>
+            [await upload(server, token, 1), await call(server, '/health')].map(
+                ({ status, error }) => error?.code ?? status,
+            );
+        writeFileSync(join(storage.DATA_DIR, 'full'), '');
+        assert.deepEqual(await outcomes(), ['storage_full', 'storage_full']);
+        assert.equal((await create(server)).status, 503);
+        rmSync(join(storage.DATA_DIR, 'full'));
+        assert.deepEqual(await outcomes(), [200, 'ok']);
+
+        writeFileSync(join(storage.DATA_DIR, 'failing'), '');
+        await assert.rejects(upload(server, token, 2), /fetch failed/);
+        assert.equal(await server.stop(), 1);
+        assert.match(server.output(), /cannot go on/);
+    });
+
     test('says why it cannot start, without the password', onlyPostgres, async () => {
         const { port } = new URL((await start()).url);
         await assert.rejects(start({ PORT: port }), /Cannot listen.*already in use/);
@@ -128,6 +149,30 @@ describe('the server process', () => {
         for (let number = 0; number < 60; number++) await upload(server, token, number);
         assert.equal((await upload(server, token, 0)).profile.cumulativeMeters, 60 * 25);
         assert.doesNotMatch(server.output(), /params:/);
+    });
+
+    test('reports ill health while the database is silent, then recovers', onlyPostgres, async (t) => {
+        const url = new URL(storage.DATABASE_URL);
+        const port = Number(url.port);
+        const sockets: Socket[] = [];
+        const relay = createServer((near) => {
+            const far = connect(port, '127.0.0.1');
+            sockets.push(near, far);
+            pipeline(near, far, near, () => far.destroy());
+        });
+        await once(relay.listen(0, '127.0.0.1'), 'listening');
+        t.after(() => {
+            relay.close();
+            sockets.forEach((socket) => socket.destroy());
+        });
+        url.port = String((relay.address() as AddressInfo).port);
+
+        const server = await start({ DATABASE_URL: url.href });
+        assert.equal((await call(server, '/health')).status, 'ok');
+        sockets.forEach((socket) => socket.pause());
+        assert.equal((await call(server, '/health')).error.code, 'database_down');
+        sockets.forEach((socket) => socket.resume());
+        assert.equal((await call(server, '/health')).status, 'ok');
     });
 
     test('reports ill health while the database is away', onlyPostgres, async () => {
