@@ -90,7 +90,10 @@ export const sessions = pgTable(
     },
     (table) => [
         primaryKey({ columns: [table.profileId, table.id] }),
-        uniqueIndex('sessions_changes').on(table.profileId, table.change),
+        // Always true. It keeps the planner from looking for an id here, through a whole history.
+        uniqueIndex('sessions_changes')
+            .on(table.profileId, table.change)
+            .where(sql`change > 0`),
     ],
 );
 

@@ -16,6 +16,7 @@ ALTER TABLE "profiles" ALTER COLUMN "digest" SET DEFAULT 0;--> statement-breakpo
 DROP INDEX "profiles_nearby";--> statement-breakpoint
 CREATE INDEX "profiles_above" ON "profiles" USING btree (((greatest(last_active_at, climbing_until) at time zone 'UTC')::date),"cumulative_meters",greatest(last_active_at, climbing_until) desc);--> statement-breakpoint
 CREATE INDEX "profiles_below" ON "profiles" USING btree (((greatest(last_active_at, climbing_until) at time zone 'UTC')::date),"cumulative_meters",greatest(last_active_at, climbing_until));--> statement-breakpoint
+DROP INDEX "sessions_changes";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "bytes" integer, ADD COLUMN "early_minutes" smallint[];--> statement-breakpoint
 -- Only the Tokyo day of a minute's arrival is known. It was early for certain if it cannot have
 -- ended before ten minutes past the end of that day.
@@ -28,4 +29,5 @@ UPDATE "sessions" SET
 ALTER TABLE "sessions"
 	ALTER COLUMN "bytes" SET NOT NULL,
 	ALTER COLUMN "early_minutes" SET NOT NULL,
-	DROP COLUMN "arrival_days";
+	DROP COLUMN "arrival_days";--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_changes" ON "sessions" USING btree ("profile_id","change") WHERE change > 0;

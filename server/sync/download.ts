@@ -18,11 +18,14 @@ const CURSOR = /^([\da-f-]{36})\.(\d{1,16})$/;
 
 export const ENTRY_COLUMNS = sql`copy, change, bytes, early_minutes as "earlyMinutes"`;
 
-/** A JSON array of entries. An account's writes take turns, so none commits behind a cursor. */
+/**
+ * A JSON array of entries. An account's writes take turns, so none commits behind a cursor.
+ * `change > 0` is the condition of the index.
+ */
 export const pageAfter = (profileId: SQLWrapper, after: SQLWrapper): SQL => sql`(
     select coalesce(json_agg(entry order by change), '[]') from (
         select ${ENTRY_COLUMNS}, sum(bytes) over (order by change) - bytes as start
-        from sessions where profile_id = ${profileId} and change > ${after}
+        from sessions where profile_id = ${profileId} and change > 0 and change > ${after}
         order by change limit ${constant(PAGE_SIZE)}
     ) as entry
     where start < ${constant(PAGE_BYTES)})`;

@@ -12,7 +12,7 @@ import { assertRefused, Backend, Climber, openTestStore } from './support/backen
 // These open nothing but the fixtures.
 const KEY = 'DJCH-88V5-KFRT-CVP4-BGQR-8N3E-N2A4';
 const TOKEN = '0rn8Xv1OAupELyxVl1UsTUzVpyq7oZbIVNUsiP445-8';
-const DELETED_KEY = 'WPY7-GF4A-DKJ2-WQSV-VKBZ-4BPA-W6J5';
+const DELETED_KEY = 'F2X2-85M6-ND9Z-3F6Q-VD62-FWTB-2DY5';
 
 const openFixture = async (t: TestContext, version: number) => {
     const backend = new Backend();

@@ -100,24 +100,28 @@ describe('the server process', () => {
         assert.equal((await create(first)).status, 200);
     });
 
-    test('waits out a full disk, and acknowledges nothing that it cannot flush', onlyEmbedded, async () => {
-        const server = await start({}, 'tests/server/support/faultyDiskMain.ts');
-        const { token } = await create(server);
-        const outcomes = async () =>
-            [await upload(server, token, 1), await call(server, '/health')].map(
-                ({ status, error }) => error?.code ?? status,
-            );
-        writeFileSync(join(storage.DATA_DIR, 'full'), '');
-        assert.deepEqual(await outcomes(), ['storage_full', 'storage_full']);
-        assert.equal((await create(server)).status, 503);
-        rmSync(join(storage.DATA_DIR, 'full'));
-        assert.deepEqual(await outcomes(), [200, 'ok']);
+    test(
+        'waits out a full disk, and acknowledges nothing that it cannot flush',
+        onlyEmbedded,
+        async () => {
+            const server = await start({}, 'tests/server/support/faultyDiskMain.ts');
+            const { token } = await create(server);
+            const outcomes = async () =>
+                [await upload(server, token, 1), await call(server, '/health')].map(
+                    ({ status, error }) => error?.code ?? status,
+                );
+            writeFileSync(join(storage.DATA_DIR, 'full'), '');
+            assert.deepEqual(await outcomes(), ['storage_full', 'storage_full']);
+            assert.equal((await create(server)).status, 503);
+            rmSync(join(storage.DATA_DIR, 'full'));
+            assert.deepEqual(await outcomes(), [200, 'ok']);
 
-        writeFileSync(join(storage.DATA_DIR, 'failing'), '');
-        await assert.rejects(upload(server, token, 2), /fetch failed/);
-        assert.equal(await server.stop(), 1);
-        assert.match(server.output(), /cannot go on/);
-    });
+            writeFileSync(join(storage.DATA_DIR, 'failing'), '');
+            await assert.rejects(upload(server, token, 2), /fetch failed/);
+            assert.equal(await server.stop(), 1);
+            assert.match(server.output(), /cannot go on/);
+        },
+    );
 
     test('says why it cannot start, without the password', onlyPostgres, async () => {
         const { port } = new URL((await start()).url);
@@ -151,29 +155,33 @@ describe('the server process', () => {
         assert.doesNotMatch(server.output(), /params:/);
     });
 
-    test('reports ill health while the database is silent, then recovers', onlyPostgres, async (t) => {
-        const url = new URL(storage.DATABASE_URL);
-        const port = Number(url.port);
-        const sockets: Socket[] = [];
-        const relay = createServer((near) => {
-            const far = connect(port, '127.0.0.1');
-            sockets.push(near, far);
-            pipeline(near, far, near, () => far.destroy());
-        });
-        await once(relay.listen(0, '127.0.0.1'), 'listening');
-        t.after(() => {
-            relay.close();
-            sockets.forEach((socket) => socket.destroy());
-        });
-        url.port = String((relay.address() as AddressInfo).port);
+    test(
+        'reports ill health while the database is silent, then recovers',
+        onlyPostgres,
+        async (t) => {
+            const url = new URL(storage.DATABASE_URL);
+            const port = Number(url.port);
+            const sockets: Socket[] = [];
+            const relay = createServer((near) => {
+                const far = connect(port, '127.0.0.1');
+                sockets.push(near, far);
+                pipeline(near, far, near, () => far.destroy());
+            });
+            await once(relay.listen(0, '127.0.0.1'), 'listening');
+            t.after(() => {
+                relay.close();
+                sockets.forEach((socket) => socket.destroy());
+            });
+            url.port = String((relay.address() as AddressInfo).port);
 
-        const server = await start({ DATABASE_URL: url.href });
-        assert.equal((await call(server, '/health')).status, 'ok');
-        sockets.forEach((socket) => socket.pause());
-        assert.equal((await call(server, '/health')).error.code, 'database_down');
-        sockets.forEach((socket) => socket.resume());
-        assert.equal((await call(server, '/health')).status, 'ok');
-    });
+            const server = await start({ DATABASE_URL: url.href });
+            assert.equal((await call(server, '/health')).status, 'ok');
+            sockets.forEach((socket) => socket.pause());
+            assert.equal((await call(server, '/health')).error.code, 'database_down');
+            sockets.forEach((socket) => socket.resume());
+            assert.equal((await call(server, '/health')).status, 'ok');
+        },
+    );
 
     test('reports ill health while the database is away', onlyPostgres, async () => {
         const server = await start();
