@@ -101,6 +101,6 @@ export const eraseAccount = ({ store, now }: ServiceContext, caller: Caller): Pr
 
         const held = await readScores(orm, id, rankingDayOf(now()));
         await orm.delete(profiles).where(eq(profiles.id, id));
-        const moves = held.map((score) => ({ ...score, from: score.meters, to: 0 }));
+        const moves = held.map((score) => ({ board: score, from: score.meters, to: 0 }));
         await orm.execute(addCounts(countsJsonOf(id, moves)));
     });

@@ -14,7 +14,8 @@ const TOP_LEVEL = LEVELS.length - 1;
 const SHARDS = 4;
 
 /** A climber's score changing on one board, where 0 m means not listed. */
-export interface Move extends Board {
+export interface Move {
+    board: Board;
     from: number;
     to: number;
 }
@@ -23,23 +24,28 @@ type CountRow = typeof scoreCounts.$inferInsert;
 
 const widthAt = (level: number) => FAN_OUT ** level;
 
-const countChangesOf = ({ scope, period, from, to }: Move, shard: number): CountRow[] =>
-    LEVELS.flatMap((level) => {
-        const [left, entered] = [from, to].map((meters) =>
-            meters > 0 ? Math.floor(meters / widthAt(level)) : undefined,
-        );
-        if (left === entered) return [];
-        const place = { scope, period, level, shard };
-        return [
-            ...(left === undefined ? [] : [{ ...place, bucket: left, climbers: -1 }]),
-            ...(entered === undefined ? [] : [{ ...place, bucket: entered, climbers: 1 }]),
-        ];
-    });
+const bucketOf = (meters: number, level: number) =>
+    meters > 0 ? Math.floor(meters / widthAt(level)) : undefined;
 
 /** What `addCounts` takes. */
 export const countsJsonOf = (profileId: string, moves: Move[]): string => {
     const shard = parseInt(profileId.slice(-2), 16) % SHARDS;
-    return JSON.stringify(moves.flatMap((move) => countChangesOf(move, shard)));
+    const rows: CountRow[] = [];
+    for (const {
+        board: { scope, period },
+        from,
+        to,
+    } of moves) {
+        for (const level of LEVELS) {
+            const [left, entered] = [bucketOf(from, level), bucketOf(to, level)];
+            if (left === entered) continue;
+            if (left !== undefined)
+                rows.push({ scope, period, level, bucket: left, shard, climbers: -1 });
+            if (entered !== undefined)
+                rows.push({ scope, period, level, bucket: entered, shard, climbers: 1 });
+        }
+    }
+    return JSON.stringify(rows);
 };
 
 /**

@@ -1,6 +1,6 @@
 import { and, eq, lt, ne, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { type Day, mondayOf } from '@src/core/calendar';
+import type { Day } from '@src/core/calendar';
 
 import type { Orm } from '../database/store';
 import { scoreCounts, scores } from '../database/tables';
@@ -36,18 +36,22 @@ export const coversOf = (held: Score[]): Map<Day, Cover> =>
 
 /** Every kept score of a climber at that height whose days are covered so. */
 export const scoresFrom = (height: number, covers: Map<Day, Cover>, today: Day): Score[] => {
-    const days = [...covers]
-        .filter(([day]) => day >= firstKeptDay(today))
-        .map(([day, cover]) => ({ ...boardOn('day', day), ...settleCover(cover) }));
-    const weeks = new Map<Day, number>();
-    for (const { period, meters } of days) {
-        weeks.set(mondayOf(period), (weeks.get(mondayOf(period)) ?? 0) + meters);
+    const scoreOf = ({ scope, period }: Board, meters: number, cover: Cover | null = null) => ({
+        scope,
+        period,
+        meters,
+        cover,
+    });
+    const all = [scoreOf(boardOn('cumulative', today), height)];
+    for (const [day, marked] of covers) {
+        if (day < firstKeptDay(today)) continue;
+        const { meters, cover } = settleCover(marked);
+        all.push(scoreOf(boardOn('day', day), meters, cover));
+        const week = scoreOn(all, boardOn('week', day));
+        if (week) week.meters += meters;
+        else all.push(scoreOf(boardOn('week', day), meters));
     }
-    return [
-        { ...boardOn('cumulative', today), meters: height, cover: null },
-        ...[...weeks].map(([day, meters]) => ({ ...boardOn('week', day), meters, cover: null })),
-        ...days,
-    ];
+    return all;
 };
 
 /** Any instance may do this at any time: it waits for no lock, and a week's margin covers clocks. */

@@ -2,7 +2,7 @@ import { QUOTA_EXCEEDED, type SyncResult } from '@src/core/api';
 import { type Day, MINUTE_MS } from '@src/core/calendar';
 import { isSameCopy, mergeCopies } from '@src/core/sessions/merge';
 import { timeOfMinute } from '@src/core/sessions/minutes';
-import type { Session } from '@src/core/sessions/session';
+import { MAX_SESSION_MINUTES, type Session } from '@src/core/sessions/session';
 import { addTotals, type Totals, totalsOf } from '@src/core/sessions/totals';
 
 import { rankingDayOf } from '../context';
@@ -38,8 +38,9 @@ export interface Account {
     glows: Glows;
 }
 
-const minutesOf = ({ creditedMinutes }: Session) =>
-    Array.from({ length: creditedMinutes }, (_, position) => position + 1);
+const MINUTES = Array.from({ length: MAX_SESSION_MINUTES }, (_, position) => position + 1);
+
+const minutesOf = ({ creditedMinutes }: Session) => MINUTES.slice(0, creditedMinutes);
 
 /** The account's totals and scores once some entries have gone and others have come. */
 export const withEntries = (

@@ -70,7 +70,7 @@ const valuesToSave = (stored: StoredAccount, account: Account, entries: Entry[])
         (score) => !isDeepStrictEqual(score, scoreOn(stored.scores, score)),
     );
     const moves = scores.map((score) => ({
-        ...score,
+        board: score,
         from: metersOn(stored.scores, score),
         to: score.meters,
     }));

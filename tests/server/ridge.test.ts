@@ -91,7 +91,7 @@ describe('rankings', () => {
             await backend.rows('delete from score_counts');
             const heights = times(12, () => 0);
             for (const [climber, to] of moves) {
-                const move = { ...board, from: heights[climber], to };
+                const move = { board, from: heights[climber], to };
                 await count(climber, [move]);
                 heights[climber] = to;
             }
@@ -104,7 +104,7 @@ describe('rankings', () => {
     });
 
     test('writers who touch the same buckets in opposite orders never deadlock', async () => {
-        const rises = times(60, (day) => ({ ...boardOn('day', day), from: 0, to: 25 }));
+        const rises = times(60, (day) => ({ board: boardOn('day', day), from: 0, to: 25 }));
         await Promise.all(times(20, (writer) => count(1, writer % 2 ? rises : rises.toReversed())));
         assert.equal(await rankAt(boardOn('day', 30), 24), 21);
     });
