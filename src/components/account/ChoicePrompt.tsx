@@ -2,10 +2,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@src/components/modals/Dialog';
 import { PillButton } from '@src/components/ui/PillButton';
+import type { TapGuardOptions } from '@src/components/ui/tapGuard';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { space } from '@src/theme/metrics';
 
-interface ChoicePromptProps {
+interface ChoicePromptProps extends Pick<TapGuardOptions, 'appearsByItself'> {
     title: string;
     message: string;
     /** The first is the main one. */
@@ -14,8 +15,14 @@ interface ChoicePromptProps {
     onClose: () => void;
 }
 
-/** A question that an answer from the server brings up, perhaps under a finger on its way down. */
-export const ChoicePrompt = ({ title, message, choices, onClose }: ChoicePromptProps) => (
+/** A question whose answers are more than a yes and a cancel. */
+export const ChoicePrompt = ({
+    title,
+    message,
+    choices,
+    appearsByItself,
+    onClose,
+}: ChoicePromptProps) => (
     <Dialog title={title} onClose={onClose}>
         <ScrollView contentContainerStyle={styles.stack}>
             <ThemedText kind="heading" role="heading">
@@ -30,7 +37,7 @@ export const ChoicePrompt = ({ title, message, choices, onClose }: ChoicePromptP
                     {...choice}
                     rank={position === 0 ? 'primary' : 'secondary'}
                     meaning={title}
-                    appearsByItself
+                    appearsByItself={appearsByItself}
                 />
             ))}
         </View>

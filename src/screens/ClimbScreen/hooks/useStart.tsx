@@ -53,6 +53,7 @@ export const useStart = (): { start: () => void; prompt: ReactNode } => {
                         ...(question.hasStarted ? stop : { label: t('ui.cancel'), onPress: close }),
                     },
                 ]}
+                appearsByItself={question.hasStarted}
                 onClose={close}
             />
         ),
