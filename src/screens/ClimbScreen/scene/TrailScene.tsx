@@ -69,14 +69,19 @@ export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: Tr
                 const isAloft = kind.category === 'phenomenon' || kind.category === 'celestial';
                 const y = course.levelAt(x) - (isAloft ? ALOFT : 0);
                 return (
-                    <Image
+                    <View
                         key={step}
+                        aria-hidden
                         testID={`trail-find-${kind.id}`}
-                        source={KIND_DRAWINGS[kind.id]}
-                        alt=""
-                        contentFit="contain"
                         style={[styles.placed, placed(course, { x, y }, findBox(course, steps))]}
-                    />
+                    >
+                        <Image
+                            source={KIND_DRAWINGS[kind.id]}
+                            alt=""
+                            contentFit="contain"
+                            style={StyleSheet.absoluteFill}
+                        />
+                    </View>
                 );
             })}
             <View

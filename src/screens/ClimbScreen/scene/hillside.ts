@@ -142,7 +142,7 @@ export const hillside = ({ course, tints, random }: Wayside, land: Land, fromM: 
     const near = terrace(0.7);
     const sightX = between(top.x + 10, top.x + 56, random());
     // Nothing tall stands on the way itself, where it would be taken for a find or hide one.
-    const offTheWay = every(17, 0, width).filter((x) => x < foot.x - 26 || x > tent.x + 24);
+    const offTheWay = every(17, 0, width).filter((x) => x < foot.x - 36 || x > tent.x + 24);
     const inGroves = (gap: number, level: (x: number) => number, size: number) => {
         const phase = random() * 9;
         return every(gap, 0, width).filter(
