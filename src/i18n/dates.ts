@@ -1,5 +1,6 @@
 import { type Day, DAY_MS, localDayOf, localOffsetAt, MINUTE_MS } from '@src/core/calendar';
 import { formatCount } from '@src/core/format';
+import type { DayRange } from '@src/core/records/periods';
 
 import { has24HourClock } from './deviceClock';
 import { i18n } from './index';
@@ -10,7 +11,10 @@ const STYLES = {
     dateWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
     fullDate: { year: 'numeric', month: 'long', day: 'numeric' },
     weekdayAndDate: { weekday: 'short', month: 'short', day: 'numeric' },
+    weekdayAndYear: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+    shortMonth: { month: 'short' },
     month: { year: 'numeric', month: 'long' },
+    year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof STYLES;
@@ -26,6 +30,19 @@ export const formatDay = (day: Day, style: DateStyle): string => {
         new Intl.DateTimeFormat(i18n.language, { ...STYLES[style], timeZone: 'UTC' });
     formatters.set(key, formatter);
     return formatter.format(day * DAY_MS);
+};
+
+/** `Jan 4 – Jan 10`. The year is said once where both ends share it. */
+export const formatSpan = ({ from, to }: DayRange, { hasYear }: { hasYear: boolean }): string => {
+    const ends = { from: formatDay(from, 'date'), to: formatDay(to, 'date') };
+    if (!hasYear) return i18n.t('records.span', ends);
+    const year = formatDay(from, 'year');
+    return year === formatDay(to, 'year')
+        ? i18n.t('records.spanInYear', { ...ends, year })
+        : i18n.t('records.span', {
+              from: formatDay(from, 'dateWithYear'),
+              to: formatDay(to, 'dateWithYear'),
+          });
 };
 
 /** The date of that moment in the device's zone. */

@@ -48,7 +48,7 @@ test('acceptance check 12: the card shows 1,200 m and deer, and the sheet opens'
     await app.importBackup(backupWithDeer());
     const shared = await offerSheet(app);
     await app.tap('tab-records', 'open-share');
-    await expect(app.get('share-card')).toHaveText(/1,200 m.*Sanbe.*Sika Deer4 times/);
+    await expect(app.get('share-card')).toHaveText(/1,200 m20 h of focus.*Sanbe.*Sika Deer4 times/);
 
     await app.tap('share');
     await expect
@@ -84,7 +84,9 @@ test('a new climber has a card too, and cancelling its sheet is no error', async
     const downloads = [];
     app.page.on('download', (download) => downloads.push(download));
     await app.tap('tab-records', 'open-share');
-    await expect(app.get('share-card')).toHaveText(/^My altitude0 mOne minute of focus/);
+    await expect(app.get('share-card')).toHaveText(
+        /^My altitude0 m0 min of focusJanuary 6, 2027.*1 minute = 1 m/,
+    );
 
     await app.tap('share');
     await expect.poll(() => shared.evaluate(({ length }) => length)).toBe(1);

@@ -115,3 +115,13 @@ export const backupAtAltitude = (meters: number, options: BackupOptions = {}) =>
 /** `count` climbs of 25 m with three encounters each, at eight hours a day. */
 export const backupOfSessions = (count: number, options: BackupOptions = {}) =>
     buildBackup(Array<number>(count).fill(CLIMB_MINUTES), [5, 15, 25], options);
+
+/** Gives the climbs these subjects in turn. */
+export const withSubjects = (backup: BackupFile, names: string[]): BackupFile => ({
+    ...backup,
+    version: 2,
+    sessions: backup.sessions.map((session, nth) => ({
+        ...session,
+        subject: { name: names[nth % names.length], setAt: session.startedAt },
+    })),
+});

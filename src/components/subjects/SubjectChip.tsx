@@ -65,7 +65,7 @@ export const SubjectChip = () => {
 };
 
 const styles = StyleSheet.create({
-    target: { alignSelf: 'center', justifyContent: 'center', maxWidth: '100%' },
+    target: { flexShrink: 1, alignSelf: 'center', justifyContent: 'center', maxWidth: '100%' },
     chip: {
         height: 34,
         flexDirection: 'row',

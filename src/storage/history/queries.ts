@@ -1,6 +1,9 @@
 import type { Day } from '@src/core/calendar';
 import { addToFinds, type Finds } from '@src/core/encounters/finds';
-import { dayOfMinute, timeOfMinute } from '@src/core/sessions/minutes';
+import { isListed } from '@src/core/records/listing';
+import { type DayRange, holdsDay } from '@src/core/records/periods';
+import type { OutsideMeters } from '@src/core/records/trend';
+import { dayOfMinute, metersByDay, timeOfMinute } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
 import { sumOf } from '@src/core/sumOf';
 
@@ -16,49 +19,57 @@ export interface Snapshot {
     runningId: string | null;
 }
 
-export interface SessionsBetween {
+export interface SessionsBetween extends OutsideMeters {
     /** Every session with a minute in the days, and perhaps some from before and after. */
     sessions: Session[];
-    /** The metres before the days that those sessions do not hold. */
-    earlierMeters: number;
-    hasEarlier: boolean;
 }
 
 export const sessionsBetween = async (
     { index, reader, unfiled }: Snapshot,
     from: Day,
     to: Day,
-): Promise<SessionsBetween> => {
-    const earlierPages = index.pages.filter(({ lastDay }) => lastDay < from);
-    return {
-        sessions: [...(await reader.readSessions(pagesOnDays(index, from, to))), ...unfiled],
-        earlierMeters: gapMetersOf(index) + sumOf(earlierPages, ({ meters }) => meters),
-        hasEarlier:
-            index.pages.some(({ firstDay }) => firstDay < from) ||
-            unfiled.some((session) => dayOfMinute(session, 1) < from),
-    };
+): Promise<SessionsBetween> => ({
+    sessions: [...(await reader.readSessions(pagesOnDays(index, from, to))), ...unfiled],
+    earlierMeters:
+        gapMetersOf(index) +
+        sumOf(index.pages, ({ lastDay, meters }) => (lastDay < from ? meters : 0)),
+    laterMeters: sumOf(index.pages, ({ firstDay, meters }) => (firstDay > to ? meters : 0)),
+});
+
+/** From the first day with a minute to the last; null if there is none. */
+export const climbedDays = ({ index, unfiled }: Snapshot): DayRange | null => {
+    const days = [
+        ...index.pages.flatMap(({ firstDay, lastDay }) => [firstDay, lastDay]),
+        ...unfiled.flatMap((session) => [...metersByDay(session).keys()]),
+    ];
+    return days.length > 0 ? { from: Math.min(...days), to: Math.max(...days) } : null;
 };
 
 export interface NewestSessions {
-    /** More than were asked for, unless there are no more. None is deleted. */
+    /** Every session with a minute in the days from `wholeFrom` on, and perhaps others. */
     sessions: Session[];
+    wholeFrom: Day;
     runningId: string | null;
-    /** True also when every climb has been deleted, since the height is still there. */
-    hasHistory: boolean;
 }
 
+/** Reads back from the last of the days until whole days hold this many climbs, or to the first. */
 export const newestSessions = async (
     { index, reader, unfiled, runningId }: Snapshot,
+    { from, to }: DayRange,
     count: number,
 ): Promise<NewestSessions> => {
-    const isListed = ({ deleted }: Session) => !deleted;
-    const filed: Session[] = [];
-    for (const page of [...index.pages].reverse()) {
-        if (filed.length > count) break;
-        filed.push(...(await reader.readSessions([page])).filter(isListed));
+    const unread = pagesOnDays(index, from, to);
+    const sessions = [...unfiled];
+    for (;;) {
+        const wholeFrom = Math.max(from, ...unread.map(({ lastDay }) => lastDay + 1));
+        const listed = sessions.filter(
+            (session) =>
+                isListed(session) && holdsDay({ from: wholeFrom, to }, dayOfMinute(session, 1)),
+        );
+        const page = unread.pop();
+        if (!page || listed.length >= count) return { sessions, wholeFrom, runningId };
+        sessions.push(...(await reader.readSessions([page])));
     }
-    const hasHistory = index.pages.length > 0 || unfiled.length > 0;
-    return { sessions: [...unfiled.filter(isListed), ...filed], runningId, hasHistory };
 };
 
 export const allSessions = async ({ index, reader, unfiled }: Snapshot): Promise<Session[]> => {

@@ -1,4 +1,5 @@
 import type { Day } from '@src/core/calendar';
+import type { DayRange } from '@src/core/records/periods';
 import type { SubjectId } from '@src/core/records/subjects';
 
 import * as queries from './queries';
@@ -11,7 +12,9 @@ export type Ask = <Answer>(
 export const historyQuestions = (ask: Ask) => ({
     sessionsBetween: (from: Day, to: Day) =>
         ask((snapshot) => queries.sessionsBetween(snapshot, from, to)),
-    newestSessions: (count: number) => ask((snapshot) => queries.newestSessions(snapshot, count)),
+    newestSessions: (days: DayRange, count: number) =>
+        ask((snapshot) => queries.newestSessions(snapshot, days, count)),
+    climbedDays: () => ask(queries.climbedDays),
     allSessions: () => ask(queries.allSessions),
     subjectNames: () => ask(subjectQueries.subjectNames),
     subjectOrder: () => ask(subjectQueries.subjectOrder),

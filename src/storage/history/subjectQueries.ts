@@ -1,8 +1,8 @@
 import type { Day } from '@src/core/calendar';
+import type { NamedShares } from '@src/core/records/periodFigures';
 import {
     distinctSubjects,
     NO_SUBJECT,
-    type Share,
     sharesOf,
     type SubjectId,
     subjectIdOf,
@@ -43,11 +43,7 @@ export const subjectOrder = ({ index, unfiled }: Snapshot): SubjectId[] => {
 };
 
 /** From the index, so they add up only over whole months. Some may be from before and after. */
-export const monthShares = async (
-    snapshot: Snapshot,
-    from: Day,
-    to: Day,
-): Promise<{ shares: Share[]; names: SubjectNames }> => {
+export const monthShares = async (snapshot: Snapshot, from: Day, to: Day): Promise<NamedShares> => {
     const pages = pagesOnDays(snapshot.index, from, to);
     return {
         shares: [...pages.flatMap(monthSharesOf), ...sharesOf(snapshot.unfiled)],

@@ -5,8 +5,10 @@ import { ja } from 'date-fns/locale/ja';
 import fc from 'fast-check';
 
 import { dateOfDay, dayKeyOf, localDayOf, localOffsetAt, weekKeyOf } from '@src/core/calendar';
-import { barsOf, trendOf } from '@src/core/records/figures';
+import { minutesIn as minutesOfShares } from '@src/core/records/periodFigures';
 import { PERIOD_KINDS, trendEndingOn } from '@src/core/records/periods';
+import { sharesOf } from '@src/core/records/subjects';
+import { trendOf } from '@src/core/records/trend';
 import type { Session } from '@src/core/sessions/session';
 
 import { HOUR, MINUTE, sessionOf } from '../../helpers/sessions';
@@ -17,7 +19,7 @@ const { week, month } = PERIOD_KINDS;
 
 const dayNamed = (date: string) => Date.parse(`${date}T00:00:00Z`) / (24 * HOUR);
 const minutesIn = (sessions: Session[], ranges) =>
-    barsOf(sessions, ranges).map(({ minutes }) => minutes);
+    ranges.map((range) => minutesOfShares(sharesOf(sessions), range));
 
 /** As the timer makes one: in the offset that the device has at Start. */
 const climbHere = (startedAt: number, changes: Partial<Session> = {}) =>
@@ -78,7 +80,10 @@ describe.each([
         fc.assert(
             fc.property(climbsBefore(now), (plans) => {
                 const sessions = plans.map((plan) => climbHere(plan.startedAt, plan));
-                const points = trendOf(sessions, trendEndingOn(localDayOf(now)), 700);
+                const points = trendOf(sessions, trendEndingOn(localDayOf(now)), {
+                    earlierMeters: 700,
+                    laterMeters: 0,
+                });
 
                 const dates = points.map(({ day }) => dateOfDay(day).toDateString());
                 expect(new Set(dates).size).toBe(30);
@@ -108,9 +113,9 @@ test('moving from Tokyo to Los Angeles moves no past minute', () => {
     const end = Date.parse('2027-03-20T00:00:00Z');
     const today = dayNamed('2027-03-20');
     const figuresOf = (sessions: Session[]) => ({
-        days: barsOf(sessions, week.split(trendEndingOn(today))),
-        weeks: barsOf(sessions, month.split(month.around(today))),
-        line: trendOf(sessions, trendEndingOn(today), 0),
+        days: minutesIn(sessions, week.split(trendEndingOn(today))),
+        weeks: minutesIn(sessions, month.split(month.around(today))),
+        line: trendOf(sessions, trendEndingOn(today), { earlierMeters: 0, laterMeters: 0 }),
     });
     fc.assert(
         fc.property(climbsBefore(end), (plans) => {

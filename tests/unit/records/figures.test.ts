@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import { axisBetween } from '@src/core/records/axis';
-import { listClimbs } from '@src/core/records/listing';
+import { listDays } from '@src/core/records/listing';
 import { mostMetOf } from '@src/core/records/mostMet';
+import { dailyAverageOf, periodFiguresOf } from '@src/core/records/periodFigures';
+import { ALL_DAYS } from '@src/core/records/periods';
 
-import { idOf, sessionOf } from '../../helpers/sessions';
+import { HOUR, idOf, MINUTE, sessionOf, T0 } from '../../helpers/sessions';
 
 test('an axis holds its values in two to four round sections', () => {
     expect(axisBetween(0, 132).ticks).toEqual([0, 50, 100, 150]);
@@ -33,7 +35,10 @@ test('the list is newest first and says how each climb ended', () => {
         sessionOf(7, { state: 'climbing', creditedMinutes: 0 }),
     ];
     const rowsWhileRunning = (number: number) =>
-        listClimbs(sessions, idOf(number)).map(({ outcome, isRunning }) => [outcome, isRunning]);
+        listDays(sessions, ALL_DAYS, idOf(number))[0].climbs.map(({ outcome, isRunning }) => [
+            outcome,
+            isRunning,
+        ]);
 
     expect(rowsWhileRunning(6)).toEqual([
         ['underWay', true],
@@ -45,6 +50,45 @@ test('the list is newest first and says how each climb ended', () => {
     expect(rowsWhileRunning(5).slice(0, 2)).toEqual([
         ['unfinished', false],
         ['completed', true],
+    ]);
+});
+
+test('a climb over midnight is listed once, and each day has its own minutes and finds', () => {
+    const startedAt = T0 + 12 * HOUR - 10 * MINUTE;
+    const encounters = [10, 15, 20].map((minute) => ({
+        id: idOf(minute),
+        kindId: 'tanuki',
+        metAt: startedAt + minute * MINUTE,
+        altitudeM: minute,
+    }));
+    expect(listDays([sessionOf(1, { startedAt, encounters })], ALL_DAYS, null)).toMatchObject([
+        { minutes: 15, carriedMinutes: 15, finds: [{ count: 2 }], climbs: [] },
+        { minutes: 10, carriedMinutes: 0, finds: [{ count: 1 }], climbs: [{ minutesOnDay: 10 }] },
+    ]);
+});
+
+test('a subject keeps its colour whatever its rank, and the seventh largest shares one', () => {
+    const order = [...'abcdefgh'];
+    const tintsOf = (largestFirst: string) => {
+        const shares = [...largestFirst].map((subjectId, nth) => ({
+            day: 0,
+            subjectId,
+            minutes: 9 - nth,
+        }));
+        return periodFiguresOf('week', 0, { shares, names: new Map() }, order).subjects.map(
+            ({ tint }) => tint,
+        );
+    };
+    expect(tintsOf('abc')).toEqual([0, 1, 2]);
+    expect(tintsOf('-ca')).toEqual([2, 0, 'none']);
+    expect(tintsOf('gab')).toEqual([2, 0, 1]);
+    expect(tintsOf('hgfedcb')).toEqual([1, 0, 5, 4, 3, 2, 'other']);
+});
+
+test('the daily average counts only the days that have begun', () => {
+    const week = { from: 4, to: 10 };
+    expect([4, 5, 10, 30].map((today) => dailyAverageOf(140, week, today))).toEqual([
+        140, 70, 20, 20,
     ]);
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
@@ -7,7 +7,7 @@ import { ShareScreen } from '@src/screens/ShareScreen/ShareScreen';
 
 import { openPhone } from '../../helpers/phone';
 import { renderInApp } from '../../helpers/renderInApp';
-import { idOf, sessionOf, T0 } from '../../helpers/sessions';
+import { idOf, MINUTE, sessionOf, T0 } from '../../helpers/sessions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -21,7 +21,7 @@ jest.mock('@src/components/layout/ScreenFrame', () => ({
 }));
 
 /** At 1,200 m. */
-const open = async ({ deerCount = 0 } = {}) => {
+const open = async ({ deerCount = 0, hasPictures = true } = {}) => {
     const phone = await openPhone();
     const deer = (nth: number) => ({ id: idOf(nth), kindId: 'sika-deer', metAt: T0, altitudeM: 5 });
     await phone.logbook.merge(
@@ -30,6 +30,8 @@ const open = async ({ deerCount = 0 } = {}) => {
         ),
     );
     await renderInApp(phone, <ShareScreen />);
+    if (hasPictures) fireEvent(screen.UNSAFE_getByType(Image), 'load');
+    return phone;
 };
 
 const share = async () => {
@@ -58,11 +60,13 @@ test.each([
     expect(screen.queryByTestId('error')).toBeNull();
 });
 
-test("sharing waits for the kind's picture", async () => {
-    await open({ deerCount: 4 });
+test('sharing waits for both pictures', async () => {
+    await open({ deerCount: 4, hasPictures: false });
     expect(screen.getByTestId('share-card')).toHaveTextContent(/1,200 m.*Sika Deer4 times/);
-    expect(screen.getByTestId('share')).toBeDisabled();
-    fireEvent(screen.UNSAFE_getByType(Image), 'load');
+    for (const picture of screen.UNSAFE_getAllByType(Image)) {
+        expect(screen.getByTestId('share')).toBeDisabled();
+        fireEvent(picture, 'load');
+    }
     expect(screen.getByTestId('share')).toBeEnabled();
 });
 
@@ -76,4 +80,25 @@ test('a failed capture is shown, and the next try clears it', async () => {
     await share();
     await waitFor(() => expect(screen.queryByTestId('error')).toBeNull());
     expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that is refused is shown, and can be tried again', async () => {
+    jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Sharing is not available'));
+    await open();
+    await share();
+    expect(await screen.findByTestId('error')).toHaveTextContent(/could not be shared/);
+    await share();
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+});
+
+test('a sheet that hangs opens no second one, and the climb goes on beneath it', async () => {
+    jest.mocked(shareAsync).mockReturnValue(new Promise(() => undefined));
+    const phone = await open();
+    await act(() => phone.start());
+    for (let taps = 0; taps < 2; taps++) {
+        fireEvent.press(screen.getByTestId('share'));
+        await act(() => phone.wait(MINUTE));
+    }
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+    expect(screen.getByTestId('share-card')).toHaveTextContent(/1,202 m/);
 });

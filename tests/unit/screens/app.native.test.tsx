@@ -199,7 +199,7 @@ test("every tab and sheet draws with the phone's own components", async () => {
     await visit('tab-guide', 'kind-found-sika-deer', 'kind-unfound-ufo');
     await visit('kind-found-sika-deer', 'back');
     await press('back');
-    await visit('tab-records', 'chart-week', 'chart-month', 'chart-trend', 'session-row');
+    await visit('tab-records', 'chart-week', 'chart-trend', 'session-row');
     await visit('open-share', 'share-card');
     await press('back');
     await visit('tab-ridge', 'create-account', 'key-input');

@@ -1,100 +1,81 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@src/components/layout/EmptyState';
 import { ReadProblem } from '@src/components/layout/ReadProblem';
-import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import type { Day } from '@src/core/calendar';
-import type { Session } from '@src/core/sessions/session';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
 import { space } from '@src/theme/metrics';
 
-import { ClimbRow } from './ClimbRow';
-import { PeriodCard } from './PeriodCard';
-import { TrendCard } from './TrendCard';
+import type { Browsing } from '../hooks/useBrowsing';
+import { type ClimbActions, ClimbRow } from './ClimbRow';
+import { DayHeading } from './DayHeading';
 
-interface ClimbListProps {
-    today: Day;
-    onDelete: (session: Session) => void;
+interface ClimbListProps extends ClimbActions {
+    browsing: Browsing;
+    /** What scrolls with the list, above it. */
+    header: ReactNode;
+    isEmptyExplained: boolean;
 }
 
 const CLIMBS_A_LOAD = 80;
-const ROWS_DRAWN_AT_ONCE = 20;
+const ROWS_DRAWN_AT_ONCE = 14;
 
-const NoClimbs = () => {
+/** The climbs of the period on show, by day and newest first. */
+export const ClimbList = ({ browsing, header, isEmptyExplained, ...actions }: ClimbListProps) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    return (
-        <EmptyState
-            testID="records-empty"
-            glyph="footsteps"
-            title={t('records.empty.title')}
-            message={t('records.empty.message')}
-        >
-            <PillButton
-                testID="go-climb"
-                label={t('records.empty.action')}
-                onPress={() => navigation.navigate('Tabs', { screen: 'Climb' })}
-            />
-        </EmptyState>
-    );
-};
+    const { kind, period, today } = browsing;
+    const [loaded, setLoaded] = useState({ period, count: CLIMBS_A_LOAD });
+    const isSamePeriod = loaded.period.from === period.from && loaded.period.to === period.to;
+    const count = isSamePeriod ? loaded.count : CLIMBS_A_LOAD;
+    const query = useHistory(historyQueries.days(period, count));
+    const { days = [], hasMore = false } = query.data ?? {};
+    const items = days.flatMap((day) => [day, ...day.climbs]);
 
-/** The charts scroll with the list, as its header. */
-export const ClimbList = ({ today, onDelete }: ClimbListProps) => {
-    const { t } = useTranslation();
-    const [count, setCount] = useState(CLIMBS_A_LOAD);
-    const query = useHistory(historyQueries.newestClimbs(count));
-    const { climbs = [], hasMore = false, hasHistory = false } = query.data ?? {};
+    const loadMore = () => {
+        if (hasMore && !query.isPlaceholderData)
+            setLoaded({ period, count: items.length + CLIMBS_A_LOAD });
+    };
 
     return (
         <FlatList
             testID="session-list"
-            data={climbs}
-            keyExtractor={({ session }) => session.id}
-            renderItem={({ item }) => <ClimbRow {...item} today={today} onDelete={onDelete} />}
+            data={items}
+            keyExtractor={(item) => ('session' in item ? item.session.id : String(item.day))}
+            renderItem={({ item }) =>
+                'session' in item ? (
+                    <ClimbRow {...item} {...actions} today={today} />
+                ) : (
+                    <DayHeading listed={item} today={today} />
+                )
+            }
             initialNumToRender={ROWS_DRAWN_AT_ONCE}
             windowSize={7}
-            onEndReached={() => hasMore && setCount(climbs.length + CLIMBS_A_LOAD)}
+            onEndReached={loadMore}
             onEndReachedThreshold={2}
+            // A dialog that opens from the header is inside this list, for all that it covers it.
+            keyboardShouldPersistTaps="handled"
             style={styles.list}
             contentContainerStyle={styles.content}
-            ListHeaderComponent={
-                hasHistory ? (
-                    <View style={styles.stack}>
-                        <PeriodCard kind="week" today={today} />
-                        <PeriodCard kind="month" today={today} />
-                        <TrendCard today={today} />
-                        <ThemedText
-                            kind="heading"
-                            role="heading"
-                            aria-level={2}
-                            style={styles.title}
-                        >
-                            {t('records.list')}
-                        </ThemedText>
-                    </View>
-                ) : undefined
-            }
+            ListHeaderComponent={<>{header}</>}
             ListEmptyComponent={
-                <View style={styles.stack}>
+                <>
                     <ReadProblem query={query} />
-                    {query.isSuccess && <NoClimbs />}
-                    {query.isSuccess && !hasHistory && <PeriodCard kind="week" today={today} />}
-                </View>
+                    {query.isSuccess && !isEmptyExplained && (
+                        <ThemedText ink="muted" isCentred testID="period-empty" style={styles.none}>
+                            {t(`records.${kind}.none`)}
+                        </ThemedText>
+                    )}
+                </>
             }
         />
     );
 };
 
 const styles = StyleSheet.create({
-    // Out to the frame's edges, so that the scroll bar does not lie over the cards.
-    list: { marginHorizontal: -space.l },
+    // Out past the column's edges, so that the scroll bar does not lie over the cards.
+    list: { flex: 1, marginHorizontal: -space.l },
     content: { paddingHorizontal: space.l, paddingBottom: space.s },
-    stack: { gap: space.m, marginBottom: space.s },
-    title: { marginTop: space.m, paddingHorizontal: space.xs },
+    none: { padding: space.xl },
 });

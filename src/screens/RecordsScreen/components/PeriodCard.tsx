@@ -1,58 +1,47 @@
-import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { dateOfDay, type Day } from '@src/core/calendar';
-import { formatCount } from '@src/core/format';
-import { type DayRange, holdsDay, PERIOD_KINDS, type PeriodKind } from '@src/core/records/periods';
+import { dailyAverageOf } from '@src/core/records/periodFigures';
+import { holdsDay, PERIOD_KINDS } from '@src/core/records/periods';
+import { sumOf } from '@src/core/sumOf';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
-import { formatDay } from '@src/i18n/dates';
+import { formatDuration } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
-import { isInYearOf, spanText } from '../dayText';
-import { ChartFigure } from './ChartFigure';
+import { BAR_LABELS, PERIOD_TITLES } from '../dayText';
+import type { Browsing } from '../hooks/useBrowsing';
 import { ChartStandIn } from './ChartStandIn';
-import { MinuteBars } from './MinuteBars';
 import { PagingButton } from './PagingButton';
+import { StackedBars } from './StackedBars';
+import { SubjectTotals } from './SubjectTotals';
 
-interface Wording {
-    title: (period: DayRange, today: Day) => string;
-    barLabel: (bar: DayRange) => string;
-    barName: (bar: DayRange) => string;
-}
+const Fact = ({ name, minutes, testID }: { name: string; minutes: number; testID: string }) => (
+    <View accessible testID={testID}>
+        <ThemedText kind="note" ink="muted">
+            {name}
+        </ThemedText>
+        <ThemedText kind="label">{formatDuration(minutes)}</ThemedText>
+    </View>
+);
 
-const WORDINGS: Record<PeriodKind, Wording> = {
-    week: {
-        title: (week, today) =>
-            spanText(week, isInYearOf(week.to, today) ? 'date' : 'dateWithYear'),
-        barLabel: ({ from }) => formatDay(from, 'weekday'),
-        barName: ({ from }) => formatDay(from, 'weekdayAndDate'),
-    },
-    month: {
-        title: ({ from }) => formatDay(from, 'month'),
-        barLabel: ({ from, to }) =>
-            [...new Set([from, to])].map((day) => dateOfDay(day).getDate()).join('–'),
-        barName: (bar) => spanText(bar),
-    },
-};
-
-const Period = ({ kind, today }: { kind: PeriodKind; today: Day }) => {
+/** The period on show: its total, its bars and its subjects, with buttons to page through history. */
+export const PeriodCard = ({ browsing }: { browsing: Browsing }) => {
     const { t } = useTranslation();
-    // Null follows today, also over midnight.
-    const [earlierDay, setEarlierDay] = useState<Day | null>(null);
-    const query = useHistory(historyQueries.period(kind, earlierDay ?? today));
+    const { today, turnTo } = browsing;
+    const query = useHistory(historyQueries.period(browsing.kind, browsing.day));
     if (!query.data) return <ChartStandIn query={query} />;
 
-    const { period, bars, totalMinutes, hasEarlier } = query.data;
-    const { title, barLabel, barName } = WORDINGS[kind];
-    const isCurrent = holdsDay(period, today);
-    const minutesText = (minutes: number) =>
-        t('records.minutes', { minutes: formatCount(minutes) });
-    const turnTo = (day: Day) =>
-        setEarlierDay(holdsDay(PERIOD_KINDS[kind].around(day), today) ? null : day);
+    // The last figures stay up while the next are read, so only the buttons go by `browsing`.
+    const { kind, period, bars, totalMinutes, subjects, minutesBefore, climbedDays } = query.data;
+    const { barKind } = PERIOD_KINDS[kind];
+    const lastDay = Math.max(today, climbedDays?.to ?? today);
+    const firstDay = Math.min(today, climbedDays?.from ?? today);
+    // A year that was joined in October is not averaged from January.
+    const counted =
+        kind !== 'week' && holdsDay(period, firstDay) ? { ...period, from: firstDay } : period;
 
     return (
         <Card style={styles.card}>
@@ -62,69 +51,92 @@ const Period = ({ kind, today }: { kind: PeriodKind; today: Day }) => {
                     ink="accent"
                     role="heading"
                     aria-level={2}
+                    testID="period-title"
                     style={styles.title}
                 >
-                    {isCurrent ? t(`records.${kind}.current`) : title(period, today)}
+                    {holdsDay(period, today)
+                        ? t(`records.${kind}.current`)
+                        : PERIOD_TITLES[kind](period, today)}
                 </ThemedText>
                 <PagingButton
                     testID={`${kind}-earlier`}
                     glyph="chevron-back"
                     label={t(`records.${kind}.earlier`)}
-                    isDisabled={!hasEarlier}
-                    onPress={() => turnTo(period.from - 1)}
+                    isDisabled={browsing.period.from <= firstDay}
+                    onPress={() => turnTo(browsing.kind, browsing.period.from - 1)}
                 />
                 <PagingButton
                     testID={`${kind}-later`}
                     glyph="chevron-forward"
                     label={t(`records.${kind}.later`)}
-                    isDisabled={period.to >= today}
-                    onPress={() => turnTo(period.to + 1)}
+                    isDisabled={browsing.period.to >= lastDay}
+                    onPress={() => turnTo(browsing.kind, browsing.period.to + 1)}
                 />
             </View>
-            <View style={styles.totalRow}>
-                <ThemedText kind="title" maxFontSizeMultiplier={1.4} testID={`total-${kind}`}>
-                    {minutesText(totalMinutes)}
-                </ThemedText>
-                {totalMinutes >= 60 && (
-                    <ThemedText ink="muted">
-                        {t('records.hours', {
-                            hours: Math.floor(totalMinutes / 60),
-                            minutes: totalMinutes % 60,
-                        })}
-                    </ThemedText>
+            <ThemedText
+                kind="title"
+                role="heading"
+                aria-level={3}
+                aria-label={t('records.minutes', { minutes: totalMinutes })}
+                maxFontSizeMultiplier={1.4}
+                testID={`total-${kind}`}
+            >
+                {formatDuration(totalMinutes)}
+            </ThemedText>
+            <View style={styles.facts}>
+                {kind === 'day' ? (
+                    <Fact
+                        testID="whole-week"
+                        name={t('records.wholeWeek')}
+                        minutes={sumOf(bars, ({ minutes }) => minutes)}
+                    />
+                ) : (
+                    <Fact
+                        testID="daily-average"
+                        name={t('records.average')}
+                        minutes={dailyAverageOf(totalMinutes, counted, today)}
+                    />
+                )}
+                {minutesBefore !== null && (
+                    <Fact
+                        testID="week-before"
+                        name={t('records.weekBefore')}
+                        minutes={minutesBefore}
+                    />
                 )}
             </View>
-            <ChartFigure
+            <View
+                role="group"
+                aria-label={t(`records.${kind}.chart`)}
                 testID={`chart-${kind}`}
-                unit={t(`records.${kind}.unit`)}
-                values={bars.map((bar) => ({
-                    when: barName(bar),
-                    value: minutesText(bar.minutes),
-                }))}
+                style={styles.chart}
             >
-                <MinuteBars
-                    bars={bars.map((bar) => ({
-                        label: barLabel(bar),
-                        minutes: bar.minutes,
+                <StackedBars
+                    bars={bars.map((bar, position) => ({
+                        ...bar,
+                        testID: `bar-${position + 1}`,
+                        label: BAR_LABELS[kind](bar),
+                        name: t('records.chartValue', {
+                            when: PERIOD_TITLES[barKind](bar, today),
+                            value: formatDuration(bar.minutes),
+                        }),
                         isNow: holdsDay(bar, today),
+                        isChosen: kind === 'day' && holdsDay(bar, period.from),
+                        isDisabled: bar.from > lastDay,
                     }))}
+                    onPress={({ from, isChosen }) => turnTo(isChosen ? 'week' : barKind, from)}
                 />
-            </ChartFigure>
+            </View>
+            <SubjectTotals subjects={subjects} />
         </Card>
     );
 };
 
-/** A week by its days or a month by its weeks, with buttons to page through history. */
-export const PeriodCard = memo(Period);
-
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingTop: space.xs, paddingBottom: space.m },
+    card: { gap: 0, paddingTop: space.xs, paddingBottom: space.s },
     titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -space.m },
     title: { flex: 1 },
-    totalRow: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        columnGap: space.m,
-    },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, paddingTop: space.xs },
+    // Out to the card's edges, which makes each bar's target wider.
+    chart: { marginHorizontal: -space.l, marginTop: space.s },
 });

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -8,11 +8,10 @@ import type { Day } from '@src/core/calendar';
 import { formatAltitude } from '@src/core/format';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
-import { formatDay } from '@src/i18n/dates';
+import { formatDay, formatDuration } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
 import { AltitudeLine } from './AltitudeLine';
-import { ChartFigure } from './ChartFigure';
 import { ChartStandIn } from './ChartStandIn';
 
 const Trend = ({ today }: { today: Day }) => {
@@ -26,30 +25,34 @@ const Trend = ({ today }: { today: Day }) => {
     const spokenPoints = points.filter(
         (point, index) => point === last || point.altitudeM !== points[index - 1]?.altitudeM,
     );
+    const spoken = spokenPoints.map(({ day, altitudeM }) =>
+        t('records.chartValue', { when: formatDay(day, 'date'), value: formatAltitude(altitudeM) }),
+    );
     return (
         <Card style={styles.card}>
-            <ThemedText
-                kind="label"
-                ink="accent"
-                role="heading"
-                aria-level={2}
-                style={styles.title}
-            >
-                {t('records.trend.title')}
-            </ThemedText>
-            <ThemedText kind="title" maxFontSizeMultiplier={1.4}>
-                {formatAltitude(last.altitudeM)}
-            </ThemedText>
-            <ChartFigure
+            <View style={styles.headlines}>
+                <View>
+                    <ThemedText kind="label" ink="accent" role="heading" aria-level={2}>
+                        {t('records.trend.title')}
+                    </ThemedText>
+                    <ThemedText kind="heading">{formatAltitude(last.altitudeM)}</ThemedText>
+                </View>
+                <View accessible testID="total-lifetime">
+                    <ThemedText kind="label" ink="accent">
+                        {t('records.lifetime')}
+                    </ThemedText>
+                    {/* A metre is a minute. */}
+                    <ThemedText kind="heading">{formatDuration(last.altitudeM)}</ThemedText>
+                </View>
+            </View>
+            <View
+                accessible
+                role="img"
+                aria-label={[t('records.trend.unit'), ...spoken].join('\n')}
                 testID="chart-trend"
-                unit={t('records.trend.unit')}
-                values={spokenPoints.map(({ day, altitudeM }) => ({
-                    when: formatDay(day, 'date'),
-                    value: formatAltitude(altitudeM),
-                }))}
             >
                 <AltitudeLine points={points} first={first} last={last} />
-            </ChartFigure>
+            </View>
         </Card>
     );
 };
@@ -57,6 +60,11 @@ const Trend = ({ today }: { today: Day }) => {
 export const TrendCard = memo(Trend);
 
 const styles = StyleSheet.create({
-    card: { gap: 0, paddingBottom: space.m },
-    title: { marginBottom: space.m },
+    card: { gap: space.s, paddingVertical: space.m },
+    headlines: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        gap: space.s,
+    },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncGapNotice } from '@src/components/account/SyncGapNotice';
 import { TitledSection } from '@src/components/layout/TitledSection';
 import { Notice } from '@src/components/ui/Notice';
 import { PillButton } from '@src/components/ui/PillButton';
@@ -72,6 +73,7 @@ export const BackupSection = () => {
     return (
         <TitledSection title={t('backup.title')}>
             <ThemedText>{t('backup.about')}</ThemedText>
+            <SyncGapNotice />
             {/* Above the buttons: below them it could land off the end of the screen. */}
             {percent !== null && (
                 <ThemedText testID="import-progress" kind="strong">

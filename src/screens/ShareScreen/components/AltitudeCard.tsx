@@ -3,40 +3,55 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { KindPicture } from '@src/components/pictures/KindPicture';
+import { MilestonePicture } from '@src/components/pictures/MilestonePicture';
 import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
-import { lastMilestone } from '@src/core/catalogue/milestones';
+import type { Milestone } from '@src/core/catalogue/milestones';
 import { formatAltitude, formatCount } from '@src/core/format';
 import type { MostMet } from '@src/core/records/mostMet';
+import type { SubjectTotal } from '@src/core/records/periodFigures';
 import { vistaAt } from '@src/theme/vista';
 
+import { CardBadge } from './CardBadge';
 import { CardLine } from './CardLine';
+import { CardSubjects } from './CardSubjects';
 
 interface AltitudeCardProps {
     ref: Ref<ViewInstance>;
     width: number;
     altitudeM: number;
+    /** "Today 2 h 5 min · +125 m" */
+    time: string;
+    date: string;
+    milestone: Milestone | undefined;
     mostMet: MostMet | undefined;
-    onPictureLoad: () => void;
+    subjects: SubjectTotal[];
+    /** With the id of the milestone or the kind. */
+    onPictureLoad: (id: string) => void;
 }
 
 /** The card is designed at this size and scaled whole, so that every device shares one picture. */
 const DESIGN = { width: 360, height: 450 };
-const HEADLINE = { largest: 62, room: 520 };
+const HEADLINE = { largest: 56, room: 520 };
+const PICTURE = 44;
 
 export const AltitudeCard = ({
     ref,
     width,
     altitudeM,
+    time,
+    date,
+    milestone,
     mostMet,
+    subjects,
     onPictureLoad,
 }: AltitudeCardProps) => {
     const { t } = useTranslation();
     const unit = width / DESIGN.width;
     const { tints } = vistaAt(altitudeM);
     const altitude = formatAltitude(altitudeM);
-    const milestone = lastMilestone(altitudeM);
     const size = { width, height: DESIGN.height * unit };
+    const sides = { paddingHorizontal: 20 * unit };
 
     return (
         // Android can capture only a view that is not flattened away, and needs it opaque.
@@ -46,12 +61,7 @@ export const AltitudeCard = ({
             testID="share-card"
             style={[size, { backgroundColor: tints.ground }]}
         >
-            <View
-                style={[
-                    styles.sky,
-                    { height: 188 * unit, paddingTop: 24 * unit, paddingHorizontal: 20 * unit },
-                ]}
-            >
+            <View style={[sides, { height: 164 * unit, paddingTop: 22 * unit }]}>
                 <Sky meters={altitudeM} />
                 <CardLine size={12 * unit} isCaption isCentred>
                     {t('share.altitude')}
@@ -63,58 +73,61 @@ export const AltitudeCard = ({
                 >
                     {altitude}
                 </CardLine>
-                {milestone && (
-                    <>
-                        <CardLine size={12 * unit} kind="note" isCentred>
-                            {t('share.passed', { height: formatAltitude(milestone.heightM) })}
-                        </CardLine>
-                        <CardLine size={17 * unit} kind="heading" isCentred>
-                            {t(`milestones.${milestone.id}.name`)}
-                        </CardLine>
-                    </>
-                )}
+                <CardLine size={17 * unit} kind="heading" isCentred>
+                    {time}
+                </CardLine>
+                <CardLine size={12 * unit} kind="note" isCentred>
+                    {date}
+                </CardLine>
             </View>
             <View style={styles.scenery}>
-                <Landscape meters={altitudeM} />
+                <View style={StyleSheet.absoluteFill}>
+                    <Landscape meters={altitudeM} />
+                </View>
+                {subjects.length > 0 && (
+                    <CardSubjects unit={unit} subjects={subjects} colour={tints.ground} />
+                )}
             </View>
             <View
-                style={{
-                    height: 120 * unit,
-                    paddingHorizontal: 20 * unit,
-                    backgroundColor: tints.ground,
-                }}
+                style={[
+                    sides,
+                    { gap: 8 * unit, paddingVertical: 12 * unit, backgroundColor: tints.ground },
+                ]}
             >
-                <View style={[styles.companion, { gap: 14 * unit }]}>
-                    {mostMet ? (
-                        <>
-                            <KindPicture
-                                kindId={mostMet.kind.id}
-                                size={68 * unit}
-                                onLoad={onPictureLoad}
-                            />
-                            <View style={styles.words}>
-                                <CardLine size={12 * unit} kind="note">
-                                    {t('share.mostMet')}
-                                </CardLine>
-                                <CardLine size={18 * unit} kind="heading">
-                                    {t(`kinds.${mostMet.kind.id}.name`)}
-                                </CardLine>
-                                <CardLine size={13 * unit} kind="note">
-                                    {t('share.times', {
-                                        count: mostMet.count,
-                                        times: formatCount(mostMet.count),
-                                    })}
-                                </CardLine>
-                            </View>
-                        </>
-                    ) : (
-                        <CardLine size={17 * unit} kind="heading" isCentred>
-                            {t('share.rule')}
-                        </CardLine>
-                    )}
-                </View>
-                <View style={{ paddingBottom: 14 * unit }}>
-                    <CardLine size={10 * unit} isCaption isCentred>
+                {milestone && (
+                    <CardBadge
+                        unit={unit}
+                        name={t(`milestones.${milestone.id}.name`)}
+                        detail={formatAltitude(milestone.heightM)}
+                        caption={t('share.passed')}
+                    >
+                        <MilestonePicture
+                            milestoneId={milestone.id}
+                            size={PICTURE * unit}
+                            onLoad={() => onPictureLoad(milestone.id)}
+                        />
+                    </CardBadge>
+                )}
+                {mostMet && (
+                    <CardBadge
+                        unit={unit}
+                        name={t(`kinds.${mostMet.kind.id}.name`)}
+                        detail={t('share.times', {
+                            count: mostMet.count,
+                            times: formatCount(mostMet.count),
+                        })}
+                        caption={t('share.mostMet')}
+                    >
+                        <KindPicture
+                            kindId={mostMet.kind.id}
+                            size={PICTURE * unit}
+                            onLoad={() => onPictureLoad(mostMet.kind.id)}
+                        />
+                    </CardBadge>
+                )}
+                <View style={[styles.foot, { paddingTop: 2 * unit }]}>
+                    <CardLine size={11 * unit}>{t('share.rule')}</CardLine>
+                    <CardLine size={10 * unit} isCaption>
                         {t('ui.appName')}
                     </CardLine>
                 </View>
@@ -124,9 +137,7 @@ export const AltitudeCard = ({
 };
 
 const styles = StyleSheet.create({
-    sky: { justifyContent: 'center' },
     // The overlap hides a seam where the bands meet between two pixels.
-    scenery: { flex: 1, marginVertical: -1 },
-    companion: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-    words: { flexShrink: 1 },
+    scenery: { flex: 1, justifyContent: 'flex-end', marginVertical: -1 },
+    foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
