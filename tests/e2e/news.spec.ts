@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import { backupAtAltitude } from '../helpers/backupFiles';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
@@ -84,7 +86,7 @@ const SCREENS = [
 ];
 
 /** Inspects the screen at each size and font size. */
-const inspectAtEachSize = async (app: AppDriver, ids: string[], lastOfCard: string) => {
+const inspectAtEachSize = async (app: AppDriver, ids: string[], lastOfCard: Locator) => {
     const fontSizes = [];
     for (const percent of [200, 150, 100]) {
         await app.page.addStyleTag({ content: `html { font-size: ${percent}% }` });
@@ -96,19 +98,13 @@ const inspectAtEachSize = async (app: AppDriver, ids: string[], lastOfCard: stri
                     .poll(() => app.get(id).evaluate(findFaults), `${id} ${where}`)
                     .toEqual([]);
             }
-            const last = app.page.getByTestId(new RegExp(lastOfCard)).last();
-            await last.scrollIntoViewIfNeeded();
-            await expect(last, `the card's end ${where}`).toBeInViewport({ ratio: 0.5 });
+            await lastOfCard.scrollIntoViewIfNeeded();
+            await expect(lastOfCard, `the card's end ${where}`).toBeInViewport({ ratio: 0.5 });
         }
-        fontSizes.push(
-            await app
-                .get('share-milestone')
-                .locator('div')
-                .last()
-                .evaluate((text) => getComputedStyle(text).fontSize),
-        );
+        const message = app.page.getByText(/highest peak|最高峰|日本一/);
+        fontSizes.push(await message.evaluate((text) => getComputedStyle(text).fontSize));
     }
-    expect(fontSizes).toEqual(['32px', '24px', '16px']);
+    expect(fontSizes).toEqual(['28px', '21px', '14px']);
 };
 
 for (const locale of ['en-US', 'ja-JP']) {
@@ -119,11 +115,19 @@ for (const locale of ['en-US', 'ja-JP']) {
             await startAt(app, 3770);
             await app.lockFor(minutes(15));
             await app.tap('pause');
-            await inspectAtEachSize(app, ['dismiss-milestone-banner'], '^share-milestone');
+            await inspectAtEachSize(
+                app,
+                ['dismiss-milestone-banner', 'share-milestone'],
+                app.get('milestone-banner').getByText(/18/),
+            );
             await app.hesitate();
             await app.tap('start');
             await app.lockFor(minutes(11));
-            await inspectAtEachSize(app, ['arrival-close'], '^arrival-find-');
+            await inspectAtEachSize(
+                app,
+                ['arrival-close'],
+                app.page.getByTestId(/^arrival-find-/).last(),
+            );
         });
     });
 }

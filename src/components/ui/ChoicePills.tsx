@@ -1,5 +1,6 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useFontScale } from '@src/platform/device/fontScale';
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
 
@@ -29,7 +30,7 @@ export const ChoicePills = <Value extends string | number>({
 }: ChoicePillsProps<Value>) => {
     const styles = useSheet();
     // Equal widths, wrapping to more rows as the text grows.
-    const flexBasis = 72 * useWindowDimensions().fontScale;
+    const flexBasis = 72 * useFontScale();
     return (
         <View style={styles.group}>
             {!isLabelHidden && <ThemedText kind="strong">{label}</ThemedText>}

@@ -10,6 +10,7 @@ import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { GEAR, gearWorn, isPaid } from '@src/core/catalogue/gear';
 import { useApp, useEntitlement } from '@src/hooks/useApp';
+import { useFontScale } from '@src/platform/device/fontScale';
 import { space } from '@src/theme/metrics';
 
 import { OutcomeNotice } from './components/OutcomeNotice';
@@ -26,7 +27,8 @@ export const PurchaseScreen = () => {
     const { t } = useTranslation();
     const { storeName } = useApp().purchases;
     const navigation = useNavigation();
-    const { height, fontScale } = useWindowDimensions();
+    const { height } = useWindowDimensions();
+    const fontScale = useFontScale();
     const isPremium = useEntitlement((state) => state.isPremium);
     const { pending, outcome, send } = useStoreRequest();
     const isTestStore = storeName === 'test';
@@ -51,8 +53,6 @@ export const PurchaseScreen = () => {
                 {!isPremium && (
                     <PillButton
                         testID="buy"
-                        // Guarded, since it may open right under the finger that opened the sheet.
-                        meaning="buy"
                         label={t(isTestStore ? 'purchase.buyInTestStore' : 'purchase.buy')}
                         isBusy={pending === 'buy'}
                         isDisabled={isDisabled}

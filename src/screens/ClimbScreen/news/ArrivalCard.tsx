@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { localDayOf } from '@src/core/calendar';
 import { formatAltitude, formatCount } from '@src/core/format';
@@ -25,6 +27,7 @@ const SIDES = 2 * (2 * space.m + 1);
 export const ArrivalCard = ({ arrival }: { arrival: Gains }) => {
     const { t } = useTranslation();
     const styles = useSheet();
+    const navigation = useNavigation();
     const { closeArrival } = useApp().news;
     const today = useToday();
     const { width: column, isSideBySide } = useClimbSizes();
@@ -67,7 +70,17 @@ export const ArrivalCard = ({ arrival }: { arrival: Gains }) => {
                     testID={lead.isSeen ? 'milestone-recap' : 'milestone-banner'}
                     style={styles.lead}
                 >
-                    <StoryRow story={lead} milestoneSize={leadSize} canShare />
+                    <StoryRow story={lead} milestoneSize={leadSize}>
+                        <View style={styles.share}>
+                            <PillButton
+                                testID="share-milestone"
+                                label={t('news.share')}
+                                glyph="share-outline"
+                                appearsByItself
+                                onPress={() => navigation.navigate('Share')}
+                            />
+                        </View>
+                    </StoryRow>
                 </View>
             )}
             <ArrivalFinds stories={stories} width={width} />
@@ -78,4 +91,5 @@ export const ArrivalCard = ({ arrival }: { arrival: Gains }) => {
 
 const useSheet = themedSheet((palette) => ({
     lead: { padding: 10, borderRadius: corner.card, backgroundColor: palette.page },
+    share: { alignSelf: 'flex-start', marginTop: space.xs },
 }));

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useIsScreenCovered } from '@src/components/modals/covering';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { SECOND_MS } from '@src/core/calendar';
+import { useEscape } from '@src/hooks/useKeys';
 import { useIsWatched } from '@src/hooks/useTimer';
 import { corner, space, TOUCH_TARGET } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
@@ -19,6 +20,8 @@ interface NewsCardProps {
     onClose: () => void;
     /** Stays in view beside the close button while the rest scrolls. */
     heading?: ReactNode;
+    /** A second button, under the close button. */
+    action?: ReactNode;
     /** It closes by itself once it has been wholly in view and uncovered for this long. */
     seconds?: number;
 }
@@ -36,15 +39,20 @@ const useTimeInView = (seconds: number | undefined, onOver: () => void): void =>
 
 /** A card that takes no more room than there is. Its close button never scrolls away. */
 export const NewsCard = (props: PropsWithChildren<NewsCardProps>) => {
-    const { testID, closeID, meaning, onClose, heading, seconds, children } = props;
+    const { testID, closeID, meaning, onClose, heading, action, seconds, children } = props;
     const { t } = useTranslation();
     const styles = useSheet();
     const [frameHeight, setFrameHeight] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
     useTimeInView(contentHeight <= frameHeight + 1 ? seconds : undefined, onClose);
+    useEscape(onClose);
 
     return (
-        <View testID={testID} role="status" style={styles.card}>
+        <View
+            testID={testID}
+            role="status"
+            style={[styles.card, action !== undefined && styles.withAction]}
+        >
             {heading !== undefined && <View style={styles.heading}>{heading}</View>}
             <ScrollView
                 alwaysBounceVertical={false}
@@ -66,6 +74,7 @@ export const NewsCard = (props: PropsWithChildren<NewsCardProps>) => {
                     appearsByItself
                     onPress={onClose}
                 />
+                {action}
             </View>
         </View>
     );
@@ -80,6 +89,7 @@ const useSheet = themedSheet((palette) => ({
         backgroundColor: palette.card,
         overflow: 'hidden',
     },
+    withAction: { minHeight: 2 * TOUCH_TARGET + 6 },
     heading: {
         minHeight: TOUCH_TARGET,
         justifyContent: 'center',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { KindPicture } from '@src/components/pictures/KindPicture';
+import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { type FindStory, type Story, waitingStories } from '@src/core/news/stories';
@@ -63,6 +64,19 @@ const Encounter = ({ story, onOpen }: { story: FindStory; onOpen: () => void }) 
     );
 };
 
+const ShareButton = () => {
+    const navigation = useNavigation();
+    return (
+        <GlyphButton
+            testID="share-milestone"
+            glyph="share-outline"
+            ink="accent"
+            label={useTranslation().t('news.share')}
+            onPress={() => navigation.navigate('Share')}
+        />
+    );
+};
+
 /** The news of the climb under way, one piece at a time. */
 export const PassingNews = () => {
     const { markSeen } = useApp().news;
@@ -80,12 +94,13 @@ export const PassingNews = () => {
             closeID={`dismiss-${testID}`}
             meaning={story.key}
             seconds={waiting.length > 0 ? SECONDS_WITH_MORE_WAITING : seconds}
+            action={story.type === 'milestone' ? <ShareButton /> : undefined}
             onClose={close}
         >
             {story.type === 'find' ? (
                 <Encounter story={story} onOpen={close} />
             ) : (
-                <StoryRow story={story} canShare />
+                <StoryRow story={story} />
             )}
         </NewsCard>
     );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +6,11 @@ import { GEAR_DRAWINGS } from '@src/components/pictures/gearDrawings';
 import { MilestonePicture } from '@src/components/pictures/MilestonePicture';
 import { Picture } from '@src/components/pictures/Picture';
 import { Glyph } from '@src/components/ui/Glyph';
-import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MILESTONES } from '@src/core/catalogue/milestones';
 import { formatAltitude } from '@src/core/format';
 import type { Story } from '@src/core/news/stories';
 import { landmarkName } from '@src/i18n/names';
-import { space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 
 export const SMALL_PICTURE = 56;
@@ -42,12 +39,12 @@ const Row = ({ picture, title, caption, message, children }: PropsWithChildren<R
 interface StoryRowProps {
     story: Exclude<Story, { type: 'find' }>;
     milestoneSize?: number;
-    canShare?: boolean;
+    /** Goes under a milestone's message. */
+    children?: ReactNode;
 }
 
-export const StoryRow = ({ story, milestoneSize = SMALL_PICTURE, canShare }: StoryRowProps) => {
+export const StoryRow = ({ story, milestoneSize = SMALL_PICTURE, children }: StoryRowProps) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     const { text } = usePalette();
 
     if (story.type === 'gear') {
@@ -83,17 +80,7 @@ export const StoryRow = ({ story, milestoneSize = SMALL_PICTURE, canShare }: Sto
             caption={t('news.milestoneAt', { height, number, total: MILESTONES.length })}
             message={t(`milestones.${story.id}.message`)}
         >
-            {canShare && (
-                <View style={styles.share}>
-                    <PillButton
-                        testID="share-milestone"
-                        label={t('news.share')}
-                        glyph="share-outline"
-                        appearsByItself
-                        onPress={() => navigation.navigate('Share')}
-                    />
-                </View>
-            )}
+            {children}
         </Row>
     );
 };
@@ -102,5 +89,4 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
     words: { flex: 1, gap: 1 },
     small: { fontSize: 13, lineHeight: 17 },
-    share: { alignSelf: 'flex-start', marginTop: space.xs },
 });

@@ -41,7 +41,7 @@ interface TrailSceneProps {
 /** Back to front in order of how often each layer changes, so a step redraws only the last few. */
 export const TrailScene = ({ frame, trail, finds, sceneryMeters, isPremium }: TrailSceneProps) => {
     const { t } = useTranslation();
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const { phase, fromM, steps, stepsTaken } = trail;
     const { width, height } = frame;
     const course = useMemo(() => courseIn(width, height, fromM), [width, height, fromM]);
