@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_SESSION_MINUTES } from './sessions/session';
 import { totalsSchema } from './sessions/totals';
-import { type WireSession, wireSessionSchema } from './sessions/wire';
+import type { WireSession } from './sessions/wire';
 
 export const MAX_SYNC_SESSIONS = 200;
 export const MAX_CLIMBING_SECONDS = MAX_SESSION_MINUTES * 60;
@@ -75,12 +75,6 @@ export const syncAnswerSchema = z.object({
     climbingElsewhereSeconds: z.int().min(0),
     /** Only if the request had `after`. Leaves out the copies that the request itself held. */
     changes: changesSchema.optional(),
-});
-
-export const sessionsPageSchema = z.object({
-    sessions: z.array(wireSessionSchema),
-    cursor: z.string(),
-    hasMore: z.boolean(),
 });
 
 export const nearbyAnswerSchema = z.object({
