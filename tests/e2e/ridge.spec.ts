@@ -76,7 +76,7 @@ testAmong(CROWD)(
         await expect(
             app.get('light').filter({ has: app.page.locator('radialGradient') }),
         ).toHaveCount(10);
-        await expect(app.get('climbing-now')).toContainText('10 are climbing now');
+        await expect(app.get('climbing-now')).toContainText('10 people near you are climbing');
 
         for (const [scope, rank, gap] of [
             ['cumulative', '#18Altitude625 m', '1 m to reach Calm Pika 626'],

@@ -1,9 +1,9 @@
 export const ridge = {
     tab: 'Ridge',
     invitation: 'Sign in to see the lights of climbers near your altitude, and your rank.',
-    noneClimbing: 'Climbers near you. None of them is climbing now.',
-    climbing_one: 'Climbers near you. 1 is climbing now, and glows.',
-    climbing_other: 'Climbers near you. {{count}} are climbing now, and glow.',
+    noneClimbing: 'Nobody near your height is climbing right now.',
+    climbing_one: '1 person near you is climbing now. Look for the glow.',
+    climbing_other: '{{count}} people near you are climbing now. Look for the glow.',
     loading: 'Looking for lights…',
     unavailable: 'The ridge is out of sight',
     light: { still: '{{name}}, {{altitude}}', climbing: '{{name}}, {{altitude}}, climbing now' },

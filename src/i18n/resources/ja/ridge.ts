@@ -1,9 +1,9 @@
 export const ridge = {
     tab: '稜線',
     invitation: 'サインインすると、近くを登る人の灯りと、あなたの順位が見られます。',
-    noneClimbing: '標高の近い人たち。いま登山中の人はいません。',
-    climbing_one: '標高の近い人たち。輝く灯りの1人が登山中です。',
-    climbing_other: '標高の近い人たち。輝く灯りの{{count}}人が登山中です。',
+    noneClimbing: 'いま近くで登山中の人はいません。',
+    climbing_one: '近くで1人が登山中（輝く灯り）',
+    climbing_other: '近くで{{count}}人が登山中（輝く灯り）',
     loading: '灯りを探しています…',
     unavailable: '稜線を表示できません',
     light: { still: '{{name}}、{{altitude}}', climbing: '{{name}}、{{altitude}}、登山中' },
