@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { SECOND_MS } from '@src/core/calendar';
 import type { GiveWay } from '@src/core/scheduling';
@@ -62,7 +63,9 @@ export const createSync = (parts: SyncParts): Sync => {
     const show = (changes: Partial<Attempts> = {}) => {
         attempts = { ...attempts, ...changes };
         const isOn = account.view.getState().status === 'signedIn';
-        view.setState(syncViewOf(logbook.standing(), attempts, isOn));
+        const next = syncViewOf(logbook.standing(), attempts, isOn);
+        // Each minute of a climb comes through here, and should redraw nothing.
+        if (!shallow(next, view.getState())) view.setState(next);
     };
 
     const exchangeAs = async (displayName: string, ensureCurrent: () => void) => {
