@@ -6,7 +6,7 @@ export const ui = {
     tryAgain: 'Try again',
     morningTime: '{{hour}}:{{minute}} AM',
     afternoonTime: '{{hour}}:{{minute}} PM',
-    kilometreMark: '{{kilometres}} km Mark',
+    kilometreMark: '{{kilometres}} km',
     duration: {
         hoursAndMinutes: '{{hours}} h {{minutes}} min',
         hours: '{{hours}} h',

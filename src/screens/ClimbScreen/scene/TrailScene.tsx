@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Climber } from '@src/components/climber/Climber';
 import { KIND_DRAWINGS } from '@src/components/pictures/kindDrawings';
@@ -12,6 +12,7 @@ import { landmarksBetween } from '@src/core/catalogue/waymarks';
 import { CLIMBER_BOX, courseIn, findBox, placed } from '@src/core/trail/course';
 import { isLand, poseOf, terrainAt, type Trail } from '@src/core/trail/trail';
 import { landmarkName } from '@src/i18n/names';
+import { useFontScale } from '@src/platform/device/fontScale';
 import { vistaAt } from '@src/theme/vista';
 
 import { LandmarkLabel } from './LandmarkLabel';
