@@ -1,7 +1,7 @@
 // Builds what the package ships: the web app and the server as one file.
 // npm runs this for `npm pack` and for an install from git, but also for every install in a checkout.
 import { execFileSync } from 'node:child_process';
-import { realpathSync } from 'node:fs';
+import { readFileSync, realpathSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 const root = realpathSync(fileURLToPath(new URL('..', import.meta.url)));
@@ -24,12 +24,14 @@ if (!isInstallInCheckout) {
     run('scripts/build.mjs');
 
     const { build } = await import('esbuild');
+    const { dependencies } = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
     await build({
         absWorkingDir: root,
         entryPoints: ['server/main.ts'],
         outfile: 'build/server.cjs',
         bundle: true,
-        packages: 'external',
+        // The rest goes into the file: of zod, Drizzle and date-fns it needs a small part.
+        external: Object.keys(dependencies),
         platform: 'node',
         target: 'node20',
         banner: { js: '#!/usr/bin/env node' },
