@@ -2,14 +2,14 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
-import { stackDownload } from '@src/navigation/downloads';
+import { firstDownload } from '@src/navigation/downloads';
 import { Root } from '@src/navigation/Root';
 import { startCrashReports } from '@src/platform/crashReports/crashReports';
 import { deviceParts } from '@src/state/appParts';
 import { createApp } from '@src/state/createApp';
 
 startCrashReports();
-void stackDownload.load();
+void firstDownload.load();
 void preventAutoHideAsync();
 
 const app = createApp(deviceParts());

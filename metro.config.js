@@ -14,7 +14,8 @@ const { exp: appConfig } = getConfig(__dirname, { isPublicConfig: true });
 config.cacheVersion = JSON.stringify([config.cacheVersion, inlinedSettings, appConfig]);
 
 // Parts that a library's entry point pulls in and the app never uses: Sentry's session replay and
-// feedback form, zod's other languages and its converters, and animated lists in a browser.
+// feedback form, zod's other languages and its converters, texts with markup, and animated lists
+// in a browser.
 const UNUSED_PARTS = [
     {
         library: '@sentry',
@@ -24,6 +25,7 @@ const UNUSED_PARTS = [
         library: 'zod',
         part: /\/(locales\/index|compile|(de)?serialize|[a-z-]*json-schema[a-z-]*)\./,
     },
+    { library: 'react-i18next', part: /Trans(WithoutContext)?\.js$/ },
     { library: 'react-native-web', part: /\/Animated(Flat|Section)List$/ },
 ];
 

@@ -28,13 +28,12 @@
             #root {
                 display: flex;
             }
-            /* Two tones, so that one shows on any sky or page. Inside, so that no list clips them. */
-            :focus-visible:not([tabindex='-1']) {
+            /* Two tones, so that one shows on any sky or page. */
+            :where(:focus-visible:not([tabindex='-1'])) {
                 outline: 2px solid #101418 !important;
-                outline-offset: -2px;
-                box-shadow:
-                    inset 0 0 0 4px #fff,
-                    0 0 0 2px #fff !important;
+                outline-offset: 2px;
+                box-shadow: 0 0 0 2px #fff !important;
+                border-radius: 8px;
             }
         </style>
     </head>

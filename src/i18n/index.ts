@@ -1,17 +1,15 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Settings } from '@src/core/settings';
 
+import { deviceLanguages } from './deviceLanguages';
 import { english } from './resources/en';
 import { japanese } from './resources/ja';
 
 const resources = { en: { translation: english }, ja: { translation: japanese } };
 
-const systemLanguage = (): string =>
-    getLocales().find(({ languageCode }) => languageCode !== null && languageCode in resources)
-        ?.languageCode ?? 'en';
+const systemLanguage = (): string => deviceLanguages().find((code) => code in resources) ?? 'en';
 
 export const i18n = createInstance();
 

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -18,11 +18,10 @@ import { PaletteProvider, usePalette } from '@src/theme/PaletteProvider';
 import { bundledFonts } from '@src/theme/typeScale';
 
 import { CrashBoundary } from './CrashBoundary';
-import { laterDownload, stackDownload } from './downloads';
+import { laterDownload, firstDownload } from './downloads';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
-import { useDeviceFormats } from './useDeviceFormats';
 
-const Stack = stackDownload.screen((code) => code.Stack);
+const Stack = firstDownload.screen(({ screens }) => screens.Stack());
 
 const ThemedStatusBar = () => <StatusBar style={usePalette().isDark ? 'light' : 'dark'} />;
 
@@ -55,18 +54,23 @@ const CurrentScreen = () => {
 };
 
 const Shell = () => {
+    const { language } = useTranslation().i18n;
     const theme = useSettings((state) => state.theme);
     const hasLoaded = useLogbook((state) => state.status !== 'loading');
     const [hasFonts, fontError] = useFonts(bundledFonts);
     // A browser swaps a font in when it arrives; a phone keeps whichever it first drew with.
     const canDraw = hasLoaded && (Platform.OS === 'web' || hasFonts || fontError !== null);
 
-    useDeviceFormats();
+    // A browser picks its screen-reader voice and its kanji shapes by the page's language.
+    useEffect(() => {
+        if (Platform.OS === 'web') document.documentElement.lang = language;
+    }, [language]);
     useEffect(() => {
         if (!canDraw) return;
         SplashScreen.hide();
-        // In this order, so that nothing shares a slow link with what is needed sooner.
-        void stackDownload.load().then(laterDownload.load).then(page.keepForOffline);
+        // Not sooner, so that nothing shares a slow link with the first screen.
+        void firstDownload.load().then(page.keepForOffline);
+        page.onFirstInput(() => void laterDownload.load());
     }, [canDraw]);
 
     return (

@@ -5,7 +5,7 @@ import {
     useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useLayoutEffect, useMemo } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 
 import { AdInterstitial } from '@src/components/ads/AdInterstitial';
 import { page } from '@src/platform/page/page';
@@ -17,6 +17,7 @@ import { laterDownload } from './downloads';
 import type { StackRoutes } from './routes';
 import { stackedLayout } from './screenLayouts';
 import { Tabs } from './Tabs';
+import { useDeviceFormats } from './useDeviceFormats';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<StackRoutes>();
@@ -50,6 +51,8 @@ export const Stack = () => {
     const navigation = useNavigationContainerRef<StackRoutes>();
     useSignInOnExpiry(navigation);
     useLayoutEffect(() => page.layTrailTo(addressesLeadingTo), []);
+    useEffect(() => void laterDownload.load(), []);
+    useDeviceFormats();
     return (
         <NavigationContainer
             ref={navigation}

@@ -8,8 +8,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { FaultScreen } from '@src/screens/FaultScreen/FaultScreen';
 
+import type * as FirstCode from './firstScreens';
 import type * as LaterCode from './laterScreens';
-import type * as StackCode from './Stack';
 
 /**
  * Screens that a browser fetches apart from the first. A phone's bundle has them, as `bundled`.
@@ -43,10 +43,9 @@ const createDownload = <Code,>(fetchCode: () => Promise<Code>, bundled: (() => C
 
 /* eslint-disable @typescript-eslint/no-require-imports -- an import would put them in a browser's first download */
 
-/** The tabs and Climb. A first visit shows onboarding while they are on their way. */
-export const stackDownload = createDownload(
-    () => import('./Stack'),
-    Platform.OS !== 'web' && (() => require('./Stack') as typeof StackCode),
+export const firstDownload = createDownload(
+    () => import('./firstScreens'),
+    Platform.OS !== 'web' && (() => require('./firstScreens') as typeof FirstCode),
 );
 
 export const laterDownload = createDownload(

@@ -1,7 +1,5 @@
 import { getLocales } from 'expo-localization';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { localOffsetAt } from '@src/core/calendar';
 import { useApp } from '@src/hooks/useApp';
@@ -23,10 +21,4 @@ export const useDeviceFormats = (): void => {
             shown = formats;
         });
     }, [presence, settings]);
-
-    // A browser picks its screen-reader voice and its kanji shapes by the page's language.
-    const { language } = useTranslation().i18n;
-    useEffect(() => {
-        if (Platform.OS === 'web') document.documentElement.lang = language;
-    }, [language]);
 };

@@ -7,6 +7,7 @@ export interface Page {
     resetAddress: () => void;
     /** The latest claim gets a press that no control or prompt has a use for. Returns the release. */
     claimKey: (key: Key, listener: () => void) => () => void;
+    onFirstInput: (listener: () => void) => void;
     keepForOffline: () => void;
     /** Starts over with the newest version. A phone gets that from its store. */
     loadNewest?: () => void;
@@ -16,5 +17,6 @@ export const page: Page = {
     layTrailTo: () => undefined,
     resetAddress: () => undefined,
     claimKey: () => () => undefined,
+    onFirstInput: () => undefined,
     keepForOffline: () => undefined,
 };

@@ -45,6 +45,8 @@ export const page: Page = {
         return () => void claims.splice(claims.indexOf(claim), 1);
     },
 
+    onFirstInput: (listener) => window.addEventListener('focusin', listener, { once: true }),
+
     keepForOffline: () => {
         if (__DEV__) return;
         // Offline, or in a private window, the app goes on with what it has.
