@@ -23,7 +23,7 @@ interface SubjectPickerProps {
 export const SubjectPicker = ({ current, onChoose, ...form }: SubjectPickerProps) => {
     const { t } = useTranslation();
     const [typed, setTyped] = useState<string>();
-    const query = useHistory(historyQueries.subjects());
+    const query = useHistory(historyQueries.recentSubjects());
     const used = query.data ?? [];
     const names = [...distinctSubjects([current, ...used]).values()];
     // Another spelling of a known subject is that subject, so the lists keep one spelling.

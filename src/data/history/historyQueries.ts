@@ -60,6 +60,12 @@ export const historyQueries = {
     subjects: () =>
         query(['subjects'], async (history) => [...(await history.subjectNames()).values()]),
 
+    /** Likewise, without those last used thousands of climbs ago. */
+    recentSubjects: () =>
+        query(['recentSubjects'], async (history) => [
+            ...(await history.recentSubjectNames()).values(),
+        ]),
+
     /** The figures of the day, week, month or year that holds this day. */
     period: (kind: PeriodKind, day: Day) =>
         query([kind, PERIOD_KINDS[kind].around(day).from], (history) =>

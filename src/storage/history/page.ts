@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type GiveWay, mapInSlices } from '@src/core/scheduling';
 import { metersByDay } from '@src/core/sessions/minutes';
-import { totalsOf, totalsSchema } from '@src/core/sessions/totals';
+import { totalsOf } from '@src/core/sessions/totals';
 import { sumOf } from '@src/core/sumOf';
 
 import { fingerprintOf } from './gaps';
@@ -12,17 +12,20 @@ import { decodeRow, encodeRow, type HistoryRow } from './row';
 // Far below Android's 2 MB a value, and small enough to rewrite after every climb.
 const PAGE_CHARS = 32_000;
 
-/** What the index knows of a page, so that most questions need few pages or none. */
+/**
+ * What the index knows of a page, so that most questions need few pages or none. Only the metres
+ * are checked for range, since checking every number doubles the time to load a long index.
+ */
 export const pageEntrySchema = z.object({
     key: z.string(),
-    firstStart: z.int(),
-    firstDay: z.int(),
-    lastDay: z.int(),
-    count: z.int().min(1),
+    firstStart: z.number(),
+    firstDay: z.number(),
+    lastDay: z.number(),
+    count: z.number(),
     meters: z.int().min(0),
-    digest: totalsSchema.shape.digest,
+    digest: z.number(),
     /** If it equals the count, every row is queued, whatever the rows themselves say. */
-    queued: z.int().min(0),
+    queued: z.number(),
     /** Joined. They tell where a copy may be, and which sessions a damaged page held. */
     fingerprints: z.string(),
     ...pageSubjectsSchema.shape,

@@ -17,10 +17,10 @@ const MOST_NAME_CHARS = 120;
 export const pageSubjectsSchema = z.object({
     /** Joined, in order of first use. */
     subjectIds: z.string(),
-    /** A month's first day, and the joined minutes of each of those subjects in it. */
-    months: z.array(z.tuple([z.int(), z.string()])),
-    /** Newest first. Null if they are too long, and then only the page has them. */
-    subjectNames: z.array(z.string()).nullable(),
+    /** A line for each month: its first day, then the minutes of each of those subjects. */
+    months: z.string(),
+    /** A line each, newest first. Empty if they are too long, and then only the page has them. */
+    subjectNames: z.string(),
 });
 
 type PageSubjects = z.infer<typeof pageSubjectsSchema>;
@@ -31,14 +31,16 @@ export const describeSubjects = (sessions: readonly Session[]): PageSubjects => 
         day: PERIOD_KINDS.month.around(share.day).from,
     }));
     const ids = [...minutesBySubject(shares).keys()];
-    const names = [...subjectsIn(sessions).values()];
+    const names = [...subjectsIn(sessions).values()].join('\n');
     return {
         subjectIds: ids.join(),
-        months: [...new Set(shares.map(({ day }) => day))].map((month) => {
-            const totals = minutesBySubject(shares.filter(({ day }) => day === month));
-            return [month, ids.map((id) => totals.get(id) ?? 0).join()];
-        }),
-        subjectNames: names.join('').length > MOST_NAME_CHARS ? null : names,
+        months: [...new Set(shares.map(({ day }) => day))]
+            .map((month) => {
+                const totals = minutesBySubject(shares.filter(({ day }) => day === month));
+                return [month, ...ids.map((id) => totals.get(id) ?? 0)].join();
+            })
+            .join('\n'),
+        subjectNames: names.length > MOST_NAME_CHARS ? '' : names,
     };
 };
 
@@ -48,10 +50,10 @@ export const subjectIdsOf = ({ subjectIds }: PageSubjects): SubjectId[] =>
 /** Each is dated the first of its month. */
 export const monthSharesOf = (page: PageSubjects): Share[] => {
     const ids = subjectIdsOf(page);
-    return page.months.flatMap(([day, joined]) => {
-        const totals = joined.split(',');
+    return page.months.split('\n').flatMap((line) => {
+        const [day = 0, ...totals] = line.split(',').map(Number);
         return ids
-            .map((subjectId, position) => ({ day, subjectId, minutes: Number(totals[position]) }))
+            .map((subjectId, position) => ({ day, subjectId, minutes: totals[position] ?? 0 }))
             .filter(({ minutes }) => minutes > 0);
     });
 };

@@ -17,6 +17,7 @@ export const historyQuestions = (ask: Ask) => ({
     climbedDays: () => ask(queries.climbedDays),
     allSessions: () => ask(queries.allSessions),
     subjectNames: () => ask(subjectQueries.subjectNames),
+    recentSubjectNames: () => ask(subjectQueries.recentSubjectNames),
     subjectOrder: () => ask(subjectQueries.subjectOrder),
     monthShares: (from: Day, to: Day) =>
         ask((snapshot) => subjectQueries.monthShares(snapshot, from, to)),

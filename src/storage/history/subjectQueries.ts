@@ -25,13 +25,20 @@ export const subjectNames = async (
     const names = subjectsIn(unfiled);
     for (const page of [...pages].reverse()) {
         if (subjectIdsOf(page).every((id) => id === NO_SUBJECT || names.has(id))) continue;
-        const found = page.subjectNames
-            ? distinctSubjects(page.subjectNames)
-            : subjectsIn(await reader.readSessions([page]));
+        const found =
+            page.subjectNames === ''
+                ? subjectsIn(await reader.readSessions([page]))
+                : distinctSubjects(page.subjectNames.split('\n'));
         for (const [id, name] of found) if (!names.has(id)) names.set(id, name);
     }
     return names;
 };
+
+/** Some thousands of climbs. */
+const RECENT_PAGES = 40;
+
+export const recentSubjectNames = (snapshot: Snapshot): Promise<SubjectNames> =>
+    subjectNames(snapshot, snapshot.index.pages.slice(-RECENT_PAGES));
 
 /** Every subject, in order of first use. */
 export const subjectOrder = ({ index, unfiled }: Snapshot): SubjectId[] => {

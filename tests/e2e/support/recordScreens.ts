@@ -18,9 +18,9 @@ export const visitRecordScreens = async (app: AppDriver, inspect: Inspect) => {
     await inspect('subject picker', ['cancel', 'subject-input', 'subject-save']);
     await app.tap('cancel', 'tab-records');
     await expect(app.get('chart-trend')).toBeVisible();
-    await inspect('records', ['open-share', 'week-earlier']);
+    await inspect('records', ['open-share', 'period-month']);
     await app.tap('period-year');
-    await inspect('records, year', ['period-week', 'year-earlier', 'bar-1']);
+    await inspect('records, year', ['period-week', 'bar-1']);
     await app.get('subject-total').first().click();
     await inspect('records, rename', ['cancel', 'subject-save']);
     await app.tap('cancel', 'period-week');

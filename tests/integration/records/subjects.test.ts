@@ -171,7 +171,7 @@ test.each([
     ).reopen();
     phone.store.log.reads.length = 0;
 
-    const names = await historyQueries.subjects().read(phone.logbook);
+    const names = await historyQueries.recentSubjects().read(phone.logbook);
     expect([names.length, names[0]]).toEqual([50, nameOf(1999)]);
     await historyQueries.period('year', TODAY - 30).read(phone.logbook);
     expect(phone.store.log.reads.filter((key) => key.includes('page')).length).toBeLessThanOrEqual(
