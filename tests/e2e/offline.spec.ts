@@ -48,6 +48,20 @@ const untilKeptOffline = async ({ page }: AppDriver) => {
     await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
 };
 
+/** Deploys while the tab is out of sight for three minutes, and waits for the new worker. */
+const updateBehind = async (app: AppDriver, folder: string) => {
+    const takeOver = await app.page.evaluateHandle(() => ({
+        done: new Promise(
+            (resolve) => (navigator.serviceWorker.oncontrollerchange = () => resolve(true)),
+        ),
+    }));
+    deployNextBuild(folder);
+    await app.lockFor(minutes(3));
+    // A reload would have ended this handle.
+    await takeOver.evaluate(({ done }) => done);
+    await untilKeptOffline(app);
+};
+
 const keptAddresses = ({ page }: AppDriver) =>
     page.evaluate(async () => {
         const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
@@ -99,16 +113,7 @@ test('a new build waits for the next launch, and the open tab goes on whole', as
     await app.tap('start');
     await untilKeptOffline(app);
     const fileCount = (await keptAddresses(app)).length;
-    const takeOver = await app.page.evaluateHandle(() => ({
-        done: new Promise(
-            (resolve) => (navigator.serviceWorker.oncontrollerchange = () => resolve(true)),
-        ),
-    }));
-    deployNextBuild(site.folder);
-    await app.lockFor(minutes(3));
-    // A reload would have ended this handle.
-    await takeOver.evaluate(({ done }) => done);
-    await untilKeptOffline(app);
+    await updateBehind(app, site.folder);
 
     const next = await app.openAnotherTab();
     await expect(next.page.locator('html')).toHaveAttribute('data-build', 'next');
@@ -120,6 +125,27 @@ test('a new build waits for the next launch, and the open tab goes on whole', as
 
     await app.killAndReopen();
     await expect.poll(async () => (await keptAddresses(app)).length).toBe(fileCount);
+});
+
+test('a tab whose storage a newer build has taken over offers to load that build', async ({
+    app,
+    site,
+}) => {
+    await app.tap('start');
+    await untilKeptOffline(app);
+    await updateBehind(app, site.folder);
+    const next = await app.openAnotherTab();
+    await next.tap('pause');
+    await next.page.evaluate(() => {
+        for (const [key, text] of Object.entries(localStorage)) {
+            if (key.startsWith('climb.head'))
+                localStorage.setItem(key, JSON.stringify({ ...JSON.parse(text), version: 99 }));
+        }
+    });
+
+    await expect(app.get('error')).toContainText('newer version');
+    await app.get('try-again').click();
+    await expect(app.page.locator('html')).toHaveAttribute('data-build', 'next');
 });
 
 test('on Android an alert comes through the worker, and Settings says what can stop it', async ({
