@@ -1,4 +1,4 @@
-import type { AppDriver } from './support/driver';
+import { type AppDriver, TAP_GUARD_MS } from './support/driver';
 import type { NotificationStandIn } from './support/notifications';
 import { expect, test } from './support/fixtures';
 import { hours, minutes, seconds, START_TIME } from './support/time';
@@ -122,11 +122,12 @@ test('Stop cancels both alerts', async ({ app, notifications }) => {
 
 test('a climb started during the rest cancels the rest alert', async ({ app, notifications }) => {
     await app.tap('start');
-    await app.skip(minutes(27));
+    await app.skip(minutes(28) - TAP_GUARD_MS);
+    await app.hesitate();
     await app.tap('start');
     await app.hide();
-    for (const step of [3, 22, 5]) await app.skip(minutes(step));
-    expect(minutesOf(notifications)).toEqual([52, 57]);
+    for (const step of [2, 23, 5]) await app.skip(minutes(step));
+    expect(minutesOf(notifications)).toEqual([53, 58]);
 });
 
 test('a launch restores the pending alerts', async ({ app, notifications }) => {
