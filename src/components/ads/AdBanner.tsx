@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAreAdsAllowed, useTrackingAnswer } from '@src/hooks/useAds';
+import { useApp } from '@src/hooks/useApp';
 import { space } from '@src/theme/metrics';
 
 import { adSlot } from './adSlot';
@@ -11,6 +12,7 @@ const USUAL_HEIGHT = 72;
 
 export const AdBanner = () => {
     const navigation = useNavigation();
+    const { storeName } = useApp().purchases;
     const isFocused = useIsFocused();
     const isAllowed = useAreAdsAllowed();
     const isPersonalised = useTrackingAnswer(isAllowed && isFocused);
@@ -26,6 +28,7 @@ export const AdBanner = () => {
         >
             <adSlot.Banner
                 isPersonalised={isPersonalised}
+                canBuyPremium={storeName !== null}
                 onOpenPurchase={() => navigation.navigate('Purchase')}
             />
         </View>

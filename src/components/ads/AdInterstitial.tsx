@@ -4,7 +4,7 @@ import { useApp } from '@src/hooks/useApp';
 import { adSlot } from './adSlot';
 
 export const AdInterstitial = ({ onOpenPurchase }: { onOpenPurchase: () => void }) => {
-    const { news } = useApp();
+    const { news, purchases } = useApp();
     const isAdBreak = useIsAdBreak();
     const isDue = useAreAdsAllowed() && isAdBreak;
     const isPersonalised = useTrackingAnswer(isDue);
@@ -13,6 +13,7 @@ export const AdInterstitial = ({ onOpenPurchase }: { onOpenPurchase: () => void 
     return (
         <adSlot.Interstitial
             isPersonalised={isPersonalised}
+            canBuyPremium={purchases.storeName !== null}
             onClose={news.closeAdBreak}
             onOpenPurchase={onOpenPurchase}
         />

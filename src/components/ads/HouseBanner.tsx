@@ -13,29 +13,40 @@ import { PremiumVista } from './PremiumVista';
 // The banner stays on screen, so large text must not let it crowd out the content.
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
-export const HouseBanner = ({ onOpenPurchase }: AdProps) => {
+export const HouseBanner = ({ canBuyPremium, onOpenPurchase }: AdProps) => {
     const { t } = useTranslation();
     const styles = useSheet();
-    return (
-        <Tappable
-            testID="ad-banner"
-            label={`${t('ads.headline')} ${t('ads.mark')} ${t('ads.detail')}`}
-            onPress={onOpenPurchase}
-            style={styles.banner}
-        >
+    const headline = t(canBuyPremium ? 'ads.headline' : 'ads.neutral.headline');
+    const detail = t(canBuyPremium ? 'ads.detail' : 'ads.neutral.detail');
+    const content = (
+        <>
             <PremiumVista style={styles.picture} />
             <View style={styles.words}>
                 <View style={styles.headline}>
                     <ThemedText kind="label" {...oneLine} style={styles.words}>
-                        {t('ads.headline')}
+                        {headline}
                     </ThemedText>
                     <AdMark />
                 </View>
                 <ThemedText kind="note" ink="muted" {...oneLine}>
-                    {t('ads.detail')}
+                    {detail}
                 </ThemedText>
             </View>
+        </>
+    );
+    return canBuyPremium ? (
+        <Tappable
+            testID="ad-banner"
+            label={`${headline} ${t('ads.mark')} ${detail}`}
+            onPress={onOpenPurchase}
+            style={styles.banner}
+        >
+            {content}
         </Tappable>
+    ) : (
+        <View testID="ad-banner" style={styles.banner}>
+            {content}
+        </View>
     );
 };
 

@@ -15,7 +15,11 @@ import { Overlay } from './Overlay';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumVista } from './PremiumVista';
 
-export const HouseInterstitial = ({ onClose, onOpenPurchase }: InterstitialProps) => {
+export const HouseInterstitial = ({
+    canBuyPremium,
+    onClose,
+    onOpenPurchase,
+}: InterstitialProps) => {
     const { t } = useTranslation();
     const styles = useSheet();
     return (
@@ -37,19 +41,24 @@ export const HouseInterstitial = ({ onClose, onOpenPurchase }: InterstitialProps
                     <ScrollView contentContainerStyle={styles.body}>
                         <PremiumVista style={styles.picture} />
                         <ThemedText kind="heading" role="heading">
-                            {t('ads.headline')}
+                            {t(canBuyPremium ? 'ads.headline' : 'ads.neutral.headline')}
                         </ThemedText>
-                        <PremiumBenefits />
-
-                        <PillButton
-                            testID="ad-open"
-                            label={t('ads.open')}
-                            appearsByItself
-                            onPress={() => {
-                                onClose();
-                                onOpenPurchase();
-                            }}
-                        />
+                        {canBuyPremium ? (
+                            <>
+                                <PremiumBenefits />
+                                <PillButton
+                                    testID="ad-open"
+                                    label={t('ads.open')}
+                                    appearsByItself
+                                    onPress={() => {
+                                        onClose();
+                                        onOpenPurchase();
+                                    }}
+                                />
+                            </>
+                        ) : (
+                            <ThemedText ink="muted">{t('ads.neutral.detail')}</ThemedText>
+                        )}
                     </ScrollView>
                 </Card>
             </SafeAreaView>

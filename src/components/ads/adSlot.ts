@@ -6,6 +6,8 @@ import { HouseInterstitial } from './HouseInterstitial';
 export interface AdProps {
     /** True only when the user has granted the system's tracking permission. */
     isPersonalised: boolean;
+    /** False in a build with no store, where nothing may offer Premium. */
+    canBuyPremium: boolean;
     onOpenPurchase: () => void;
 }
 
@@ -19,5 +21,5 @@ interface AdSlot {
     Interstitial: ComponentType<InterstitialProps>;
 }
 
-/** The app's own ads for Premium, which fetch and track nothing. A network's adapter goes here. */
+/** The app's own ads for Premium, or neutral ones, which fetch and track nothing. A network's adapter goes here. */
 export const adSlot: AdSlot = { Banner: HouseBanner, Interstitial: HouseInterstitial };

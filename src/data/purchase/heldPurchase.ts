@@ -21,8 +21,13 @@ export type HeldPurchase = z.infer<typeof heldPurchaseSchema>;
 export const readHeldPurchase = async (store: KeyValueStore): Promise<HeldPurchase | undefined> =>
     parseStored(await tryRead(store, HELD_PURCHASE_KEY), heldPurchaseSchema);
 
-export const writeHeldPurchase = (store: KeyValueStore, held: HeldPurchase): Promise<void> =>
-    store.setItem(HELD_PURCHASE_KEY, JSON.stringify(held));
+export const writeHeldPurchase = (
+    store: KeyValueStore,
+    held: HeldPurchase | undefined,
+): Promise<void> =>
+    held
+        ? store.setItem(HELD_PURCHASE_KEY, JSON.stringify(held))
+        : store.multiRemove([HELD_PURCHASE_KEY]);
 
 type Verdict = Pick<Entitlement, 'premium' | 'verifiedAt'>;
 

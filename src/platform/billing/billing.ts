@@ -11,8 +11,10 @@ export interface Billing {
     buy: () => Promise<StorePurchase | null>;
     /** Asks the store account, which may prompt for a sign-in. Null if it owns nothing. */
     restore: () => Promise<StorePurchase | null>;
-    /** What the store already knows on this device. It never prompts. */
+    /** It never prompts. Null ends Premium, so it rejects where the store cannot say. */
     getEntitlement: () => Promise<StorePurchase | null>;
+    /** In the buyer's currency, such as "¥480". */
+    getPrice?: () => Promise<string>;
 }
 
 /** Null in a build with no store. A `Billing` for the real stores takes the place of that null. */

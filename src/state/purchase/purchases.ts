@@ -28,10 +28,12 @@ export interface Purchases {
     view: StoreApi<EntitlementView>;
     /** Null in a build with no store. */
     storeName: Billing['store'] | null;
+    /** As the store writes it. Null if it does not say. */
+    readPrice: () => Promise<string | null>;
     open: () => Promise<void>;
     /** Reads the stored purchase, which another tab may have changed. */
     load: () => Promise<void>;
-    /** Picks up a purchase that was paid for but never saved, or approved while the app was away. */
+    /** Asks the store: it may hold a purchase that was never saved here, or have refunded one. */
     reconcile: () => Promise<void>;
     /** False if the user cancelled or there was nothing to restore. Rejects with the store's error. */
     askStore: (request: StoreRequest) => Promise<boolean>;
@@ -54,22 +56,20 @@ export const createPurchases = ({ store, billing, request, report }: PurchasePar
     let held: HeldPurchase | undefined;
 
     const save = createRetryingSave({
-        save: async () => {
-            if (held) await writeHeldPurchase(store, held);
-        },
+        save: () => writeHeldPurchase(store, held),
         showFailing: (isSaveFailing) => view.setState({ isSaveFailing }),
         report,
     });
 
-    const hold = (purchase: HeldPurchase): void => {
+    const hold = (purchase: HeldPurchase | undefined): void => {
         held = purchase;
-        view.setState({ isPremium: purchase.premium, isRefused: !purchase.premium });
+        view.setState({ isPremium: held?.premium === true, isRefused: held?.premium === false });
     };
 
     const load = async (): Promise<void> => {
         const stored = await readHeldPurchase(store);
         // A test purchase left by another build is worth nothing here.
-        if (stored && stored.store === billing?.store) hold(stored);
+        hold(stored?.store === billing?.store ? stored : undefined);
     };
 
     const verify = async (): Promise<void> => {
@@ -90,14 +90,23 @@ export const createPurchases = ({ store, billing, request, report }: PurchasePar
     };
 
     const reconcile = async (): Promise<void> => {
-        const owned = held?.premium ? null : await billing?.getEntitlement().catch(() => null);
-        if (owned && owned.transactionId !== held?.transactionId) await accept(owned);
-        else void verify();
+        const asked = held;
+        void verify();
+        // Undefined is no answer, which changes nothing. Null is the store's word that nothing is owned.
+        const owned = await billing?.getEntitlement().catch(() => undefined);
+        if (owned === undefined || held?.transactionId !== asked?.transactionId) return;
+        if (owned === null && held?.premium) {
+            hold(undefined);
+            await save();
+        } else if (owned && !held?.premium && owned.transactionId !== held?.transactionId) {
+            await accept(owned);
+        }
     };
 
     return {
         view,
         storeName: billing?.store ?? null,
+        readPrice: async () => (await billing?.getPrice?.()) ?? null,
         load,
         reconcile,
         open: async () => {

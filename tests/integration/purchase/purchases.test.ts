@@ -55,16 +55,58 @@ test('a stored value that fails its schema grants nothing', async () => {
     expect(app.view()).toMatchObject({ isLoaded: true, isPremium: false });
 });
 
-test('a verified purchase needs neither the server nor the store again', async () => {
-    const app = await launch(appleBilling({ restore: async () => null }), {
-        ...PURCHASE,
-        ...CONFIRMED,
-    });
+const hang = () => new Promise(() => undefined);
+const fail = () => Promise.reject(new Error('no store'));
+
+test.each([
+    ['confirms it', async () => PURCHASE],
+    ['fails', fail],
+    ['hangs', hang],
+])('a verified purchase stands while the store %s', async (_name, getEntitlement) => {
+    const billing = appleBilling({ restore: async () => null, getEntitlement });
+    const app = await launch(billing, { ...PURCHASE, ...CONFIRMED });
     await app.returnToFront();
     await app.askStore('restore');
     expect(app.view().isPremium).toBe(true);
     expect(app.verify).not.toHaveBeenCalled();
 });
+
+test('a refund ends Premium, and a store that changes its word brings it back', async () => {
+    const getEntitlement = jest.fn().mockResolvedValue(null);
+    const app = await launch(appleBilling({ getEntitlement }), { ...PURCHASE, ...CONFIRMED });
+    expect(app.view()).toMatchObject({ isPremium: false, isRefused: false });
+    expect(app.stored()).toBeUndefined();
+    getEntitlement.mockResolvedValue(PURCHASE);
+    await app.returnToFront();
+    expect(app.view().isPremium).toBe(true);
+});
+
+test('a slow word that nothing is owned does not undo a purchase made since', async () => {
+    let answer = (owned: unknown) => void owned;
+    const getEntitlement = () => new Promise((resolve) => (answer = resolve));
+    const app = await launch(appleBilling({ getEntitlement }));
+    await app.askStore('buy');
+    answer(null);
+    await settle();
+    expect(app.view().isPremium).toBe(true);
+});
+
+test.each(['buy', 'restore'] as const)(
+    'a %s that is cancelled, fails or hangs grants nothing',
+    async (request) => {
+        const answer = jest
+            .fn()
+            .mockResolvedValueOnce(null)
+            .mockImplementationOnce(fail)
+            .mockImplementationOnce(hang);
+        const app = await launch(appleBilling({ [request]: answer }));
+        expect(await app.askStore(request)).toBe(false);
+        await expect(app.askStore(request)).rejects.toThrow('no store');
+        void app.askStore(request);
+        await app.returnToFront();
+        expect([app.view().isPremium, app.stored()]).toEqual([false, undefined]);
+    },
+);
 
 test('a purchase that the app never saved is picked up, and verified until answered', async () => {
     const app = await launch(appleBilling({ getEntitlement: async () => PURCHASE }));
@@ -89,7 +131,7 @@ test('a late refusal of an old receipt leaves a newer one alone', async () => {
     let answer = (verdict: unknown) => void verdict;
     const verify = jest.fn().mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
     const old = { ...PURCHASE, receipt: 'old', premium: true, verifiedAt: null };
-    const app = await launch(appleBilling(), old, verify);
+    const app = await launch(appleBilling({ getEntitlement: fail }), old, verify);
     await app.askStore('buy');
     answer(REFUSED);
     await settle();
@@ -97,7 +139,6 @@ test('a late refusal of an old receipt leaves a newer one alone', async () => {
 });
 
 test('a store that fails at launch leaves the free tier working', async () => {
-    const getEntitlement = () => Promise.reject(new Error('no store'));
-    const app = await launch(appleBilling({ getEntitlement }));
+    const app = await launch(appleBilling({ getEntitlement: fail }));
     expect(app.view()).toMatchObject({ isLoaded: true, isPremium: false });
 });

@@ -35,12 +35,16 @@ const startRest = () =>
 const shownAds = () =>
     screen.queryAllByTestId(/^ad-(banner|interstitial)$/, { includeHiddenElements: true });
 
+const openWith = async (billing: unknown) => {
+    phone = await openPhone(undefined, { billing });
+    // Clear of any milestone, after which no ad shows.
+    await phone.logbook.merge(historyOf(6));
+};
+
 beforeEach(async () => {
     ask.mockReset().mockResolvedValue({ granted: true });
     Platform.OS = 'ios';
-    phone = await openPhone();
-    // Clear of any milestone, after which no ad shows.
-    await phone.logbook.merge(historyOf(6));
+    await openWith({ store: 'test', getEntitlement: async () => null });
 });
 
 test('the question waits for the climb to end, and the ads wait for its answer', async () => {
@@ -100,4 +104,14 @@ test('the interstitial makes way for the purchase sheet', async () => {
     fireEvent.press(screen.getByTestId('ad-open'));
     expect(onOpenPurchase).toHaveBeenCalledTimes(1);
     expect(shownAds()).toHaveLength(0);
+});
+
+test('a build with no store offers no Premium in either slot', async () => {
+    await openWith(null);
+    await showAds();
+    await startRest();
+    expect(shownAds()).toHaveLength(2);
+    expect(screen.queryAllByText(/Premium|without ads/, { includeHiddenElements: true })).toEqual(
+        [],
+    );
 });
