@@ -12,6 +12,7 @@ import { milestones } from './milestones';
 import { news } from './news';
 import { onboarding } from './onboarding';
 import { permission } from './permission';
+import { privacy } from './privacy';
 import { purchase } from './purchase';
 import { records } from './records';
 import { ridge } from './ridge';
@@ -39,6 +40,7 @@ export const english = {
     news,
     onboarding,
     permission,
+    privacy,
     purchase,
     records,
     ridge,

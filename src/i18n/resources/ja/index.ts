@@ -13,6 +13,7 @@ import { milestones } from './milestones';
 import { news } from './news';
 import { onboarding } from './onboarding';
 import { permission } from './permission';
+import { privacy } from './privacy';
 import { purchase } from './purchase';
 import { records } from './records';
 import { ridge } from './ridge';
@@ -40,6 +41,7 @@ export const japanese: typeof english = {
     news,
     onboarding,
     permission,
+    privacy,
     purchase,
     records,
     ridge,
