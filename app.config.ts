@@ -15,6 +15,7 @@ if (!isVariant(variant)) {
 }
 
 const { nameSuffix, idSuffix } = VARIANTS[variant];
+const japaneseName = `勉強登山タイマー${nameSuffix}`;
 const appId = `app.studytimerclimbing${idSuffix}`;
 
 // Gradle and Xcode embed this config by running expo-constants' getAppConfig script. A TEST_STORE
@@ -33,21 +34,31 @@ const config: ExpoConfig = {
     name: `Study Timer Climbing${nameSuffix}`,
     slug: 'study-timer-climbing',
     description: 'A study timer in which a minute of focus is a metre of altitude.',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios', 'android', 'web'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icons/icon.png',
+    locales: {
+        ja: {
+            ios: {
+                CFBundleDisplayName: japaneseName,
+                NSUserTrackingUsageDescription:
+                    '許可すると、無料版の広告があなたの興味に合わせたものになります。',
+            },
+            android: { app_name: japaneseName },
+        },
+    },
     ios: {
         bundleIdentifier: appId,
-        buildNumber: '1',
+        buildNumber: '2',
         supportsTablet: false,
         entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
         infoPlist: { ITSAppUsesNonExemptEncryption: false },
     },
     android: {
         package: appId,
-        versionCode: 1,
+        versionCode: 2,
         adaptiveIcon: {
             foregroundImage: './assets/icons/adaptive-foreground.png',
             backgroundImage: './assets/icons/adaptive-background.png',

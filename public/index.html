@@ -25,6 +25,12 @@
                     #12332b
                 );
             }
+            /* Breaks Japanese between phrases, so that no line holds only the end of a word. */
+            :lang(ja) {
+                word-break: auto-phrase;
+                text-wrap-style: pretty;
+                line-break: strict;
+            }
             #root {
                 display: flex;
             }

@@ -47,7 +47,6 @@ const CurrentScreen = () => {
     return (
         <>
             <Stack />
-
             <PhaseAnnouncer />
         </>
     );

@@ -15,7 +15,7 @@ import { usePalette } from '@src/theme/PaletteProvider';
 import { addressesLeadingTo, linking } from './addresses';
 import { laterDownload } from './downloads';
 import type { StackRoutes } from './routes';
-import { stackedLayout } from './screenLayouts';
+import { detachedLayout } from './screenLayouts';
 import { Tabs } from './Tabs';
 import { useDeviceFormats } from './useDeviceFormats';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
@@ -27,6 +27,7 @@ const KindDetail = laterDownload.screen(({ screens }) => screens.KindDetail());
 const Gear = laterDownload.screen(({ screens }) => screens.Gear());
 const Share = laterDownload.screen(({ screens }) => screens.Share());
 const Purchase = laterDownload.screen(({ screens }) => screens.Purchase());
+const Privacy = laterDownload.screen(({ screens }) => screens.Privacy());
 const SignIn = laterDownload.screen(({ screens }) => screens.SignIn());
 
 const navigationTheme = (palette: Palette): Theme => ({
@@ -62,12 +63,13 @@ export const Stack = () => {
         >
             <Navigator screenOptions={{ headerShown: false }}>
                 <Screen name="Tabs" component={Tabs} />
-                <Group screenLayout={stackedLayout}>
+                <Group screenLayout={detachedLayout}>
                     <Screen name="Settings" component={Settings} />
                     <Screen name="KindDetail" component={KindDetail} />
                     <Screen name="Gear" component={Gear} />
                     <Screen name="Share" component={Share} />
                     <Screen name="Purchase" component={Purchase} />
+                    <Screen name="Privacy" component={Privacy} />
                     <Screen name="SignIn" component={SignIn} />
                 </Group>
             </Navigator>

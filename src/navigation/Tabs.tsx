@@ -15,7 +15,7 @@ import { usePalette } from '@src/theme/PaletteProvider';
 
 import { laterDownload } from './downloads';
 import type { TabRoutes } from './routes';
-import { tabLayout } from './screenLayouts';
+import { detachedLayout, keptLayout } from './screenLayouts';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -51,7 +51,7 @@ export const Tabs = () => {
         <Tab.Navigator
             // A browser's Back retraces every step; Android's goes to the first tab.
             backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-            screenLayout={tabLayout}
+            screenLayout={keptLayout}
             screenOptions={{
                 headerShown: false,
                 tabBarActiveTintColor: text.accent,
@@ -85,6 +85,7 @@ export const Tabs = () => {
             <Tab.Screen
                 name="Ridge"
                 component={Ridge}
+                layout={detachedLayout}
                 options={tabOptions('tab-ridge', t('ridge.tab'), 'people')}
             />
             <Tab.Screen

@@ -7,13 +7,22 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-import { kindById } from '@src/core/catalogue/kinds';
+import { kindById, KINDS } from '@src/core/catalogue/kinds';
 
 import { STACKED_ADDRESSES, type StackRoutes, TAB_ADDRESSES } from './routes';
 
 type Routes = PartialState<NavigationState>['routes'];
 
-const config = { screens: { Tabs: { screens: TAB_ADDRESSES }, ...STACKED_ADDRESSES } };
+// By its number, since its id would give away a silhouette's name.
+const KindDetail = {
+    path: STACKED_ADDRESSES.KindDetail,
+    parse: { kindId: (number: string) => KINDS[Number(number) - 1]?.id ?? '' },
+    stringify: {
+        kindId: (kindId: string) => String(KINDS.findIndex(({ id }) => id === kindId) + 1),
+    },
+};
+
+const config = { screens: { Tabs: { screens: TAB_ADDRESSES }, ...STACKED_ADDRESSES, KindDetail } };
 
 /** The screen that has exactly this address, if one does. */
 const routeAt = (address: string): Routes[number] | undefined => {

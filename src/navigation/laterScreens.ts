@@ -3,6 +3,7 @@
 import { GearScreen } from '@src/screens/GearScreen/GearScreen';
 import { GuideScreen } from '@src/screens/GuideScreen/GuideScreen';
 import { KindDetailScreen } from '@src/screens/KindDetailScreen/KindDetailScreen';
+import { PrivacyScreen } from '@src/screens/PrivacyScreen/PrivacyScreen';
 import { PurchaseScreen } from '@src/screens/PurchaseScreen/PurchaseScreen';
 import { RecordsScreen } from '@src/screens/RecordsScreen/RecordsScreen';
 import { RidgeScreen } from '@src/screens/RidgeScreen/RidgeScreen';
@@ -14,6 +15,7 @@ export const screens = {
     Gear: () => GearScreen,
     Guide: () => GuideScreen,
     KindDetail: () => KindDetailScreen,
+    Privacy: () => PrivacyScreen,
     Purchase: () => PurchaseScreen,
     Records: () => RecordsScreen,
     Ridge: () => RidgeScreen,

@@ -17,6 +17,7 @@ export type StackRoutes = {
     Gear: undefined;
     Share: undefined;
     Purchase: undefined;
+    Privacy: undefined;
     SignIn: undefined;
 };
 /* eslint-enable @typescript-eslint/consistent-type-definitions */
@@ -36,6 +37,7 @@ export const STACKED_ADDRESSES: Record<Exclude<keyof StackRoutes, 'Tabs'>, strin
     Gear: 'gear',
     Share: 'records/share',
     Purchase: 'premium',
+    Privacy: 'settings/privacy',
     SignIn: 'settings/sign-in',
 };
 

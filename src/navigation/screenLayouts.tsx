@@ -8,11 +8,11 @@ const Slot = (props: Omit<ScreenSlotProps, 'isOnTop'>) => (
 );
 
 /** A tab stays in the page, so that coming back to it needs no new layout. */
-export const tabLayout = ({ children }: { children: ReactElement }) => (
+export const keptLayout = ({ children }: { children: ReactElement }) => (
     <Slot isDetachable={false}>{children}</Slot>
 );
 
-/** Stacked screens share their controls, such as Back, and the page holds only the top one's. */
-export const stackedLayout = ({ children }: { children: ReactElement }) => (
+/** For screens that share controls, such as Back or the sign-in form: the page holds one's only. */
+export const detachedLayout = ({ children }: { children: ReactElement }) => (
     <Slot isDetachable>{children}</Slot>
 );

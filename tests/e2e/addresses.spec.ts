@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 
 test('Back and Forward retrace the screens, and each survives a reload', async ({ app, page }) => {
     await app.tap('tab-records', 'tab-guide', 'kind-unfound-sika-deer');
-    await expect(page).toHaveURL('/guide/sika-deer');
+    await expect(page).toHaveURL(/\/guide\/\d+$/);
     await page.goBack();
     await expect(app.get('kind-detail')).toHaveCount(0);
     await page.goForward();
@@ -33,6 +33,7 @@ test('a screen opened by its address has somewhere to go back to', async ({ app,
 test('an address that names nothing leads to the nearest screen', async ({ app, page }) => {
     for (const [typed, shown, tab] of [
         ['/guide/constructor', '/guide', 'tab-guide'],
+        ['/guide/56', '/guide', 'tab-guide'],
         ['/no/such/screen/', '/', 'tab-climb'],
         ['/records?screen=Nowhere', '/records', 'tab-records'],
     ]) {

@@ -147,5 +147,6 @@ test('a paid piece is marked, and leads to the purchase, before its height', asy
     await expect(app.get('gear-locked-ice-axe')).not.toContainText('purchase');
     await expect(app.get('gear-locked-crampons')).toContainText('Needs the purchase');
     await app.tap('gear-locked-crampons');
+    await expect(app.get('offer')).toHaveText('Pay ¥0 once, keep it for good');
     await expect(app.get('buy')).toBeVisible();
 });

@@ -37,7 +37,7 @@ const Trouble = ({
         <Frame style={styles.frame}>
             <View role="status" style={styles.words}>
                 <ThemedText
-                    testID={isFocused ? (isPlain ? 'sync-state' : 'account-notice') : undefined}
+                    testID={isPlain ? 'sync-state' : 'account-notice'}
                     kind={isPlain ? 'strong' : 'heading'}
                 >
                     {t(`account.notices.${status}.title`)}
@@ -50,7 +50,7 @@ const Trouble = ({
                 <ProblemBanner message={t(`account.problems.${problemOf(wayOn.error)}`)} />
             )}
             <PillButton
-                testID={isFocused ? 'account-way-on' : undefined}
+                testID="account-way-on"
                 rank="secondary"
                 label={t(`account.notices.${status}.action`)}
                 appearsByItself

@@ -22,7 +22,7 @@ export const CopyableKey = ({ climberKey }: { climberKey: string }) => {
         <View style={styles.block}>
             <View style={styles.plate}>
                 <ThemedText
-                    testID={isFocused ? 'climber-key' : undefined}
+                    testID="climber-key"
                     kind="strong"
                     selectable
                     isCentred
@@ -35,7 +35,7 @@ export const CopyableKey = ({ climberKey }: { climberKey: string }) => {
                 <ProblemBanner message={t('account.key.copyFailed')} />
             )}
             <PillButton
-                testID={isFocused ? 'copy-key' : undefined}
+                testID="copy-key"
                 rank="secondary"
                 glyph={isCopied ? 'checkmark' : 'copy-outline'}
                 label={t(isCopied ? 'account.key.copied' : 'account.key.copy')}

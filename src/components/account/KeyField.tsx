@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
+import { useScaledFont } from '@src/platform/device/fontScale';
 import { corner, space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 import { themedSheet } from '@src/theme/themedSheet';
-import { typeScale } from '@src/theme/typeScale';
+import { MOST_FONT_SCALE, typeScale } from '@src/theme/typeScale';
 
 interface KeyFieldProps {
     value: string;
@@ -26,6 +27,7 @@ const keyboardType = Platform.select({
 export const KeyField = ({ isInvalid, children, ...input }: PropsWithChildren<KeyFieldProps>) => {
     const { t } = useTranslation();
     const styles = useSheet();
+    const scaledFont = useScaledFont(styles.input, MOST_FONT_SCALE);
     const palette = usePalette();
     return (
         <View style={styles.field}>
@@ -44,8 +46,8 @@ export const KeyField = ({ isInvalid, children, ...input }: PropsWithChildren<Ke
                 autoCorrect={false}
                 spellCheck={false}
                 enterKeyHint="go"
-                maxFontSizeMultiplier={2}
-                style={[styles.input, isInvalid && styles.invalid]}
+                maxFontSizeMultiplier={MOST_FONT_SCALE}
+                style={[styles.input, scaledFont, isInvalid && styles.invalid]}
             />
         </View>
     );

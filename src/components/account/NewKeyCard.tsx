@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +14,6 @@ import { CopyableKey } from './CopyableKey';
 export const NewKeyCard = ({ onDismiss }: { onDismiss?: () => void }) => {
     const { t } = useTranslation();
     const styles = useSheet();
-    const isFocused = useIsFocused();
     const { account } = useApp();
     const key = useAccount((state) =>
         'key' in state && state.keyState === 'new' ? state.key : null,
@@ -34,7 +32,7 @@ export const NewKeyCard = ({ onDismiss }: { onDismiss?: () => void }) => {
             </View>
             <CopyableKey climberKey={key} />
             <PillButton
-                testID={isFocused ? 'dismiss-key' : undefined}
+                testID="dismiss-key"
                 label={t('account.key.saved')}
                 onPress={() => {
                     account.confirmKeySaved();

@@ -54,7 +54,7 @@ const WaysIn = ({ onKeyAccepted }: SignInPromptProps) => {
     const mainWay: SignInWay = keptKey === null ? 'create' : 'key';
     const button = (way: SignInWay, testID: string, onPress: () => void) => (
         <PillButton
-            testID={isFocused ? testID : undefined}
+            testID={testID}
             rank={way === mainWay ? 'primary' : 'secondary'}
             label={t(`account.prompt.submit.${way}`)}
             isBusy={running === way}
@@ -79,7 +79,7 @@ const WaysIn = ({ onKeyAccepted }: SignInPromptProps) => {
         <Card key="key">
             <Intro topic={mainWay === 'key' ? 'expired' : 'returning'} />
             <KeyField
-                testID={isFocused ? 'key-input' : undefined}
+                testID="key-input"
                 value={typed}
                 isInvalid={failure !== null && KEY_FAULTS.includes(failure.problem)}
                 onChangeText={(text) => {

@@ -8,10 +8,11 @@ import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MAX_SUBJECT_LENGTH, subjectNameSchema } from '@src/core/sessions/session';
+import { useScaledFont } from '@src/platform/device/fontScale';
 import { corner, space } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 import { themedSheet } from '@src/theme/themedSheet';
-import { typeScale } from '@src/theme/typeScale';
+import { MOST_FONT_SCALE, typeScale } from '@src/theme/typeScale';
 
 interface SubjectFormProps {
     title: string;
@@ -40,6 +41,7 @@ export const SubjectForm = ({
 }: PropsWithChildren<SubjectFormProps>) => {
     const { t } = useTranslation();
     const styles = useSheet();
+    const scaledFont = useScaledFont(styles.input, MOST_FONT_SCALE);
     const palette = usePalette();
     const [refusedText, setRefusedText] = useState<string>();
     const isRefused = refusedText === text;
@@ -82,10 +84,10 @@ export const SubjectForm = ({
                     autoComplete="off"
                     enterKeyHint="done"
                     selectTextOnFocus
-                    maxFontSizeMultiplier={1.6}
+                    maxFontSizeMultiplier={MOST_FONT_SCALE}
                     onChangeText={onChangeText}
                     onSubmitEditing={save}
-                    style={[styles.input, isRefused && styles.refused]}
+                    style={[styles.input, scaledFont, isRefused && styles.refused]}
                 />
                 <PillButton
                     testID="subject-save"

@@ -3,14 +3,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@src/components/layout/EmptyState';
 import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
 import { KindPicture } from '@src/components/pictures/KindPicture';
 import { Card } from '@src/components/ui/Card';
-import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { HIGHEST_RARITY, type Kind, kindById } from '@src/core/catalogue/kinds';
+import { HIGHEST_RARITY, type Kind, kindById, type KindId } from '@src/core/catalogue/kinds';
 import type { Find } from '@src/core/encounters/finds';
 import { formatCount } from '@src/core/format';
 import { historyQueries } from '@src/data/history/historyQueries';
@@ -92,27 +90,7 @@ const Entry = ({ kind, find }: EntryProps) => {
     );
 };
 
-const NoSuchKind = () => {
-    const { t } = useTranslation();
-    const navigation = useNavigation();
-    return (
-        <EmptyState
-            testID="kind-unknown"
-            glyph="book"
-            title={t('guide.noSuchKind.title')}
-            message={t('guide.noSuchKind.message')}
-        >
-            <PillButton
-                testID="go-guide"
-                label={t('guide.noSuchKind.action')}
-                onPress={() => navigation.navigate('Tabs', { screen: 'Guide' }, { pop: true })}
-            />
-        </EmptyState>
-    );
-};
-
-/** In a browser the id comes from the address, so it can be any text. */
-export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: string }>) => {
+export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: KindId }>) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const finds = useHistory(historyQueries.finds());
@@ -120,7 +98,6 @@ export const KindDetailScreen = ({ route }: StaticScreenProps<{ kindId: string }
     return (
         <ScreenFrame title={t('guide.tab')} onBack={() => navigation.goBack()}>
             <ReadProblem query={finds} />
-            {!kind && <NoSuchKind />}
             {kind && finds.data && <Entry kind={kind} find={finds.data.get(kind.id)} />}
         </ScreenFrame>
     );

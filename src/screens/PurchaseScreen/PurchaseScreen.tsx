@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -25,13 +26,15 @@ const PAID_OUTFITS = GEAR.filter(isPaid).map(({ unlockAtM }) => gearWorn(unlockA
 
 export const PurchaseScreen = () => {
     const { t } = useTranslation();
-    const { storeName } = useApp().purchases;
+    const { storeName, readPrice } = useApp().purchases;
+    const { data: price } = useQuery({ queryKey: ['price'], queryFn: readPrice });
     const navigation = useNavigation();
     const { height } = useWindowDimensions();
     const fontScale = useFontScale();
     const isPremium = useEntitlement((state) => state.isPremium);
     const { pending, outcome, send } = useStoreRequest();
     const isTestStore = storeName === 'test';
+    const offer = price ? t('purchase.pricedPitch', { price }) : t('purchase.pitch');
     const isDisabled = storeName === null || pending !== undefined;
 
     return (
@@ -44,8 +47,8 @@ export const PurchaseScreen = () => {
                         label={t('purchase.portrait')}
                         isLow={height / fontScale < HEIGHT_FOR_PICTURE}
                     />
-                    <ThemedText kind="heading" role="heading" aria-level={2}>
-                        {t(isPremium ? 'purchase.owned' : 'purchase.pitch')}
+                    <ThemedText testID="offer" kind="heading" role="heading" aria-level={2}>
+                        {isPremium ? t('purchase.owned') : offer}
                     </ThemedText>
                     <PremiumBenefits />
                 </Card>

@@ -76,7 +76,7 @@ export const RecordsScreen = () => {
                         />
                     )}
                     <GlyphButton
-                        testID={isFocused ? 'open-share' : undefined}
+                        testID="open-share"
                         glyph="share-outline"
                         label={t('records.openShare')}
                         onPress={() => navigation.navigate('Share')}

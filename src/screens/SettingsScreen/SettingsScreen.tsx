@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenFrame } from '@src/components/layout/ScreenFrame';
+import { TitledSection } from '@src/components/layout/TitledSection';
+import { PillButton } from '@src/components/ui/PillButton';
 
 import { AccountSection } from './components/AccountSection';
 import { AlertsSection } from './components/AlertsSection';
@@ -23,6 +25,14 @@ export const SettingsScreen = () => {
             <AccountSection />
             <PurchaseSection />
             <BackupSection />
+            <TitledSection title={t('privacy.title')}>
+                <PillButton
+                    testID="open-privacy"
+                    rank="secondary"
+                    label={t('privacy.open')}
+                    onPress={() => navigation.navigate('Privacy')}
+                />
+            </TitledSection>
         </ScreenFrame>
     );
 };

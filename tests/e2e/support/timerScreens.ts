@@ -41,7 +41,10 @@ export const visitTimerScreens = async (app: AppDriver, inspect: Inspect) => {
     await app.offerFile(backupAtAltitude(123_456));
     await expect(app.get('import-done')).toBeVisible();
     await inspect('settings, import done', ['back']);
-    await app.tap('back');
+    await app.tap('open-privacy');
+    await expect(app.get('privacy-deleting')).toContainText('90');
+    await inspect('privacy', ['back']);
+    await app.tap('back', 'back');
     await inspectClimb('resting in space', 'start', 'stop');
 
     await app.tap('start');

@@ -1,6 +1,6 @@
 export const climb = {
     tab: 'Climb',
-    altitude: 'Altitude {{altitude}}',
+    altitude: { onLand: 'Altitude {{altitude}}', aloft: 'Altitude {{altitude}}' },
     phase: { idle: 'Idle', climbing: 'Climbing', paused: 'Paused', resting: 'Resting' },
     detail: {
         idle: 'then a {{minutes}}-minute rest',

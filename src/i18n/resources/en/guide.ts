@@ -20,11 +20,6 @@ export const guide = {
     unopenedCount_one: '{{count}} new find',
     unopenedCount_other: '{{count}} new finds',
     notFound: 'Not found yet',
-    noSuchKind: {
-        title: 'No such entry',
-        message: 'The Guide has nothing at this address.',
-        action: 'Open the Guide',
-    },
     band: {
         lives: 'Typically {{band}}',
         appears: 'Typically {{band}}',

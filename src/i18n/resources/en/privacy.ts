@@ -1,6 +1,6 @@
 export const privacy = {
     title: 'Privacy',
-    open: 'What is kept, and how to delete it',
+    open: 'What is kept',
     publisher: 'The publisher’s privacy page',
     device: {
         title: 'On this device',

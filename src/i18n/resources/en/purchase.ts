@@ -2,6 +2,7 @@ export const purchase = {
     title: 'Premium',
     pitch: 'Pay once, keep it for good',
     portrait: 'The climber in each paid piece of gear, from crampons to the space helmet',
+    pricedPitch: 'Pay {{price}} once, keep it for good',
     owned: 'Premium is yours',
     noAds: { title: 'No ads', detail: 'No banners, and nothing between you and your rest.' },
     noLimit: { title: 'No equipment reach limit', detail: 'Gear keeps unlocking above {{limit}}.' },

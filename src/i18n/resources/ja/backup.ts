@@ -21,11 +21,11 @@ export const backup = {
         staysDeleted_one: '削除済みの{{climbs}}件は、削除されたままです。',
         staysDeleted_other: '削除済みの{{climbs}}件は、削除されたままです。',
         deletedNow_one:
-            'ファイルで削除済みの{{climbs}}件を、この端末でも削除しました。標高は変わりません。',
+            'ファイルで削除済みの{{climbs}}件を、この端末でも削除しました。高さは変わりません。',
         deletedNow_other:
-            'ファイルで削除済みの{{climbs}}件を、この端末でも削除しました。標高は変わりません。',
+            'ファイルで削除済みの{{climbs}}件を、この端末でも削除しました。高さは変わりません。',
     },
-    added: '標高が{{meters}} m上がりました。',
+    added: '高さが{{meters}} m上がりました。',
     addedNothing: '新しく加わる高さはありませんでした。',
     exportFailed:
         'バックアップを保存できませんでした。空き容量を確保して、もう一度お試しください。',

@@ -1,6 +1,6 @@
 export const climb = {
     tab: '登る',
-    altitude: '現在の高さ {{altitude}}',
+    altitude: { onLand: '標高 {{altitude}}', aloft: '高度 {{altitude}}' },
     phase: { idle: '出発前', climbing: '登山中', paused: '一時停止中', resting: '休憩中' },
     detail: {
         idle: 'そのあと{{minutes}}分休憩',

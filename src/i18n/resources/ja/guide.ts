@@ -20,11 +20,6 @@ export const guide = {
     unopenedCount_one: '未読{{count}}種',
     unopenedCount_other: '未読{{count}}種',
     notFound: '未発見',
-    noSuchKind: {
-        title: 'ページが見つかりません',
-        message: 'このページは図鑑にありません。',
-        action: '図鑑を開く',
-    },
     band: {
         lives: '生息標高 {{band}}',
         appears: '出現高度 {{band}}',

@@ -2,6 +2,7 @@ export const purchase = {
     title: 'プレミアム',
     pitch: '買い切りで、ずっと使える',
     portrait: 'アイゼン、ダウンスーツ、酸素マスク、宇宙用の装備を身につけた登山者',
+    pricedPitch: '{{price}}の買い切りで、ずっと使える',
     owned: 'プレミアムをご利用中です',
     noAds: { title: '広告なし', detail: 'バナーも休憩前の広告もなし' },
     noLimit: { title: '装備の高度制限なし', detail: '{{limit}}より上の装備も入手' },

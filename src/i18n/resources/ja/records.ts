@@ -1,6 +1,6 @@
 export const records = {
     tab: '記録',
-    openShare: '標高をシェア',
+    openShare: '記録をシェア',
     minutes: '{{minutes}}分',
     span: '{{from}}〜{{to}}',
     spanInYear: '{{year}}{{from}}〜{{to}}',
@@ -41,7 +41,7 @@ export const records = {
     weekBefore: '前の週',
     wholeWeek: '週の合計',
     lifetime: '累計時間',
-    trend: { title: '過去30日間の標高', unit: '1日の終わりの標高' },
+    trend: { title: '過去30日間の高さ', unit: '1日の終わりの高さ' },
     start: '{{date}} {{time}}',
     chartValue: '{{when}}：{{value}}',
     finds: '出会い：{{names}}',
@@ -58,7 +58,7 @@ export const records = {
         label: '{{when}}の登山を削除',
         title: 'この登山を削除しますか？',
         message:
-            '{{when}}の{{minutes}}分を、日・週・月の合計から除きます。標高と出会いの記録はそのまま残ります。この操作は取り消せません。',
+            '{{when}}の{{minutes}}分を、日・週・月の合計から除きます。高さと出会いの記録はそのまま残ります。この操作は取り消せません。',
         confirm: '削除する',
         failed: '変更を保存できなかったため、削除していません。空き容量を増やして、もう一度お試しください。',
     },

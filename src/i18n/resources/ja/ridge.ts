@@ -21,7 +21,7 @@ export const ridge = {
     rankings: {
         title: 'ランキング',
         scopes: { cumulative: '累計', week: '今週', day: '今日' },
-        measures: { cumulative: '標高', week: '今週登った高さ', day: '今日登った高さ' },
+        measures: { cumulative: '登った高さの合計', week: '今週登った高さ', day: '今日登った高さ' },
         own: 'あなたの順位',
         place: '{{rank}}位',
         unranked: '順位なし',

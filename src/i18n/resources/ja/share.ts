@@ -1,7 +1,7 @@
 export const share = {
     title: 'シェア',
     action: '画像をシェア',
-    altitude: '現在の標高',
+    altitude: '到達高度',
     passed: '最後に越えた目標',
     mostMet: 'いちばん多い出会い',
     times_one: '{{times}}回',

@@ -1,5 +1,5 @@
 export const ui = {
-    appName: 'Study Timer Climbing',
+    appName: '勉強登山タイマー',
     back: '戻る',
     cancel: 'キャンセル',
     dismiss: '閉じる',

@@ -6,6 +6,7 @@ import { GearMark } from '@src/components/climber/GearMark';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
+import { isLand, terrainAt } from '@src/core/trail/trail';
 import { useAltitude } from '@src/hooks/useTimer';
 import { centredColumn, space, TOUCH_TARGET } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
@@ -23,7 +24,9 @@ export const AltitudeHeader = () => {
     const navigation = useNavigation();
     const sizes = useClimbSizes();
     const room = Math.min(sizes.width, centredColumn.maxWidth) - CORNERS_WIDTH;
-    const altitude = formatAltitude(useAltitude());
+    const altitudeM = useAltitude();
+    const altitude = formatAltitude(altitudeM);
+    const where = isLand(terrainAt(altitudeM)) ? 'onLand' : 'aloft';
     // At full size, "90.025 km" reads as ninety thousand.
     const [whole = '', decimals] = altitude.split('.');
     const length = whole.length + (altitude.length - whole.length) * DECIMALS_SHARE;
@@ -45,7 +48,7 @@ export const AltitudeHeader = () => {
                 kind="figure"
                 ink="onSky"
                 role="heading"
-                aria-label={t('climb.altitude', { altitude })}
+                aria-label={t(`climb.altitude.${where}`, { altitude })}
                 allowFontScaling={false}
                 isCentred
                 style={[styles.altitude, { fontSize, lineHeight: sizes.altitude * 1.25 }]}
