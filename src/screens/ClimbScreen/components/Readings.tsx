@@ -17,6 +17,8 @@ export const Readings = ({ phase, isFlat }: { phase: TimerPhase; isFlat: boolean
     return (
         <ScrollView
             alwaysBounceVertical={false}
+            // The subject picker is a child, and would lose its first tap to the open keyboard.
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.readings, { paddingTop: gap + space.xs }]}
         >
             <AltitudeHeader />
