@@ -66,7 +66,7 @@ export const formatTime = (at: number, utcOffsetMinutes = localOffsetAt(at)): st
 };
 
 /** "12 h 55 min" */
-export const formatDuration = (totalMinutes: number): string => {
+export const formatStudyTime = (totalMinutes: number): string => {
     const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
     const shape = hours === 0 ? 'minutes' : minutes === 0 ? 'hours' : 'hoursAndMinutes';
     return i18n.t(`ui.duration.${shape}`, { hours: formatCount(hours), minutes });

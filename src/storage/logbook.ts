@@ -160,7 +160,7 @@ export const createLogbook = (parts: LogbookParts): Logbook => {
         },
         filedOn: (day) => {
             const { today } = head.get().history;
-            return today.day === day ? today : FIRST_HEAD.history.today;
+            return today.day === day ? today.meters : 0;
         },
         refreshToday: async () => {
             const { today, lastDay } = head.get().history;

@@ -2,7 +2,6 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Day } from '@src/core/calendar';
 import type { OnProgress } from '@src/core/scheduling';
-import type { DayTotal } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
 import type { TimerState } from '@src/core/timer/timerState';
 import type { TimerCommand } from '@src/core/timer/transition';
@@ -45,8 +44,8 @@ interface TimerStorage {
     followOtherTab: (key: string) => Promise<void>;
     /** Stores the timer, then files its finished sessions. Safe to repeat after a failure. */
     saveTimer: (timer: TimerState, options?: { isProgressOnly: boolean }) => Promise<void>;
-    /** What history holds for this day, which is expected to be today. */
-    filedOn: (day: Day) => DayTotal;
+    /** The metres that history holds for this day, which is expected to be today. */
+    filedOn: (day: Day) => number;
     /** Makes `filedOn` right for the clock's day. */
     refreshToday: () => Promise<void>;
     recoverUnread: (sessionsLeftIn: SessionsLeftIn) => Promise<void>;

@@ -8,7 +8,6 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { afterEach, beforeEach, describe, test } from 'node:test';
-import { setTimeout as wait } from 'node:timers/promises';
 
 import { toWireSession } from '@src/core/sessions/wire';
 
@@ -85,7 +84,8 @@ describe('the server process', () => {
         });
         await once(slow, 'continue');
         const stopped = server.stop();
-        await wait(100);
+        const isListening = () => fetch(`${server.url}/health`).then(Boolean, () => false);
+        while (await isListening());
         const [response] = await once(slow.end(JSON.stringify({ key })), 'response');
         assert.ok(JSON.parse(await text(response)).token);
         assert.equal(await stopped, 0);

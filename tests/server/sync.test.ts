@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { syncAnswerSchema } from '@src/core/api';
 import { dayOf, mondayOf } from '@src/core/calendar';
 import { isSameCopy } from '@src/core/sessions/merge';
-import { creditedMetersOf, totalOnDay } from '@src/core/sessions/minutes';
+import { creditedMetersOf, metersOnDay } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
 import { totalsOf } from '@src/core/sessions/totals';
 import { toWireSession } from '@src/core/sessions/wire';
@@ -128,8 +128,8 @@ describe('sync', () => {
             );
             assert.deepEqual(await climber.figures(), [
                 creditedMetersOf(merged),
-                sumOf(days, (day) => totalOnDay(inTokyo, day).meters),
-                totalOnDay(inTokyo, today).meters,
+                sumOf(days, (day) => metersOnDay(inTokyo, day)),
+                metersOnDay(inTokyo, today),
             ]);
             assert.deepEqual(byId((await climber.changes()).sessions), byId(merged));
             assert.deepEqual((await climber.sync()).totals, totalsOf(merged));

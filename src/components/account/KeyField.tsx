@@ -1,13 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { OutlinedInput } from '@src/components/ui/OutlinedInput';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { useScaledFont } from '@src/platform/device/fontScale';
-import { corner, space } from '@src/theme/metrics';
-import { usePalette } from '@src/theme/PaletteProvider';
-import { themedSheet } from '@src/theme/themedSheet';
-import { MOST_FONT_SCALE, typeScale } from '@src/theme/typeScale';
+import { space } from '@src/theme/metrics';
 
 interface KeyFieldProps {
     value: string;
@@ -24,46 +21,26 @@ const keyboardType = Platform.select({
 } as const);
 
 /** Its children are its error, which sits above the field, where no keyboard can cover it. */
-export const KeyField = ({ isInvalid, children, ...input }: PropsWithChildren<KeyFieldProps>) => {
+export const KeyField = ({ children, ...input }: PropsWithChildren<KeyFieldProps>) => {
     const { t } = useTranslation();
-    const styles = useSheet();
-    const scaledFont = useScaledFont(styles.input, MOST_FONT_SCALE);
-    const palette = usePalette();
     return (
         <View style={styles.field}>
             <ThemedText kind="label">{t('account.key.label')}</ThemedText>
             {children}
-            <TextInput
+            <OutlinedInput
                 {...input}
-                aria-label={t('account.key.label')}
-                aria-invalid={isInvalid}
+                label={t('account.key.label')}
                 placeholder="XXXX-XXXX-XXXX-…"
-                placeholderTextColor={palette.text.muted}
                 keyboardType={keyboardType}
-                keyboardAppearance={palette.isDark ? 'dark' : 'light'}
                 autoCapitalize="characters"
-                autoComplete="off"
                 autoCorrect={false}
                 spellCheck={false}
                 enterKeyHint="go"
-                maxFontSizeMultiplier={MOST_FONT_SCALE}
-                style={[styles.input, scaledFont, isInvalid && styles.invalid]}
             />
         </View>
     );
 };
 
-const useSheet = themedSheet((palette) => ({
+const styles = StyleSheet.create({
     field: { gap: space.s },
-    input: {
-        minHeight: 48,
-        paddingHorizontal: space.m,
-        borderRadius: corner.card,
-        borderWidth: 1.5,
-        borderColor: palette.text.muted,
-        backgroundColor: palette.page,
-        color: palette.text.main,
-        fontSize: typeScale.body.fontSize,
-    },
-    invalid: { borderColor: palette.text.danger },
-}));
+});

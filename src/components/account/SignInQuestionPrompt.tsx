@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChoicePrompt } from '@src/components/modals/ChoicePrompt';
 import { ConfirmPrompt } from '@src/components/modals/ConfirmPrompt';
 
-import { ChoicePrompt } from './ChoicePrompt';
 import type { OpenQuestion } from './useSignIn';
 
 export const SignInQuestionPrompt = ({ way, question, answer }: OpenQuestion) => {

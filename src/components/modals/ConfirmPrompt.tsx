@@ -1,11 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PillButton } from '@src/components/ui/PillButton';
-import { ThemedText } from '@src/components/ui/ThemedText';
-import { space } from '@src/theme/metrics';
-
-import { Dialog } from './Dialog';
+import { ChoicePrompt } from './ChoicePrompt';
 
 interface ConfirmPromptProps {
     title: string;
@@ -30,33 +25,16 @@ export const ConfirmPrompt = ({
     onCancel,
 }: ConfirmPromptProps) => {
     const { t } = useTranslation();
+    const rank = isDestructive ? 'danger' : 'primary';
     return (
-        <Dialog title={title} onClose={onCancel}>
-            <ScrollView contentContainerStyle={styles.stack}>
-                <ThemedText kind="heading" role="heading">
-                    {title}
-                </ThemedText>
-                <ThemedText ink="muted">{message}</ThemedText>
-            </ScrollView>
-            <View style={styles.stack}>
-                <PillButton
-                    testID="confirm"
-                    rank={isDestructive ? 'danger' : 'primary'}
-                    label={confirmLabel}
-                    isBusy={isBusy}
-                    meaning={title}
-                    onPress={onConfirm}
-                />
-                <PillButton
-                    testID="cancel"
-                    rank="secondary"
-                    label={cancelLabel ?? t('ui.cancel')}
-                    meaning={title}
-                    onPress={onCancel}
-                />
-            </View>
-        </Dialog>
+        <ChoicePrompt
+            title={title}
+            message={message}
+            choices={[
+                { testID: 'confirm', label: confirmLabel, rank, isBusy, onPress: onConfirm },
+                { testID: 'cancel', label: cancelLabel ?? t('ui.cancel'), onPress: onCancel },
+            ]}
+            onClose={onCancel}
+        />
     );
 };
-
-const styles = StyleSheet.create({ stack: { gap: space.s } });

@@ -1,18 +1,15 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@src/components/modals/Dialog';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ProblemBanner } from '@src/components/ui/ProblemBanner';
+import { OutlinedInput } from '@src/components/ui/OutlinedInput';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { MAX_SUBJECT_LENGTH, subjectNameSchema } from '@src/core/sessions/session';
-import { useScaledFont } from '@src/platform/device/fontScale';
-import { corner, space } from '@src/theme/metrics';
-import { usePalette } from '@src/theme/PaletteProvider';
-import { themedSheet } from '@src/theme/themedSheet';
-import { MOST_FONT_SCALE, typeScale } from '@src/theme/typeScale';
+import { space } from '@src/theme/metrics';
 
 interface SubjectFormProps {
     title: string;
@@ -40,9 +37,6 @@ export const SubjectForm = ({
     children,
 }: PropsWithChildren<SubjectFormProps>) => {
     const { t } = useTranslation();
-    const styles = useSheet();
-    const scaledFont = useScaledFont(styles.input, MOST_FONT_SCALE);
-    const palette = usePalette();
     const [refusedText, setRefusedText] = useState<string>();
     const isRefused = refusedText === text;
     const message = isRefused ? t('subjects.tooLong', { most: MAX_SUBJECT_LENGTH }) : problem;
@@ -73,21 +67,17 @@ export const SubjectForm = ({
                 />
             </View>
             <View style={styles.fieldRow}>
-                <TextInput
+                <OutlinedInput
                     testID="subject-input"
-                    aria-label={t('subjects.field')}
-                    aria-invalid={isRefused}
+                    label={t('subjects.field')}
+                    isInvalid={isRefused}
                     value={text}
                     placeholder={t('subjects.field')}
-                    placeholderTextColor={palette.text.muted}
-                    keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-                    autoComplete="off"
                     enterKeyHint="done"
                     selectTextOnFocus
-                    maxFontSizeMultiplier={MOST_FONT_SCALE}
                     onChangeText={onChangeText}
                     onSubmitEditing={save}
-                    style={[styles.input, scaledFont, isRefused && styles.refused]}
+                    style={styles.input}
                 />
                 <PillButton
                     testID="subject-save"
@@ -104,21 +94,10 @@ export const SubjectForm = ({
     );
 };
 
-const useSheet = themedSheet((palette) => ({
+const styles = StyleSheet.create({
     titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -space.s },
     title: { flex: 1 },
     fieldRow: { flexDirection: 'row', gap: space.s },
-    input: {
-        flex: 1,
-        minWidth: 0,
-        paddingHorizontal: space.m,
-        borderRadius: corner.card,
-        borderWidth: 1.5,
-        borderColor: palette.text.muted,
-        backgroundColor: palette.page,
-        color: palette.text.main,
-        fontSize: typeScale.body.fontSize,
-    },
-    refused: { borderColor: palette.text.danger },
+    input: { flex: 1, minWidth: 0 },
     below: { gap: space.s, paddingTop: space.xs },
-}));
+});

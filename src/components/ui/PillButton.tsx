@@ -17,7 +17,7 @@ const INKS = {
     quiet: 'muted',
 } satisfies Record<string, Ink>;
 
-interface PillButtonProps extends TapGuardOptions {
+export interface PillButtonProps extends TapGuardOptions {
     label: string;
     onPress: () => void;
     rank?: keyof typeof INKS;

@@ -35,10 +35,6 @@ export const MILESTONES = [
 export type Milestone = (typeof MILESTONES)[number];
 export type MilestoneId = Milestone['id'];
 
-/** Undefined past the Moon, where climbing simply goes on. */
-export const nextMilestone = (altitudeM: number): Milestone | undefined =>
-    MILESTONES.find(({ heightM }) => heightM > altitudeM);
-
 export const milestonesCrossed = (fromM: number, toM: number): Milestone[] =>
     MILESTONES.filter(({ heightM }) => heightM > fromM && heightM <= toM);
 

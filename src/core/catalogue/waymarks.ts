@@ -1,7 +1,7 @@
 import { type Milestone, MILESTONES } from './milestones';
 
 /** Lesser marks that fill the long gaps between milestones. Names and facts are found by id. */
-export const NAMED_WAYMARKS = [
+const NAMED_WAYMARKS = [
     { id: 'highest-bird', heightM: 11_278 },
     { id: 'hondajet', heightM: 13_106 },
     { id: 'piccard-balloon', heightM: 15_781 },

@@ -51,14 +51,5 @@ export const metersByDay = (session: Session, zoneOffsetMinutes?: number): Map<D
     return days;
 };
 
-export interface DayTotal {
-    meters: number;
-    climbs: number;
-}
-
-export const totalOnDay = (sessions: readonly Session[], day: Day): DayTotal => {
-    const shares = sessions
-        .filter((session) => !session.deleted)
-        .flatMap((session) => metersByDay(session).get(day) ?? []);
-    return { meters: sumOf(shares, (meters) => meters), climbs: shares.length };
-};
+export const metersOnDay = (sessions: readonly Session[], day: Day): number =>
+    sumOf(sessions, (session) => (session.deleted ? 0 : (metersByDay(session).get(day) ?? 0)));

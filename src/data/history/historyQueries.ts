@@ -53,9 +53,6 @@ const readPeriod = async (history: HistoryQuestions, kind: PeriodKind, day: Day)
 export const historyQueries = {
     finds: () => query(['finds'], (history) => history.finds()),
 
-    reachedAt: (heightM: number) =>
-        query(['reachedAt', heightM], (history) => history.timeAtHeight(heightM)),
-
     /** The most recently climbed first. */
     subjects: () =>
         query(['subjects'], async (history) => [...(await history.subjectNames()).values()]),

@@ -18,7 +18,7 @@ import { sumOf } from '@src/core/sumOf';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
 import { useAltitude, useToday } from '@src/hooks/useTimer';
-import { formatDay, formatDuration, formatSpan } from '@src/i18n/dates';
+import { formatDay, formatStudyTime, formatSpan } from '@src/i18n/dates';
 import { shareImageOf } from '@src/platform/files/shareImage';
 import { corner, space } from '@src/theme/metrics';
 import { themedSheet } from '@src/theme/themedSheet';
@@ -93,7 +93,7 @@ export const ShareScreen = () => {
                             days && !isCounted
                                 ? t(`share.spans.${span}`)
                                 : t(`share.time.${span}`, {
-                                      time: formatDuration(minutes),
+                                      time: formatStudyTime(minutes),
                                       meters: formatCount(minutes),
                                   })
                         }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Day, localDayOf, localOffsetAt, startOfDay } from '@src/core/calendar';
 import type { NewsCommand } from '@src/core/news/news';
-import { type DayTotal, totalOnDay } from '@src/core/sessions/minutes';
+import { metersOnDay } from '@src/core/sessions/minutes';
 import { msUntilNextSecond, unfiledSessionsOf } from '@src/core/timer/readout';
 import type { NewClimb } from '@src/core/timer/run';
 import { type TimerState, TRAILHEAD } from '@src/core/timer/timerState';
@@ -22,7 +22,7 @@ const DATE_CHECK_MS = 30_000;
 export interface TimerView {
     timer: TimerState;
     day: Day;
-    today: DayTotal;
+    todayMeters: number;
     isSaveFailing: boolean;
 }
 
@@ -62,7 +62,7 @@ export const createEngine = (parts: EngineParts): Engine => {
     const view = createStore<TimerView>(() => ({
         timer: TRAILHEAD,
         day: localDayOf(clock()),
-        today: { meters: 0, climbs: 0 },
+        todayMeters: 0,
         isSaveFailing: false,
     }));
     const isReady = () => logbook.view.getState().status === 'ready';
@@ -86,13 +86,8 @@ export const createEngine = (parts: EngineParts): Engine => {
     const show = () => {
         const now = clock();
         const day = localDayOf(now);
-        const filed = logbook.filedOn(day);
-        const unfiled = totalOnDay(unfiledSessionsOf(timer), day);
-        const today = {
-            meters: filed.meters + unfiled.meters,
-            climbs: filed.climbs + unfiled.climbs,
-        };
-        view.setState({ timer, day, today });
+        const todayMeters = logbook.filedOn(day) + metersOnDay(unfiledSessionsOf(timer), day);
+        view.setState({ timer, day, todayMeters });
 
         // A screen that needs the same pages shows their failure.
         if (day !== refreshedDay) logbook.refreshToday().then(show, () => undefined);

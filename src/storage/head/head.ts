@@ -21,7 +21,7 @@ const historySummarySchema = z.object({
     filedIds: z.array(z.string()),
     queuedCount: countSchema,
     lastDay: z.int().nullable(),
-    today: z.object({ day: z.int(), meters: countSchema, climbs: countSchema }),
+    today: z.object({ day: z.int(), meters: countSchema }),
 });
 
 const headSchema = z.object({
@@ -50,7 +50,7 @@ export const FIRST_HEAD: Head = {
         filedIds: [],
         queuedCount: 0,
         lastDay: null,
-        today: { day: 0, meters: 0, climbs: 0 },
+        today: { day: 0, meters: 0 },
     },
     setAside: [],
     hasDamageNotice: false,

@@ -1,7 +1,7 @@
 import { localDayOf } from '@src/core/calendar';
 import type { GiveWay, OnProgress } from '@src/core/scheduling';
 import { mergeCopies } from '@src/core/sessions/merge';
-import { creditedMetersOf, totalOnDay } from '@src/core/sessions/minutes';
+import { creditedMetersOf, metersOnDay } from '@src/core/sessions/minutes';
 import type { Session } from '@src/core/sessions/session';
 import { addTotals, NO_TOTALS } from '@src/core/sessions/totals';
 import { sumOf } from '@src/core/sumOf';
@@ -76,7 +76,10 @@ export const todayOf = async (
     index: HistoryIndex,
 ): Promise<HistorySummary['today']> => {
     const day = localDayOf(clock());
-    return { day, ...totalOnDay(await reader.readSessions(pagesOnDays(index, day, day)), day) };
+    return {
+        day,
+        meters: metersOnDay(await reader.readSessions(pagesOnDays(index, day, day)), day),
+    };
 };
 
 /** Hands the timer any copies of its running session, and gives what is left for history. */

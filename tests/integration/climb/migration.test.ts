@@ -7,7 +7,7 @@ const NOW = Date.parse('2027-01-06T01:00:00+09:00');
 const stateOf = async (phone) => ({
     sessions: await phone.sessions(),
     shows: phone.shows(),
-    today: phone.view().today,
+    today: phone.view().todayMeters,
     queued: await phone.logbook.queued(1000),
     account: phone.logbook.lastAccount(),
     finds: await phone.logbook.finds(),

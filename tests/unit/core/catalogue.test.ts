@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { GEAR } from '@src/core/catalogue/gear';
 import { KINDS } from '@src/core/catalogue/kinds';
 import { MILESTONES } from '@src/core/catalogue/milestones';
+import { landmarksBetween, nextLandmark } from '@src/core/catalogue/waymarks';
 import { english } from '@src/i18n/resources/en';
 import { japanese } from '@src/i18n/resources/ja';
 
@@ -55,4 +56,13 @@ test.each([
         for (const text of texts) expect(text).toMatch(script);
         expect(new Set(texts).size).toBe(texts.length);
     }
+});
+
+test('above Everest a landmark is never over a kilometre away, and each height has one', () => {
+    const heights = landmarksBetween(8848, 400_000).map(({ heightM }) => heightM);
+    const gaps = heights.slice(1).map((heightM, position) => heightM - heights[position]);
+    expect([Math.min(...gaps) > 0, Math.max(...gaps)]).toEqual([true, 1000]);
+    expect(landmarksBetween(0, 8999).every(({ type }) => type === 'milestone')).toBe(true);
+    expect(landmarksBetween(0, 400_000).filter(({ type }) => type === 'waymark')).toHaveLength(15);
+    expect(nextLandmark(384_400_000)).toEqual({ type: 'kilometre', heightM: 384_401_000 });
 });

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoicePrompt } from '@src/components/account/ChoicePrompt';
+import { ChoicePrompt } from '@src/components/modals/ChoicePrompt';
 import { phaseOf } from '@src/core/timer/readout';
 import { useApp } from '@src/hooks/useApp';
 import { useTimer } from '@src/hooks/useTimer';

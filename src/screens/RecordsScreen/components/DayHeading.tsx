@@ -6,7 +6,7 @@ import { KindPicture } from '@src/components/pictures/KindPicture';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { Day } from '@src/core/calendar';
 import type { ListedDay } from '@src/core/records/listing';
-import { formatDuration } from '@src/i18n/dates';
+import { formatStudyTime } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
 import { dayText } from '../dayText';
@@ -21,7 +21,7 @@ const Heading = ({ listed, today }: { listed: ListedDay; today: Day }) => {
                     {dayText(day, today)}
                 </ThemedText>
                 <ThemedText kind="strong" ink="accent">
-                    {formatDuration(minutes)}
+                    {formatStudyTime(minutes)}
                 </ThemedText>
             </View>
             {carriedMinutes > 0 && (

@@ -8,7 +8,7 @@ import { holdsDay, PERIOD_KINDS } from '@src/core/records/periods';
 import { sumOf } from '@src/core/sumOf';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
-import { formatDuration } from '@src/i18n/dates';
+import { formatStudyTime } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
 import { BAR_LABELS, PERIOD_TITLES } from '../dayText';
@@ -23,7 +23,7 @@ const Fact = ({ name, minutes, testID }: { name: string; minutes: number; testID
         <ThemedText kind="note" ink="muted">
             {name}
         </ThemedText>
-        <ThemedText kind="label">{formatDuration(minutes)}</ThemedText>
+        <ThemedText kind="label">{formatStudyTime(minutes)}</ThemedText>
     </View>
 );
 
@@ -81,7 +81,7 @@ export const PeriodCard = ({ browsing }: { browsing: Browsing }) => {
                 maxFontSizeMultiplier={1.4}
                 testID={`total-${kind}`}
             >
-                {formatDuration(totalMinutes)}
+                {formatStudyTime(totalMinutes)}
             </ThemedText>
             <View style={styles.facts}>
                 {kind === 'day' ? (
@@ -118,7 +118,7 @@ export const PeriodCard = ({ browsing }: { browsing: Browsing }) => {
                         label: BAR_LABELS[kind](bar),
                         name: t('records.chartValue', {
                             when: PERIOD_TITLES[barKind](bar, today),
-                            value: formatDuration(bar.minutes),
+                            value: formatStudyTime(bar.minutes),
                         }),
                         isNow: holdsDay(bar, today),
                         isChosen: kind === 'day' && holdsDay(bar, period.from),

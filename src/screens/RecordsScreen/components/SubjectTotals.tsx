@@ -7,7 +7,7 @@ import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { COLOUR_COUNT, type PeriodFigures, type Tint } from '@src/core/records/periodFigures';
 import { sumOf } from '@src/core/sumOf';
-import { formatDuration } from '@src/i18n/dates';
+import { formatStudyTime } from '@src/i18n/dates';
 import { space, TOUCH_TARGET } from '@src/theme/metrics';
 import { usePalette } from '@src/theme/PaletteProvider';
 import { colourOfTint } from '@src/theme/subjectTints';
@@ -35,7 +35,7 @@ const Line = ({ tint, name, minutes, glyph }: LineProps) => {
                 {name}
             </ThemedText>
             <ThemedText kind="note" maxFontSizeMultiplier={1.4}>
-                {formatDuration(minutes)}
+                {formatStudyTime(minutes)}
             </ThemedText>
             <View style={styles.mark}>
                 {glyph && <Glyph name={glyph} size={GLYPH_SIZE} colour={palette.text.muted} />}

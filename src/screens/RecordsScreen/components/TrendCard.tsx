@@ -8,7 +8,7 @@ import type { Day } from '@src/core/calendar';
 import { formatAltitude } from '@src/core/format';
 import { historyQueries } from '@src/data/history/historyQueries';
 import { useHistory } from '@src/hooks/useHistory';
-import { formatDay, formatDuration } from '@src/i18n/dates';
+import { formatDay, formatStudyTime } from '@src/i18n/dates';
 import { space } from '@src/theme/metrics';
 
 import { AltitudeLine } from './AltitudeLine';
@@ -42,7 +42,7 @@ const Trend = ({ today }: { today: Day }) => {
                         {t('records.lifetime')}
                     </ThemedText>
                     {/* A metre is a minute. */}
-                    <ThemedText kind="heading">{formatDuration(last.altitudeM)}</ThemedText>
+                    <ThemedText kind="heading">{formatStudyTime(last.altitudeM)}</ThemedText>
                 </View>
             </View>
             <View

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SubjectTotal } from '@src/core/records/periodFigures';
 import { sumOf } from '@src/core/sumOf';
-import { formatDuration } from '@src/i18n/dates';
+import { formatStudyTime } from '@src/i18n/dates';
 
 import { CardLine } from './CardLine';
 
@@ -56,7 +56,7 @@ export const CardSubjects = ({ unit, subjects, colour }: CardSubjectsProps) => {
                         <CardLine size={size}>{name}</CardLine>
                     </View>
                     <CardLine size={size} kind="note">
-                        {formatDuration(minutes)}
+                        {formatStudyTime(minutes)}
                     </CardLine>
                 </View>
             ))}

@@ -1,21 +1,22 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Dialog } from '@src/components/modals/Dialog';
-import { PillButton } from '@src/components/ui/PillButton';
+import { PillButton, type PillButtonProps } from '@src/components/ui/PillButton';
 import type { TapGuardOptions } from '@src/components/ui/tapGuard';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { space } from '@src/theme/metrics';
 
+import { Dialog } from './Dialog';
+
 interface ChoicePromptProps extends Pick<TapGuardOptions, 'appearsByItself'> {
     title: string;
     message: string;
-    /** The first is the main one. */
-    choices: { label: string; testID: string; onPress: () => void }[];
+    /** The first is the main one, unless they say otherwise. */
+    choices: PillButtonProps[];
     /** For Back and Escape, which need not be any of the choices. */
     onClose: () => void;
 }
 
-/** A question whose answers are more than a yes and a cancel. */
+/** A question, open while it is mounted. */
 export const ChoicePrompt = ({
     title,
     message,
@@ -34,8 +35,8 @@ export const ChoicePrompt = ({
             {choices.map((choice, position) => (
                 <PillButton
                     key={choice.testID}
-                    {...choice}
                     rank={position === 0 ? 'primary' : 'secondary'}
+                    {...choice}
                     meaning={title}
                     appearsByItself={appearsByItself}
                 />
