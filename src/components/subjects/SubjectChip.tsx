@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '@src/components/ui/Glyph';
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
-import { subjectOf } from '@src/core/timer/readout';
+import { isUnderWay, subjectOf } from '@src/core/timer/readout';
 import { useApp, useSettings } from '@src/hooks/useApp';
 import { useTimer } from '@src/hooks/useTimer';
-import { chooseSubject, isUnderWay } from '@src/state/subjects/subjectEdits';
+import { chooseSubject } from '@src/state/subjects/subjectEdits';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 

@@ -92,7 +92,7 @@ const applyCommand = (timer: TimerState, command: TimerCommand, now: number): Ti
         case 'stop':
             return endRun(timer);
         case 'setSubject':
-            if (!run || phase === 'resting' || subjectOf(timer) === command.name) return timer;
+            if (!run || !isUnderWay(timer) || subjectOf(timer) === command.name) return timer;
             return {
                 ...timer,
                 run: { ...run, session: withSubject(run.session, command.name, now) },

@@ -1,8 +1,7 @@
 import { subjectIdOf } from '@src/core/records/subjects';
 import { withSubject } from '@src/core/sessions/merge';
 import type { Session } from '@src/core/sessions/session';
-import { phaseOf, subjectOf } from '@src/core/timer/readout';
-import type { TimerState } from '@src/core/timer/timerState';
+import { isUnderWay, subjectOf } from '@src/core/timer/readout';
 import type { Logbook } from '@src/storage/logbook.types';
 
 import type { SettingsService } from '../settings/settings';
@@ -13,9 +12,6 @@ interface Services {
     logbook: Logbook;
     settings: SettingsService;
 }
-
-export const isUnderWay = (timer: TimerState): boolean =>
-    phaseOf(timer) === 'climbing' || phaseOf(timer) === 'paused';
 
 /** For the climb under way, if there is one, and for those that follow. */
 export const chooseSubject = ({ engine, settings }: Services, name: string | null) => {
