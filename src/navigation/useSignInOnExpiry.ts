@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { phaseOf } from '@src/core/timer/readout';
+import { isUnderWay } from '@src/core/timer/readout';
 import { useApp } from '@src/hooks/useApp';
 
 import type { StackRoutes } from './routes';
@@ -17,9 +17,7 @@ export const useSignInOnExpiry = (navigation: NavigationContainerRef<StackRoutes
                 isTold = false;
                 return;
             }
-            const phase = phaseOf(engine.view.getState().timer);
-            if (isTold || phase === 'climbing' || phase === 'paused' || !navigation.isReady())
-                return;
+            if (isTold || isUnderWay(engine.view.getState().timer) || !navigation.isReady()) return;
             isTold = true;
             // The Ridge shows the same prompt.
             if (navigation.getCurrentRoute()?.name !== 'Ridge') navigation.navigate('SignIn');

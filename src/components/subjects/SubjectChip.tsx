@@ -42,7 +42,7 @@ export const SubjectChip = () => {
                         kind="label"
                         ink="onSky"
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.6}
+                        maxFontSizeMultiplier={1.3}
                         style={styles.name}
                     >
                         {name ?? t('subjects.add')}

@@ -6,7 +6,7 @@ import type { Ink } from '@src/theme/palette';
 import { usePalette } from '@src/theme/PaletteProvider';
 import { japaneseTypeScale, MOST_FONT_SCALE, type TypeRole, typeScale } from '@src/theme/typeScale';
 
-interface ThemedTextProps extends TextProps {
+export interface ThemedTextProps extends TextProps {
     kind?: TypeRole;
     ink?: Ink;
     isCentred?: boolean;

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     land: { flexGrow: 4, marginTop: -1 },
     panel: { flex: 1, margin: space.s, borderRadius: corner.card, overflow: 'hidden' },
     scene: { flexGrow: 1, minHeight: 84, marginBottom: -1 },
-    sceneWithNews: { minHeight: 176 },
+    sceneWithNews: { minHeight: 168 },
     overScene: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     news: {
         ...centredColumn,

@@ -4,7 +4,7 @@ export const privacy = {
     publisher: 'The publisher’s privacy page',
     device: {
         title: 'On this device',
-        text: 'Your climbs with their times, time zones, subjects and finds; your settings; and a purchase’s receipt. With an account, also its name, its key and the last Ridge that you saw. Your phone’s own backup may include your climbs and settings.',
+        text: 'Your climbs with their times, time zones, subjects and finds; your settings; and a purchase’s receipt. With an account, also its name, its key and the last Ridge that you saw. Your phone’s own backup may include these.',
     },
     server: {
         title: 'On the server',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GearMark } from '@src/components/climber/GearMark';
+import { AltitudeText, lengthOfAltitude } from '@src/components/ui/AltitudeText';
 import { GlyphButton } from '@src/components/ui/GlyphButton';
-import { ThemedText } from '@src/components/ui/ThemedText';
 import { formatAltitude } from '@src/core/format';
 import { isLand, terrainAt } from '@src/core/trail/trail';
 import { useAltitude } from '@src/hooks/useTimer';
@@ -15,7 +15,6 @@ import { useClimbSizes } from '../hooks/useClimbSizes';
 
 // Manrope's figures, separators and unit average a little under this share of the font size.
 const CHARACTER_WIDTH = 0.58;
-const DECIMALS_SHARE = 0.6;
 const CORNERS_WIDTH = 2 * (space.m + TOUCH_TARGET + space.xs);
 
 /** The headline, between two corners that each hold one button. */
@@ -27,10 +26,10 @@ export const AltitudeHeader = () => {
     const altitudeM = useAltitude();
     const altitude = formatAltitude(altitudeM);
     const where = isLand(terrainAt(altitudeM)) ? 'onLand' : 'aloft';
-    // At full size, "90.025 km" reads as ninety thousand.
-    const [whole = '', decimals] = altitude.split('.');
-    const length = whole.length + (altitude.length - whole.length) * DECIMALS_SHARE;
-    const fontSize = Math.min(sizes.altitude, room / (length * CHARACTER_WIDTH));
+    const fontSize = Math.min(
+        sizes.altitude,
+        room / (lengthOfAltitude(altitude) * CHARACTER_WIDTH),
+    );
 
     return (
         <View style={styles.row}>
@@ -43,7 +42,7 @@ export const AltitudeHeader = () => {
                     onPress={() => navigation.navigate('Gear')}
                 />
             </View>
-            <ThemedText
+            <AltitudeText
                 testID="altitude"
                 kind="figure"
                 ink="onSky"
@@ -53,13 +52,8 @@ export const AltitudeHeader = () => {
                 isCentred
                 style={[styles.altitude, { fontSize, lineHeight: sizes.altitude * 1.25 }]}
             >
-                {whole}
-                {decimals !== undefined && (
-                    <Text allowFontScaling={false} style={{ fontSize: fontSize * DECIMALS_SHARE }}>
-                        .{decimals}
-                    </Text>
-                )}
-            </ThemedText>
+                {altitude}
+            </AltitudeText>
             <View style={styles.corner}>
                 <GlyphButton
                     testID="open-settings"

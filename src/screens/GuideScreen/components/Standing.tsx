@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AltitudeText } from '@src/components/ui/AltitudeText';
 import { Glyph } from '@src/components/ui/Glyph';
 import { Tappable } from '@src/components/ui/Tappable';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -19,8 +20,6 @@ interface StandingProps {
 export const Standing = ({ progress, altitudeM, onPress }: StandingProps) => {
     const { t } = useTranslation();
     const here = t('guide.youAreAt', { altitude: formatAltitude(altitudeM) });
-    // At full size, "90.025 km" reads as ninety thousand.
-    const [before, decimals, after] = here.split(/(\.\d+)/);
     return (
         <Tappable
             testID="show-marker"
@@ -33,25 +32,14 @@ export const Standing = ({ progress, altitudeM, onPress }: StandingProps) => {
             </ThemedText>
             <View style={styles.here}>
                 <Glyph name="locate" size={14} colour={usePalette().text.accent} />
-                <ThemedText
+                <AltitudeText
                     kind="note"
                     ink="accent"
                     maxFontSizeMultiplier={1.2}
                     style={styles.altitude}
                 >
-                    {before}
-                    {decimals !== undefined && (
-                        <ThemedText
-                            kind="note"
-                            ink="accent"
-                            maxFontSizeMultiplier={1.2}
-                            style={styles.decimals}
-                        >
-                            {decimals}
-                        </ThemedText>
-                    )}
-                    {after}
-                </ThemedText>
+                    {here}
+                </AltitudeText>
             </View>
         </Tappable>
     );
@@ -60,6 +48,5 @@ export const Standing = ({ progress, altitudeM, onPress }: StandingProps) => {
 const styles = StyleSheet.create({
     standing: { maxWidth: '60%', alignItems: 'flex-end', justifyContent: 'center' },
     altitude: { flexShrink: 1, textAlign: 'right' },
-    decimals: { fontSize: 11 },
     here: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

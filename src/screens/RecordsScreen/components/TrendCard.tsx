@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AltitudeText } from '@src/components/ui/AltitudeText';
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { Day } from '@src/core/calendar';
@@ -35,7 +36,7 @@ const Trend = ({ today }: { today: Day }) => {
                     <ThemedText kind="label" ink="accent" role="heading" aria-level={2}>
                         {t('records.trend.title')}
                     </ThemedText>
-                    <ThemedText kind="heading">{formatAltitude(last.altitudeM)}</ThemedText>
+                    <AltitudeText kind="heading">{formatAltitude(last.altitudeM)}</AltitudeText>
                 </View>
                 <View accessible testID="total-lifetime">
                     <ThemedText kind="label" ink="accent">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AltitudeText } from '@src/components/ui/AltitudeText';
 import { Card } from '@src/components/ui/Card';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { RankingScope } from '@src/core/api';
@@ -35,7 +36,7 @@ export const OwnRank = ({
                     <ThemedText kind="note" ink="muted">
                         {t(`ridge.rankings.measures.${scope}`)}
                     </ThemedText>
-                    <ThemedText kind="title">{formatAltitude(own.meters)}</ThemedText>
+                    <AltitudeText kind="title">{formatAltitude(own.meters)}</AltitudeText>
                 </View>
             </View>
             {above && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AltitudeText } from '@src/components/ui/AltitudeText';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import type { RankedClimber } from '@src/core/api';
 import { formatAltitude, formatCount } from '@src/core/format';
@@ -31,9 +32,9 @@ export const RankRow = ({ climber, isOwn }: { climber: RankedClimber; isOwn: boo
             <ThemedText kind={isOwn ? 'label' : 'note'} style={styles.name}>
                 {isOwn ? t('ridge.ownName', { name }) : name}
             </ThemedText>
-            <ThemedText kind="label" style={styles.meters}>
+            <AltitudeText kind="label" style={styles.meters}>
                 {formatAltitude(meters)}
-            </ThemedText>
+            </AltitudeText>
         </View>
     );
 };

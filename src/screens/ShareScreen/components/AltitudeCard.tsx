@@ -6,6 +6,7 @@ import { KindPicture } from '@src/components/pictures/KindPicture';
 import { MilestonePicture } from '@src/components/pictures/MilestonePicture';
 import { Landscape } from '@src/components/scenery/Landscape';
 import { Sky } from '@src/components/scenery/Sky';
+import { lengthOfAltitude } from '@src/components/ui/AltitudeText';
 import type { Milestone } from '@src/core/catalogue/milestones';
 import { formatAltitude, formatCount } from '@src/core/format';
 import type { MostMet } from '@src/core/records/mostMet';
@@ -67,7 +68,10 @@ export const AltitudeCard = ({
                     {t('share.altitude')}
                 </CardLine>
                 <CardLine
-                    size={Math.min(HEADLINE.largest, HEADLINE.room / altitude.length) * unit}
+                    size={
+                        Math.min(HEADLINE.largest, HEADLINE.room / lengthOfAltitude(altitude)) *
+                        unit
+                    }
                     kind="figure"
                     isCentred
                 >

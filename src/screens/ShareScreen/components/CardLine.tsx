@@ -1,4 +1,4 @@
-import { ThemedText } from '@src/components/ui/ThemedText';
+import { AltitudeText } from '@src/components/ui/AltitudeText';
 import type { TypeRole } from '@src/theme/typeScale';
 
 interface CardLineProps {
@@ -13,7 +13,7 @@ const LEADING = 1.35;
 
 /** Text that is part of the picture, so it follows the card's size and not the system's. */
 export const CardLine = ({ size, kind = 'label', isCaption = false, ...text }: CardLineProps) => (
-    <ThemedText
+    <AltitudeText
         {...text}
         kind={kind}
         ink="onSky"
