@@ -78,10 +78,12 @@ test('Stop asks while paused too', async ({ app }) => {
 test('a rest ends without a question, or leads straight into the next climb', async ({ app }) => {
     await app.tap('start');
     await app.skip(minutes(26));
+    await app.hesitate();
     await app.tap('start');
     await app.expectReadout({ altitude: '25 m', phase: 'Climbing', countdown: '25:00' });
 
     await app.skip(minutes(26));
+    await app.hesitate();
     await app.tap('stop');
     await app.expectReadout({ altitude: '50 m', phase: 'Idle' });
     expect((await app.exportBackup()).sessions).toMatchObject([

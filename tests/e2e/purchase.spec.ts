@@ -104,6 +104,13 @@ test('a purchase that cannot be saved says so, holds, and is saved later', async
     await expectTier(app, 'premium');
 });
 
+test('a refund ends Premium at the next launch', async ({ app, context }) => {
+    await buy(app);
+    await context.clearCookies();
+    await app.reload();
+    await expectTier(app, 'free');
+});
+
 test('a purchase in one tab ends the ads in another', async ({ app }) => {
     const other = await app.openAnotherTab();
     await other.tap('tab-records');

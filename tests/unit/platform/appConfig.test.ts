@@ -28,6 +28,14 @@ const readEmbeddedConfig = (settings: Record<string, string>) => {
     }
 };
 
+test("the app's name and the tracking prompt have a Japanese version", () => {
+    const { ios, android } = readConfig('prebuild', { APP_VARIANT: 'preview' }).locales.ja;
+    expect([ios.CFBundleDisplayName, android.app_name]).toEqual(
+        Array(2).fill('勉強登山タイマー (Preview)'),
+    );
+    expect(ios.NSUserTrackingUsageDescription).toMatch(/広告/);
+});
+
 describe('the native projects', () => {
     let android: any;
     let ios: any;
