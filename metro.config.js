@@ -13,13 +13,17 @@ const inlinedSettings = Object.entries(process.env)
 const { exp: appConfig } = getConfig(__dirname, { isPublicConfig: true });
 config.cacheVersion = JSON.stringify([config.cacheVersion, inlinedSettings, appConfig]);
 
-// Parts that a library's entry point pulls in and the app never uses: Sentry's session replay and
-// feedback form, zod's other languages and its converters, texts with markup, and animated lists
-// in a browser.
+// Parts that a library's entry point pulls in and the app never uses: Sentry's session replay,
+// feedback form, names for traces, and support for servers, AI clients, routers and profiling;
+// zod's other languages and its converters; texts with markup; and animated lists in a browser.
 const UNUSED_PARTS = [
     {
         library: '@sentry',
-        part: /^@sentry\/(replay|feedback)|^\.\.?\/feedback(\/|Async|Sync)/,
+        part: /^@sentry\/(replay|feedback|conventions\/attributes)|^\.\.?\/feedback(\/|Async|Sync)/,
+    },
+    {
+        library: '@sentry',
+        part: /^\.\/(tracing\/([a-z-]*ai|lang[a-z]+)\/|integrations\/(express|http\/|mcp-server|postgresjs|supabase|consola|requestdata|webVitals)|trpc|server-runtime|[a-z]+router|profiling\/|tracing\/browserTracing)/,
     },
     {
         library: 'zod',
