@@ -228,3 +228,12 @@ test.describe('by touch', () => {
         expect(await app.readStorage()).toEqual(stored);
     });
 });
+
+test('a browser that ignores the volume shows no slider', async ({ app }) => {
+    await app.page.evaluate(() =>
+        Object.defineProperty(HTMLMediaElement.prototype, 'volume', { get: () => 1, set() {} }),
+    );
+    await app.tap('open-settings');
+    await expect(app.get('volume-fixed')).toBeVisible();
+    await expect(app.get('sound-volume')).toHaveCount(0);
+});
