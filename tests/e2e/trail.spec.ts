@@ -33,3 +33,22 @@ test('the climber takes a step a minute, and nothing on the trail changes betwee
     await app.tap('pause');
     await expect(climber).toHaveAccessibleName(/paused 3 m up/);
 });
+
+test.describe('on a small screen', () => {
+    test.use({ viewport: { width: 320, height: 568 } });
+
+    test('the climber is at the tent as soon as the arrival card closes', async ({ app }) => {
+        await app.tap('start');
+        await app.lockFor(minutes(26));
+        await app.hesitate();
+        await app.tap('arrival-close');
+        const feet = async () => {
+            const { y, height } = (await app.get('climber').boundingBox())!;
+            return y + height;
+        };
+        // A browser reports the scene's new size from a timer, which has not fired yet.
+        const atOnce = await feet();
+        await app.watch(seconds(1));
+        expect(Math.abs(atOnce - (await feet()))).toBeLessThan(8);
+    });
+});

@@ -72,10 +72,18 @@ export const findBox = ({ foot, top }: Course, steps: number): Box => {
     return { left: -side / 2, top: 1 - side, width: side, height: side };
 };
 
-/** Where a thing's box lies in the frame, in points. */
-export const placed = ({ scale }: Course, { x, y }: Spot, box: Box): Box => ({
-    left: (x + box.left) * scale,
-    top: (y + box.top) * scale,
-    width: box.width * scale,
-    height: box.height * scale,
+/**
+ * Where a spot lies, as shares of the frame. The drawn path stretches with the frame at once, while
+ * the frame's new size is reported later, so points would leave things off the path meanwhile.
+ */
+export const anchorOf = ({ width, height }: Course, { x, y }: Spot) =>
+    ({ left: `${(100 * x) / width}%`, top: `${(100 * y) / height}%` }) as const;
+
+/** The style that stands a thing's box on a spot. */
+export const placed = (course: Course, spot: Spot, box: Box) => ({
+    ...anchorOf(course, spot),
+    marginLeft: box.left * course.scale,
+    marginTop: box.top * course.scale,
+    width: box.width * course.scale,
+    height: box.height * course.scale,
 });

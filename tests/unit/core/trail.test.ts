@@ -18,12 +18,11 @@ test('in any frame, the path only rises and the climber and the tent are whole',
                 ...spots.map((spot) => placed(course, spot, CLIMBER_BOX)),
                 placed(course, course.tent, TENT_BOX),
             ];
-            const margins = boxes.flatMap((box) => [
-                box.left,
-                box.top,
-                width - box.left - box.width,
-                height - box.top - box.height,
-            ]);
+            const margins = boxes.flatMap((box) => {
+                const left = (parseFloat(box.left) / 100) * width + box.marginLeft;
+                const top = (parseFloat(box.top) / 100) * height + box.marginTop;
+                return [left, top, width - left - box.width, height - top - box.height];
+            });
             expect(Math.min(...margins)).toBeGreaterThanOrEqual(0);
             expect(spots.slice(1).every(({ y }, step) => y < spots[step].y)).toBe(true);
         }),

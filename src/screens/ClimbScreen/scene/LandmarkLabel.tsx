@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@src/components/ui/ThemedText';
-import type { Course, Spot } from '@src/core/trail/course';
+import { anchorOf, type Course, type Spot } from '@src/core/trail/course';
 import { corner, space } from '@src/theme/metrics';
 import { skyPalette } from '@src/theme/palette';
 import { bedrockOf, vistaAt } from '@src/theme/vista';
@@ -24,9 +24,10 @@ export const LandmarkLabel = ({ name, course, spot, meters }: LandmarkLabelProps
     // The path falls to the left, so the plate hangs low enough for its left end to clear it.
     const pathUnderPlate = levelAt(spot.x - (LONG_NAME / scale) * (spot.x / width));
     const bottom = Math.max(1, (height - pathUnderPlate) * scale - DROP);
+    const { left, top } = anchorOf(course, spot);
     return (
-        <View aria-hidden style={[styles.row, { top: (spot.y + 4) * scale, bottom }]}>
-            <View style={[styles.thread, { left: spot.x * scale - 0.5 }]} />
+        <View aria-hidden style={[styles.row, { top, marginTop: 4 * scale, bottom }]}>
+            <View style={[styles.thread, { left }]} />
             {/* Sharing the spare room in this ratio keeps any name under its flag and in the frame. */}
             <View style={{ flexGrow: spot.x }} />
             <View style={[styles.plate, { backgroundColor: bedrockOf(vistaAt(meters)) }]}>
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
         top: 0,
         bottom: space.s,
         width: 1,
+        marginLeft: -0.5,
         backgroundColor: skyPalette.text,
         opacity: 0.45,
     },
