@@ -1,5 +1,3 @@
-import type * as ExpoAudio from 'expo-audio';
-
 import { createSerialQueue } from '@src/core/scheduling';
 import type { ChimeKind } from '@src/core/sound/chimes';
 import { SOUND_REVISION } from '@src/core/sound/layers';
@@ -7,24 +5,9 @@ import { beginRendering, sampleCountOf, type SoundName } from '@src/core/sound/r
 import { wavSizeOf } from '@src/core/sound/wav';
 
 import { host } from '../device/host';
-import type { AudioOutput } from './audio.types';
+import type { AudioOutput, CreatePlayer } from './audio.types';
 import { audioHost } from './audioHost';
 
-// Every field is given: the native defaults differ, and Android's would pause the user's music.
-const AUDIO_MODE: ExpoAudio.AudioMode = {
-    interruptionMode: 'mixWithOthers',
-    // The mode is the whole app's, and a chime must not ring in a library.
-    playsInSilentMode: false,
-    shouldPlayInBackground: false,
-    shouldRouteThroughEarpiece: false,
-    allowsRecording: false,
-    allowsBackgroundRecording: false,
-};
-
-/** Nothing shows a loop's position, so its player need not report it twice a second. */
-const LOOP_STATUS_MS = 3_600_000;
-/** iOS has no event for a start; it shows in the next report of the position. */
-const CHIME_STATUS_MS = 100;
 /** A silenced Android phone ignores play() and reports nothing. */
 const CHIME_START_LIMIT_MS = 1_000;
 /** Longer than either chime. A browser reports no end, nor does a phone that was interrupted. */
@@ -32,19 +15,11 @@ const CHIME_LIFE_MS = 3_000;
 /** A phone also pauses its players on leaving the front, maybe just before AppState says so. */
 const HALT_GRACE_MS = 500;
 
-let opening: Promise<typeof ExpoAudio> | undefined;
+let opening: Promise<CreatePlayer> | undefined;
 
-const loadLibrary = async () => {
-    // Importing it sets up the native module, which an idle launch has no use for.
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    const library = require('expo-audio') as typeof ExpoAudio;
-    await library.setAudioModeAsync(AUDIO_MODE);
-    return library;
-};
-
-/** Sets the mode once. After a failure, the next sound tries again. */
-const openLibrary = () =>
-    (opening ??= loadLibrary().catch((error: unknown) => {
+/** Once. After a failure, the next sound tries again. */
+const openDevice = () =>
+    (opening ??= audioHost.open().catch((error: unknown) => {
         opening = undefined;
         throw error;
     }));
@@ -69,65 +44,53 @@ const fileOf = async (sound: SoundName, signal?: AbortSignal): Promise<string | 
 
 const chimeFileOf = (kind: ChimeKind) => inChimeOrder(() => fileOf(kind));
 
-const free = (player: ExpoAudio.AudioPlayer): void => {
-    player.removeAllListeners('playbackStatusUpdate');
-    player.pause();
-    // On a phone, remove() only keeps it from resuming with the app; release() frees it.
-    player.remove();
-    player.release();
-};
-
 const playLoop: AudioOutput['playLoop'] = async (layer, { signal, onError, onHalt }) => {
     const uri = await inLayerOrder(() => fileOf(layer, signal));
     if (uri === null) return null;
-    const { createAudioPlayer } = await openLibrary();
+    const createPlayer = await openDevice();
     if (signal.aborted) return null;
 
-    const player = createAudioPlayer({ uri }, { updateInterval: LOOP_STATUS_MS });
+    const player = createPlayer(uri, 'loop');
     let hasBegun = false;
     let halt: ReturnType<typeof setTimeout> | undefined;
-    player.addListener('playbackStatusUpdate', ({ error, playing }) => {
+    player.watch(({ error, isPlaying }) => {
         clearTimeout(halt);
         if (signal.aborted) return;
         if (error) onError(new Error(`The ${layer} sound cannot play: ${error}`));
-        // Either sign alone also reads as stopped while a player loads or loops.
-        else if (playing || !player.paused) hasBegun = true;
-        else if (hasBegun) halt = setTimeout(() => player.paused && onHalt(), HALT_GRACE_MS);
+        else if (isPlaying) hasBegun = true;
+        else if (hasBegun) halt = setTimeout(() => player.isPaused() && onHalt(), HALT_GRACE_MS);
     });
     signal.addEventListener('abort', () => {
         clearTimeout(halt);
         try {
-            free(player);
+            player.free();
         } catch (cause) {
             onError(new Error(`The ${layer} sound cannot stop`, { cause }));
         }
     });
-    player.volume = 0;
-    player.loop = true;
-    audioHost.startLoop(player, signal);
-    return (gain) => {
-        player.volume = gain;
-    };
+    player.setGain(0);
+    player.startLoop();
+    return player.setGain;
 };
 
 const playChime: AudioOutput['playChime'] = async (kind) => {
-    const [uri, { createAudioPlayer }] = await Promise.all([chimeFileOf(kind), openLibrary()]);
-    const player = createAudioPlayer(uri, { updateInterval: CHIME_STATUS_MS });
+    const [uri, createPlayer] = await Promise.all([chimeFileOf(kind), openDevice()]);
+    const player = createPlayer(uri, 'once');
     let limit: ReturnType<typeof setTimeout> | undefined;
     let hasBegun = false;
     try {
         hasBegun = await new Promise<boolean>((resolve, reject) => {
             limit = setTimeout(() => resolve(false), CHIME_START_LIMIT_MS);
-            player.addListener('playbackStatusUpdate', ({ error }) => {
+            player.watch(({ error }) => {
                 if (error) reject(new Error(`The ${kind} chime cannot play: ${error}`));
             });
-            audioHost.startOnce(player).then(resolve, reject);
+            player.startOnce().then(resolve, reject);
         });
         return hasBegun;
     } finally {
         clearTimeout(limit);
-        if (hasBegun) setTimeout(() => free(player), CHIME_LIFE_MS);
-        else free(player);
+        if (hasBegun) setTimeout(player.free, CHIME_LIFE_MS);
+        else player.free();
     }
 };
 
@@ -135,7 +98,7 @@ export const audioOutput: AudioOutput = {
     canPlayAway: audioHost.canPlayAway,
     playLoop,
     prepareChimes: async () => {
-        await Promise.all([chimeFileOf('climb-end'), chimeFileOf('rest-end'), openLibrary()]);
+        await Promise.all([chimeFileOf('climb-end'), chimeFileOf('rest-end'), openDevice()]);
     },
     playChime,
 };

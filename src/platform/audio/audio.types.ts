@@ -1,17 +1,27 @@
-import type { AudioPlayer } from 'expo-audio';
-
 import type { ChimeKind } from '@src/core/sound/chimes';
 import type { LayerName } from '@src/core/sound/layers';
 
-/** What a phone and a browser do differently around the player. */
+/** Plays one file. */
+export interface Player {
+    /** Loops from now, or from when it is allowed to. */
+    startLoop: () => void;
+    /** Tries once, and says whether it began. A phone that ignores the request never answers. */
+    startOnce: () => Promise<boolean>;
+    setGain: SetGain;
+    isPaused: () => boolean;
+    watch: (listener: (status: { isPlaying: boolean; error: string | null }) => void) => void;
+    free: () => void;
+}
+
+export type CreatePlayer = (uri: string, use: 'loop' | 'once') => Player;
+
+/** What a phone and a browser do differently. */
 export interface AudioHost {
     /** The address of a kept file, if it is whole. */
     findFile: (name: string, size: number) => string | null;
     keepFile: (name: string, bytes: Uint8Array<ArrayBuffer>) => string;
-    /** Plays now, or as soon as it is allowed to. Once `signal` aborts, it no longer tries. */
-    startLoop: (player: AudioPlayer, signal: AbortSignal) => void;
-    /** Tries once, and says whether it began. A phone that ignores the request never answers. */
-    startOnce: (player: AudioPlayer) => Promise<boolean>;
+    /** Readies the device for sound. */
+    open: () => Promise<CreatePlayer>;
     /** Whether sound goes on while the app is not in front. */
     canPlayAway: boolean;
 }

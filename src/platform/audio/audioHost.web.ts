@@ -1,17 +1,54 @@
-import type { AudioPlayer } from 'expo-audio';
-
-import type { AudioHost } from './audio.types';
+import type { AudioHost, Player } from './audio.types';
 
 const GESTURES = ['click', 'pointerup', 'keydown'];
 
 const blobUrls = new Map<string, string>();
 
-// The player's own play() reports a refusal like a broken file, and a start before the file is read.
-const tryToPlay = (player: AudioPlayer): Promise<boolean> =>
-    (player as unknown as { media: HTMLAudioElement }).media.play().then(
-        () => true,
-        () => false,
-    );
+// Not expo-audio's web player, which reports a refusal like a broken file, and a start too early.
+const createPlayer = (uri: string): Player => {
+    const element = new Audio(uri);
+    const lifetime = new AbortController();
+    const startOnce = () =>
+        element.play().then(
+            () => true,
+            () => false,
+        );
+    const stopTrying = () => {
+        for (const type of GESTURES) window.removeEventListener(type, attempt, true);
+    };
+    // A refusal waits for the next gesture; a file that cannot play reaches the watcher.
+    const attempt = () => void startOnce().then((hasBegun) => hasBegun && stopTrying());
+
+    return {
+        startOnce,
+        startLoop: () => {
+            element.loop = true;
+            for (const type of GESTURES) window.addEventListener(type, attempt, true);
+            attempt();
+        },
+        setGain: (gain) => {
+            element.volume = gain;
+        },
+        isPaused: () => element.paused,
+        watch: (listener) => {
+            const tell = () =>
+                listener({
+                    isPlaying: !element.paused,
+                    error: element.error && `media error ${element.error.code}`,
+                });
+            for (const type of ['play', 'pause', 'error'])
+                element.addEventListener(type, tell, { signal: lifetime.signal });
+        },
+        free: () => {
+            stopTrying();
+            lifetime.abort();
+            element.pause();
+            // Loading no source gives the decoder back at once.
+            element.removeAttribute('src');
+            element.load();
+        },
+    };
+};
 
 export const audioHost: AudioHost = {
     findFile: (name) => blobUrls.get(name) ?? null,
@@ -20,16 +57,6 @@ export const audioHost: AudioHost = {
         blobUrls.set(name, url);
         return url;
     },
-    startLoop: (player, signal) => {
-        const stopTrying = () => {
-            for (const type of GESTURES) window.removeEventListener(type, attempt, true);
-        };
-        // A refusal waits for the next gesture; a file that cannot play is reported by the player.
-        const attempt = () => void tryToPlay(player).then((hasBegun) => hasBegun && stopTrying());
-        for (const type of GESTURES) window.addEventListener(type, attempt, true);
-        signal.addEventListener('abort', stopTrying);
-        attempt();
-    },
-    startOnce: tryToPlay,
+    open: () => Promise.resolve(createPlayer),
     canPlayAway: true,
 };
