@@ -1,4 +1,4 @@
-import { type CSSProperties, useLayoutEffect, useRef } from 'react';
+import { Component, createRef, type CSSProperties } from 'react';
 
 import type { ScreenSlotProps } from './ScreenSlot';
 
@@ -10,57 +10,73 @@ const FILL: CSSProperties = {
     outline: 'none',
 };
 
-interface ScrollOffset {
-    list: Element;
-    offset: number;
+/** Where the user was in a screen. An element forgets both when it leaves the page. */
+interface Place {
+    focused: Element | null;
+    scrolled: { list: Element; offset: number }[];
 }
 
-/** An element forgets these when it leaves the page. */
-const scrollOffsetsIn = (screen: Element): ScrollOffset[] =>
-    Array.from(screen.querySelectorAll('div'), (list) => ({ list, offset: list.scrollTop })).filter(
-        ({ offset }) => offset > 0,
-    );
+const NOWHERE: Place = { focused: null, scrolled: [] };
 
-/** Keeps the keyboard out of a covered screen, and returns the focus to where it was in it. */
-export const ScreenSlot = ({ isOnTop, isDetachable, children }: ScreenSlotProps) => {
-    const holder = useRef<HTMLDivElement>(null);
-    const slot = useRef<HTMLDivElement>(null);
-    const focusWhenCovered = useRef<Element | null>(null);
-    const offsets = useRef<ScrollOffset[]>([]);
+const placeIn = (screen: Element): Place => ({
+    focused: screen.contains(document.activeElement) ? document.activeElement : null,
+    scrolled: [...screen.querySelectorAll('div')]
+        .map((list) => ({ list, offset: list.scrollTop }))
+        .filter(({ offset }) => offset > 0),
+});
 
-    useLayoutEffect(() => {
-        const screen = slot.current;
+const returnTo = ({ focused, scrolled }: Place, screen: HTMLElement): void => {
+    for (const { list, offset } of scrolled) list.scrollTop = offset;
+    const { activeElement } = document;
+    if (focused instanceof HTMLElement && focused.isConnected)
+        focused.focus({ preventScroll: true });
+    // Someone who is moving along the tabs by keyboard stays there.
+    else if (!screen.contains(activeElement) && !activeElement?.matches('[role=tab]:focus-visible'))
+        screen.focus({ preventScroll: true });
+};
+
+/**
+ * Keeps the keyboard out of a covered screen, and returns the user to their place in it.
+ * A class, because no hook runs before the navigator hides a screen, whose offsets then read 0.
+ */
+export class ScreenSlot extends Component<ScreenSlotProps> {
+    private readonly holder = createRef<HTMLDivElement>();
+    private readonly screen = createRef<HTMLDivElement>();
+    private place = NOWHERE;
+
+    override componentDidMount() {
+        this.coverOrUncover();
+    }
+
+    override getSnapshotBeforeUpdate({ isOnTop: wasOnTop }: ScreenSlotProps) {
+        if (wasOnTop && !this.props.isOnTop && this.screen.current)
+            this.place = placeIn(this.screen.current);
+        return null;
+    }
+
+    override componentDidUpdate({ isOnTop: wasOnTop }: ScreenSlotProps) {
+        if (wasOnTop !== this.props.isOnTop) this.coverOrUncover();
+    }
+
+    private coverOrUncover() {
+        const screen = this.screen.current;
         if (!screen) return;
-        const { activeElement } = document;
+        const { isOnTop, isDetachable } = this.props;
         screen.inert = !isOnTop;
-        if (!isOnTop) {
-            focusWhenCovered.current = screen.contains(activeElement) ? activeElement : null;
-            if (isDetachable) {
-                offsets.current = scrollOffsetsIn(screen);
-                screen.remove();
-            }
-            return;
-        }
-        if (!screen.isConnected) {
-            holder.current?.append(screen);
-            for (const { list, offset } of offsets.current) list.scrollTop = offset;
-        }
-        const last = focusWhenCovered.current;
-        if (last instanceof HTMLElement && last.isConnected) last.focus({ preventScroll: true });
-        // Someone who is moving along the tabs by keyboard stays there.
-        else if (
-            !screen.contains(activeElement) &&
-            !activeElement?.matches('[role=tab]:focus-visible')
-        )
-            screen.focus({ preventScroll: true });
-    }, [isOnTop, isDetachable]);
+        if (isOnTop) {
+            if (!screen.isConnected) this.holder.current?.append(screen);
+            returnTo(this.place, screen);
+        } else if (isDetachable) screen.remove();
+    }
 
     // React removes only the outer element, so the inner one may be absent.
-    return (
-        <div ref={holder} style={FILL}>
-            <div ref={slot} tabIndex={-1} style={FILL}>
-                {children}
+    override render() {
+        return (
+            <div ref={this.holder} style={FILL}>
+                <div ref={this.screen} tabIndex={-1} style={FILL}>
+                    {this.props.children}
+                </div>
             </div>
-        </div>
-    );
-};
+        );
+    }
+}
