@@ -29,7 +29,9 @@ const inLayerOrder = createSerialQueue();
 const inChimeOrder = createSerialQueue();
 
 /** Renders the sound unless its file is kept. Null if it is no longer wanted. */
-const fileOf = async (sound: SoundName, signal?: AbortSignal): Promise<string | null> => {
+function fileOf(sound: SoundName): Promise<string>;
+function fileOf(sound: SoundName, signal: AbortSignal): Promise<string | null>;
+async function fileOf(sound: SoundName, signal?: AbortSignal): Promise<string | null> {
     const name = `${sound}-${SOUND_REVISION}.wav`;
     const kept = audioHost.findFile(name, wavSizeOf(sampleCountOf(sound)));
     if (kept !== null) return kept;
@@ -40,7 +42,7 @@ const fileOf = async (sound: SoundName, signal?: AbortSignal): Promise<string | 
         if (signal?.aborted) return null;
     } while (rendering.renderSlice());
     return audioHost.keepFile(name, rendering.bytes);
-};
+}
 
 const chimeFileOf = (kind: ChimeKind) => inChimeOrder(() => fileOf(kind));
 
