@@ -23,7 +23,14 @@ const forbidLayers = (layers) => ({
     regex: `^(@src/|(\\.\\./)+(src/)?)(${layers.join('|')})(/|$)`,
     message: `Imports point down the layers: ${LAYERS.join(' > ')}.`,
 });
-const forbidServer = { regex: '(^|/)server/', message: 'The app never imports the backend.' };
+const forbidOutside = {
+    regex: '(^|/)(server|dev)/',
+    message: 'The app imports neither the backend nor development tools.',
+};
+const forbidLibraryFiles = {
+    regex: '^[^.].*/(build|dist|lib|src)/',
+    message: "Use the library's public entry point.",
+};
 const forbidLogbookParts = {
     regex: 'storage/(head|history)/',
     message: 'Heads, indexes and pages stay behind the logbook.',
@@ -34,7 +41,7 @@ const forbidFrameworks = {
 };
 
 const layerRules = LAYERS.map((layer, depth) => {
-    const patterns = [forbidServer];
+    const patterns = [forbidOutside, forbidLibraryFiles];
     if (depth > 0) patterns.push(forbidLayers(LAYERS.slice(0, depth)));
     if (layer !== 'storage') patterns.push(forbidLogbookParts);
     if (layer === 'core') patterns.push(forbidFrameworks);
@@ -75,7 +82,7 @@ export default defineConfig(
             '@typescript-eslint/no-require-imports': 'off',
         },
     },
-    { files: ['src/**'], extends: [reactHooks.configs.flat.recommended] },
+    { files: ['src/**', 'dev/**'], extends: [reactHooks.configs.flat.recommended] },
     layerRules,
     {
         files: ['src/core/**'],

@@ -11,6 +11,8 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+// Expo still calls it experimental, so only the build that the browser tests run has it.
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 const RUN_AT_LAUNCH = /^(index|firstScreens|__shared)-.*\.js$/;
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 
@@ -23,7 +25,8 @@ const folder = resolve(root, values['output-dir']);
 
 const exportApp = async () => {
     const command = ['scripts/expo.mjs', 'export', '--platform', 'web', ...process.argv.slice(2)];
-    const { status } = spawnSync(process.execPath, command, { cwd: root, stdio: 'inherit' });
+    const env = { ...process.env, ...TREE_SHAKING };
+    const { status } = spawnSync(process.execPath, command, { cwd: root, env, stdio: 'inherit' });
     if (status !== 0) process.exit(status ?? 1);
     // It describes an update for phones.
     await rm(join(folder, 'metadata.json'));

@@ -1,12 +1,11 @@
 import { PermissionStatus } from 'expo';
-import type { NotificationPermissionsStatus, NotificationResponse } from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { SECOND_MS } from '@src/core/calendar';
 import { ALERT_KINDS, type AlertKind } from '@src/core/timer/alerts';
 import { i18n } from '@src/i18n';
 
-import * as Notifications from './notifier.library';
 import {
     ALERT_HINDRANCES,
     type AlertHindrance,
@@ -66,7 +65,7 @@ const androidHindrances = async (): Promise<Partial<Record<AlertHindrance, boole
     };
 };
 
-const toPermission = (answer: NotificationPermissionsStatus): AlertPermission => {
+const toPermission = (answer: Notifications.NotificationPermissionsStatus): AlertPermission => {
     if (answer.status === PermissionStatus.GRANTED) return 'granted';
     // Android 13 can hold the permission while alerts are switched off; asking then does nothing.
     return answer.canAskAgain && !answer.granted ? 'askable' : 'blocked';
@@ -136,7 +135,7 @@ export const notifier: Notifier = {
         ),
 
     onStartNextClimb: (listener) => {
-        const report = (response: NotificationResponse | null): void => {
+        const report = (response: Notifications.NotificationResponse | null): void => {
             if (response?.actionIdentifier !== START_ACTION) return;
             // Identifiers are fixed, so the time of delivery tells one alert from the next.
             const { request, date } = response.notification;

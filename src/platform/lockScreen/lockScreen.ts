@@ -1,9 +1,10 @@
 // Android. iOS and the web have twins.
+import * as Notifications from 'expo-notifications';
+
 import { ALERT_KINDS, type AlertKind } from '@src/core/timer/alerts';
 import { stageAt } from '@src/core/timer/status';
 import { i18n } from '@src/i18n';
 
-import * as Notifications from '../alerts/notifier.library';
 import type { LockScreen, WordedStage } from './lockScreen.types';
 
 const CHANNEL_ID = 'status';

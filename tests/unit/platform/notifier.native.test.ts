@@ -40,9 +40,6 @@ for (const name of ['setNotificationChannelAsync', 'getNotificationChannelAsync'
         jest.requireActual(`expo-notifications/build/${name}.android`),
     );
 }
-jest.doMock('expo-notifications/build/PushTokenManager', () => {
-    throw new Error('The push half of the library was loaded.');
-});
 const { notifier } = require('@src/platform/alerts/notifier');
 const { lockScreen } = require('@src/platform/lockScreen/lockScreen.ts');
 
@@ -326,4 +323,19 @@ describe('Start next climb', () => {
 
         expect(listener).not.toHaveBeenCalled();
     });
+});
+
+// Two releases of the library have ended the app there as soon as it was imported.
+test("an alert is scheduled in Android's Expo Go, which has no push", async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    await jest.isolateModulesAsync(async () => {
+        jest.doMock('expo', () => ({
+            ...jest.requireActual('expo'),
+            isRunningInExpoGo: () => true,
+        }));
+        runOn('android');
+        await require('@src/platform/alerts/notifier').notifier.schedule(NOW + 60_000, climbEnd);
+    });
+    expect(console.warn).toHaveBeenCalledWith(expect.stringContaining('Expo Go'));
+    expect(mockNative.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });
