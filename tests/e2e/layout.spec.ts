@@ -1,3 +1,4 @@
+import { findCutTexts } from './support/cutTexts';
 import { expect, test } from './support/fixtures';
 import { findFaults } from './support/reach';
 import { WALKS } from './support/screens';
@@ -13,7 +14,7 @@ for (const locale of ['en-US', 'ja-JP']) {
                 allowsFailedRequests: goesOffline,
             });
 
-            test('at 320x568 every control is in view, uncovered and thumb-sized', async ({
+            test('at 320x568 every control is within a thumb’s reach, and no text is cut', async ({
                 unopenedApp: app,
             }) => {
                 await walk(app, async (screen, controlIds) => {
@@ -21,6 +22,7 @@ for (const locale of ['en-US', 'ja-JP']) {
                         const faults = await app.get(id).evaluate(findFaults);
                         expect.soft(faults, `${id} on ${screen}`).toEqual([]);
                     }
+                    expect.soft(await app.page.evaluate(findCutTexts), screen).toEqual([]);
                     const pageWidth = await app.page.evaluate(() => document.body.scrollWidth);
                     expect.soft(pageWidth, `width of ${screen}`).toBeLessThanOrEqual(320);
                 });

@@ -1,4 +1,5 @@
 import { backupAtAltitude, backupOfSessions } from '../helpers/backupFiles';
+import { findCutTexts } from './support/cutTexts';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { minutes, seconds, START_TIME } from './support/time';
@@ -224,4 +225,18 @@ test('Records redraws by the minute, and not at all behind another tab', async (
     expect(await takeChangeCount()).toBe(0);
     await app.tap('tab-records');
     await expect(app.get('total-week')).toHaveText('4 min');
+});
+
+test('no figure of a full year is cut off, in a narrow window or a wide one', async ({ app }) => {
+    await app.importBackup(backupOfSessions(7100));
+    await app.tap('tab-records');
+    await expect(app.get('chart-trend')).toBeVisible();
+    expect(await app.page.evaluate(findCutTexts)).toEqual([]);
+
+    await app.tap('period-year', 'year-earlier');
+    for (const width of [320, 390, 1440]) {
+        await app.page.setViewportSize({ width, height: 844 });
+        await expect(app.page.getByText(/^2\d\d:\d\d$/)).toHaveCount(12);
+        await expect.poll(() => app.page.evaluate(findCutTexts), `at ${width}`).toEqual([]);
+    }
 });

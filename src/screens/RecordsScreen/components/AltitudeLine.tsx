@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
+import { LineChart } from 'react-native-gifted-charts';
 
 import { formatAltitude } from '@src/core/format';
 import { axisBetween } from '@src/core/records/axis';
@@ -18,7 +18,8 @@ interface AltitudeLineProps {
 }
 
 const THICKNESS = 2.5;
-const LABEL_CHARACTER_WIDTH = 7;
+/** Enough for a wide system font, such as DejaVu Sans. */
+const LABEL_CHARACTER_WIDTH = 8;
 /** Lower than the bars, which matter more. */
 const HEIGHT_SHARE = 0.75;
 

@@ -1,6 +1,5 @@
 import { Text, View } from 'react-native';
-// The package's index would bring all nine charts into the bundle.
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { BarChart } from 'react-native-gifted-charts';
 
 import { Tappable } from '@src/components/ui/Tappable';
 import type { Bar } from '@src/core/records/periodFigures';
@@ -54,7 +53,7 @@ const BarRow = ({
     const barWidth = Math.min(WIDEST_BAR, slot * BAR_SHARE);
     const gap = slot - barWidth;
 
-    const stackOf = ({ parts, minutes }: Bar) => ({
+    const stackOf = ({ parts }: Bar) => ({
         // The library needs a part even in an empty bar.
         stacks:
             parts.length === 0
@@ -64,14 +63,6 @@ const BarRow = ({
                       color: colourOfTint(part.tint, palette),
                       marginBottom: position > 0 ? 1 : 0,
                   })),
-        topLabelComponent: () =>
-            minutes > 0 && <Text style={strongStyle}>{hoursText(minutes)}</Text>,
-        topLabelContainerStyle: {
-            width: slot,
-            left: -gap / 2,
-            height: VALUE_HEIGHT,
-            top: -VALUE_HEIGHT,
-        },
     });
 
     return (
@@ -86,6 +77,18 @@ const BarRow = ({
                         onPress={() => onPress(bar)}
                         style={[styles.column, bar.isChosen && styles.chosen]}
                     >
+                        {/* The library would cut the first one at its bar's left edge. */}
+                        {bar.minutes > 0 && (
+                            <Text
+                                style={[
+                                    strongStyle,
+                                    styles.value,
+                                    { marginBottom: (height * bar.minutes) / scale },
+                                ]}
+                            >
+                                {hoursText(bar.minutes)}
+                            </Text>
+                        )}
                         <View style={styles.foot}>
                             <Text style={bar.isNow ? [strongStyle, styles.now] : plainStyle}>
                                 {bar.label}
@@ -137,6 +140,7 @@ const useSheet = themedSheet((palette) => ({
     columns: { flex: 1, flexDirection: 'row' },
     column: { flex: 1, minWidth: 0, justifyContent: 'flex-end', borderRadius: space.s },
     chosen: { backgroundColor: palette.well },
+    value: { alignSelf: 'center', paddingBottom: space.xs },
     foot: { height: LABEL_HEIGHT, alignItems: 'center', justifyContent: 'center' },
     now: { textDecorationLine: 'underline' },
     baseline: {
