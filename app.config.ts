@@ -18,11 +18,6 @@ const { nameSuffix, idSuffix } = VARIANTS[variant];
 const japaneseName = `勉強登山タイマー${nameSuffix}`;
 const appId = `app.studytimerclimbing${idSuffix}`;
 
-// Gradle and Xcode embed this config by running expo-constants' getAppConfig script. A TEST_STORE
-// left in that shell must not give a store build free purchases.
-const isNativeBuild = process.argv[1]?.includes('getAppConfig') ?? false;
-const isTestStore = process.env.TEST_STORE === '1' && !(variant === 'production' && isNativeBuild);
-
 // Native resources are made before the app's theme can load, so they name their own colours.
 const DAY_SKY = '#1F5C8F';
 const NIGHT_SKY = '#0B1B45';
@@ -115,7 +110,6 @@ const config: ExpoConfig = {
             },
         ],
     ],
-    extra: { isTestStore },
 };
 
 export default config;

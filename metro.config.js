@@ -23,6 +23,16 @@ config.transformer.getTransformOptions = async (...args) => {
     return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
+const { TEST_STORE, APP_VARIANT = 'production' } = process.env;
+
+const withTestStore = (resolve) => (context, name, platform) => {
+    // A TEST_STORE left in the shell must not give a store build free purchases.
+    const isForStore = APP_VARIANT === 'production' && platform !== 'web' && !context.dev;
+    return name === '@src/platform/billing/billing' && TEST_STORE === '1' && !isForStore
+        ? { type: 'sourceFile', filePath: join(__dirname, 'dev/testStore/billing.ts') }
+        : resolve(context, name, platform);
+};
+
 const withFontSubsets = (resolve, subsets) => (context, name, platform) => {
     const found = resolve(context, name, platform);
     const subset = subsets.get(found.filePath ?? found.filePaths?.[0]);
@@ -38,6 +48,6 @@ const resolveRequest =
 module.exports = async () => {
     const { writeFontSubsets } = await import('./scripts/fontSubsets.mjs');
     const subsets = await writeFontSubsets(join(__dirname, 'src'), join(__dirname, 'build/fonts'));
-    config.resolver.resolveRequest = withFontSubsets(resolveRequest, subsets);
+    config.resolver.resolveRequest = withFontSubsets(withTestStore(resolveRequest), subsets);
     return config;
 };

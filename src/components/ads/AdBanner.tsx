@@ -12,7 +12,7 @@ const USUAL_HEIGHT = 72;
 
 export const AdBanner = () => {
     const navigation = useNavigation();
-    const { storeName } = useApp().purchases;
+    const { hasStore } = useApp().purchases;
     const isFocused = useIsFocused();
     const isAllowed = useAreAdsAllowed();
     const isPersonalised = useTrackingAnswer(isAllowed && isFocused);
@@ -28,7 +28,7 @@ export const AdBanner = () => {
         >
             <adSlot.Banner
                 isPersonalised={isPersonalised}
-                canBuyPremium={storeName !== null}
+                canBuyPremium={hasStore}
                 onOpenPurchase={() => navigation.navigate('Purchase')}
             />
         </View>

@@ -13,7 +13,7 @@ export const AdInterstitial = ({ onOpenPurchase }: { onOpenPurchase: () => void 
     return (
         <adSlot.Interstitial
             isPersonalised={isPersonalised}
-            canBuyPremium={purchases.storeName !== null}
+            canBuyPremium={purchases.hasStore}
             onClose={news.closeAdBreak}
             onOpenPurchase={onOpenPurchase}
         />

@@ -15,7 +15,6 @@ import { useFontScale } from '@src/platform/device/fontScale';
 import { space } from '@src/theme/metrics';
 
 import { OutcomeNotice } from './components/OutcomeNotice';
-import { TestStorePanel } from './components/TestStorePanel';
 import { useStoreRequest } from './hooks/useStoreRequest';
 
 /** On a shorter screen the full picture would push the buttons out of sight. */
@@ -26,16 +25,15 @@ const PAID_OUTFITS = GEAR.filter(isPaid).map(({ unlockAtM }) => gearWorn(unlockA
 
 export const PurchaseScreen = () => {
     const { t } = useTranslation();
-    const { storeName, readPrice } = useApp().purchases;
+    const { hasStore, readPrice, StoreFooter } = useApp().purchases;
     const { data: price } = useQuery({ queryKey: ['price'], queryFn: readPrice });
     const navigation = useNavigation();
     const { height } = useWindowDimensions();
     const fontScale = useFontScale();
     const isPremium = useEntitlement((state) => state.isPremium);
     const { pending, outcome, send } = useStoreRequest();
-    const isTestStore = storeName === 'test';
     const offer = price ? t('purchase.pricedPitch', { price }) : t('purchase.pitch');
-    const isDisabled = storeName === null || pending !== undefined;
+    const isDisabled = !hasStore || pending !== undefined;
 
     return (
         <ScreenFrame title={t('purchase.title')} onBack={() => navigation.goBack()}>
@@ -56,7 +54,7 @@ export const PurchaseScreen = () => {
                 {!isPremium && (
                     <PillButton
                         testID="buy"
-                        label={t(isTestStore ? 'purchase.buyInTestStore' : 'purchase.buy')}
+                        label={t('purchase.buy')}
                         isBusy={pending === 'buy'}
                         isDisabled={isDisabled}
                         onPress={() => send('buy')}
@@ -74,7 +72,7 @@ export const PurchaseScreen = () => {
                     {t('purchase.alwaysFree')}
                 </ThemedText>
             </View>
-            {isTestStore && <TestStorePanel canBuy={!isPremium} />}
+            {StoreFooter && <StoreFooter />}
         </ScreenFrame>
     );
 };

@@ -8,7 +8,7 @@ import {
     verifyReceipt,
     writeHeldPurchase,
 } from '@src/data/purchase/heldPurchase';
-import type { Billing } from '@src/platform/billing/billing';
+import type { Billing } from '@src/platform/billing/billing.types';
 import type { KeyValueStore } from '@src/storage/keyValueStore';
 
 import { createRetryingSave } from '../retryingSave';
@@ -26,8 +26,8 @@ export type StoreRequest = 'buy' | 'restore';
 
 export interface Purchases {
     view: StoreApi<EntitlementView>;
-    /** Null in a build with no store. */
-    storeName: Billing['store'] | null;
+    hasStore: boolean;
+    StoreFooter: Billing['Footer'];
     /** As the store writes it. Null if it does not say. */
     readPrice: () => Promise<string | null>;
     open: () => Promise<void>;
@@ -105,7 +105,8 @@ export const createPurchases = ({ store, billing, request, report }: PurchasePar
 
     return {
         view,
-        storeName: billing?.store ?? null,
+        hasStore: billing !== null,
+        StoreFooter: billing?.Footer,
         readPrice: async () => (await billing?.getPrice?.()) ?? null,
         load,
         reconcile,

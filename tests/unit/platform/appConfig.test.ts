@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const root = path.resolve(__dirname, '../../..');
@@ -15,18 +14,6 @@ const readConfig = (type: string, settings = {}) =>
     JSON.parse(
         runNode([require.resolve('expo/bin/cli'), 'config', '--type', type, '--json'], settings),
     );
-
-/** Runs the script with which Gradle and Xcode embed the config in the app. */
-const readEmbeddedConfig = (settings: Record<string, string>) => {
-    const folder = mkdtempSync(path.join(tmpdir(), 'app-config-'));
-    try {
-        const script = path.join(root, 'node_modules/expo-constants/scripts/getAppConfig.js');
-        runNode([script, root, folder], settings);
-        return JSON.parse(readFileSync(path.join(folder, 'app.config'), 'utf8'));
-    } finally {
-        rmSync(folder, { recursive: true });
-    }
-};
 
 test("the app's name and the tracking prompt have a Japanese version", () => {
     const { ios, android } = readConfig('prebuild', { APP_VARIANT: 'preview' }).locales.ja;
@@ -120,30 +107,44 @@ describe('the native projects', () => {
     });
 });
 
+/** The file that Metro bundles as the app's store. */
+const resolveBilling = (settings: Record<string, string>, platform: string, dev = false) => {
+    const script = `require('./metro.config.js')().then(({ resolver }) => {
+        const context = { dev: ${dev}, resolveRequest: (_, filePath) => ({ filePath }) };
+        const found = resolver.resolveRequest(context, '@src/platform/billing/billing', '${platform}');
+        console.log(found.filePath);
+    })`;
+    return runNode(['--eval', script], settings);
+};
+
+test.each([
+    [{ TEST_STORE: '1' }, 'web', false, true],
+    [{ TEST_STORE: '1' }, 'ios', true, true],
+    [{ TEST_STORE: '1', APP_VARIANT: 'preview' }, 'android', false, true],
+    [{ TEST_STORE: '1', APP_VARIANT: 'production' }, 'android', false, false],
+    [{ TEST_STORE: '1' }, 'ios', false, false],
+    [{ TEST_STORE: '0' }, 'web', true, false],
+    [{ APP_VARIANT: 'development' }, 'ios', true, false],
+])('with %j, on %s, in development %s: test store %s', (settings, platform, dev, isTestStore) => {
+    expect(resolveBilling(settings, platform, dev).includes('testStore')).toBe(isTestStore);
+});
+
 describe('variants', () => {
     it.each([
-        ['development', 'app.studytimerclimbing.dev', true],
-        ['preview', 'app.studytimerclimbing.preview', true],
-        ['production', 'app.studytimerclimbing', false],
-    ])('a %s phone build with TEST_STORE=1 is %s, test store %s', (variant, id, isTestStore) => {
-        expect(readEmbeddedConfig({ APP_VARIANT: variant, TEST_STORE: '1' })).toMatchObject({
+        ['development', 'app.studytimerclimbing.dev'],
+        ['preview', 'app.studytimerclimbing.preview'],
+        ['production', 'app.studytimerclimbing'],
+        [undefined, 'app.studytimerclimbing'],
+    ])('a %s phone build is %s', (variant, id) => {
+        expect(readConfig('public', { APP_VARIANT: variant })).toMatchObject({
             ios: { bundleIdentifier: id },
             android: { package: id },
-            extra: { isTestStore },
         });
     });
 
-    it('builds for production unless told otherwise', () => {
-        expect(readEmbeddedConfig({ TEST_STORE: '1' }).extra.isTestStore).toBe(false);
-    });
-
-    it('has the test store only with TEST_STORE=1', () => {
-        expect(readConfig('public', { TEST_STORE: '1' }).extra.isTestStore).toBe(true);
-        expect(readConfig('public', { TEST_STORE: '0' }).extra.isTestStore).toBe(false);
-        expect(readEmbeddedConfig({ APP_VARIANT: 'development' }).extra.isTestStore).toBe(false);
-    });
-
     it('refuses an unknown variant by name', () => {
-        expect(() => readEmbeddedConfig({ APP_VARIANT: 'prod' })).toThrow(/APP_VARIANT is "prod"/);
+        expect(() => readConfig('public', { APP_VARIANT: 'prod' })).toThrow(
+            /APP_VARIANT is "prod"/,
+        );
     });
 });

@@ -8,7 +8,6 @@ export const purchase = {
     noLimit: { title: 'No equipment reach limit', detail: 'Gear keeps unlocking above {{limit}}.' },
     alwaysFree: 'Climbing, the guide, the ridge and your records are always free.',
     buy: 'Buy',
-    buyInTestStore: 'Buy (test store)',
     restore: 'Restore purchase',
     bought: 'Thank you. The ads are gone and the gear limit is lifted.',
     restored: 'Your purchase is restored.',
@@ -24,13 +23,4 @@ export const purchase = {
     ownedSummary: 'Premium is yours: no ads, and no limit on gear.',
     open: 'Buy or restore',
     openOwned: 'View purchase',
-    testStore: {
-        title: 'Test store',
-        about: 'This build uses a test store. No money is charged.',
-        outcome: 'Answer to Buy',
-        approve: 'Approve',
-        decline: 'Decline',
-        cancel: 'Cancel',
-        declined: 'The test store declined the payment.',
-    },
 };

@@ -8,7 +8,6 @@ export const purchase = {
     noLimit: { title: '装備の高度制限なし', detail: '{{limit}}より上の装備も入手' },
     alwaysFree: '登山・図鑑・稜線・記録はずっと無料です。',
     buy: '購入する',
-    buyInTestStore: '購入する（テストストア）',
     restore: '購入を復元',
     bought: 'ありがとうございます。広告と装備の制限がなくなりました。',
     restored: '購入を復元しました。',
@@ -25,13 +24,4 @@ export const purchase = {
     ownedSummary: 'プレミアムをご利用中です。広告も装備の制限もありません。',
     open: '購入・復元',
     openOwned: '購入内容を見る',
-    testStore: {
-        title: 'テストストア',
-        about: 'このビルドはテスト用のストアを使います。料金はかかりません。',
-        outcome: '購入時の応答',
-        approve: '承認',
-        decline: '拒否',
-        cancel: '中止',
-        declined: 'テストストアが支払いを拒否しました。',
-    },
 };

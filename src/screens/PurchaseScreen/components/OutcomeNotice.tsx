@@ -9,11 +9,10 @@ import type { StoreOutcome } from '../hooks/useStoreRequest';
 /** The one thing most worth saying about the purchase right now. */
 export const OutcomeNotice = ({ outcome }: { outcome: StoreOutcome | null }) => {
     const { t } = useTranslation();
-    const { storeName } = useApp().purchases;
+    const { hasStore } = useApp().purchases;
     const { isRefused, isSaveFailing } = useEntitlement((view) => view);
 
-    if (!storeName)
-        return <Notice glyph="information-circle" message={t('purchase.unavailable')} />;
+    if (!hasStore) return <Notice glyph="information-circle" message={t('purchase.unavailable')} />;
     if (outcome && 'detail' in outcome) {
         return (
             <ProblemBanner message={t(`purchase.${outcome.kind}`, { detail: outcome.detail })} />

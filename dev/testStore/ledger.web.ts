@@ -1,4 +1,4 @@
-import type { TestLedger } from './testLedger';
+import type { TestLedger } from './ledger';
 
 const COOKIE = 'testStoreAccount';
 // The longest that browsers allow.

@@ -1,22 +1,16 @@
+// With TEST_STORE=1, metro.config.js puts this in place of src/platform/billing/billing.ts.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
 
 import type { StorePurchase } from '@src/core/purchase';
-import { i18n } from '@src/i18n';
+import type { Billing } from '@src/platform/billing/billing.types';
+import { randomId } from '@src/platform/device/device';
 
-import { testLedger } from './testLedger';
-import type { Billing } from './billing';
-import { randomId } from '../device/device';
+import { testLedger } from './ledger';
+import { TestStorePanel, useTestOutcome } from './TestStorePanel';
+import { testStoreTexts } from './texts';
 
 /** Stands for a store's cache on the device, which a reinstall empties. */
 const CACHE_KEY = 'purchase.testStore';
-
-export const TEST_OUTCOMES = ['approve', 'decline', 'cancel'] as const;
-
-/** How the test store answers Buy. */
-export const useTestOutcome = create<{ outcome: (typeof TEST_OUTCOMES)[number] }>(() => ({
-    outcome: 'approve',
-}));
 
 const purchaseOf = (transactionId: string | null): StorePurchase | null =>
     transactionId === null ? null : { store: 'test', receipt: transactionId, transactionId };
@@ -27,12 +21,13 @@ const deliver = async (transactionId: string | null): Promise<StorePurchase | nu
     return purchaseOf(transactionId);
 };
 
-export const testStore: Billing = {
+export const billing: Billing = {
     store: 'test',
+    Footer: TestStorePanel,
     buy: async () => {
         const { outcome } = useTestOutcome.getState();
         if (outcome === 'cancel') return null;
-        if (outcome === 'decline') throw new Error(i18n.t('purchase.testStore.declined'));
+        if (outcome === 'decline') throw new Error(testStoreTexts().declined);
         const transactionId = (await testLedger.read()) ?? `test-${randomId()}`;
         await testLedger.write(transactionId);
         return deliver(transactionId);
