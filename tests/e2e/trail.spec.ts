@@ -1,3 +1,4 @@
+import { backupAtAltitude } from '../helpers/backupFiles';
 import type { AppDriver } from './support/driver';
 import { expect, test } from './support/fixtures';
 import { minutes, seconds } from './support/time';
@@ -32,6 +33,18 @@ test('the climber takes a step a minute, and nothing on the trail changes betwee
     await expect(app.get('trail-landmark')).toContainText('Kamakura');
     await app.tap('pause');
     await expect(climber).toHaveAccessibleName(/paused 3 m up/);
+});
+
+test('the climber rests in sight below an arrival card that leaves room', async ({ app }) => {
+    // Tall enough for a card with the most finds that one climb can bring.
+    await app.page.setViewportSize({ width: 430, height: 932 });
+    await app.importBackup(backupAtAltitude(90_100));
+    await app.tap('start');
+    await app.lockFor(minutes(26));
+    await app.watch(seconds(1));
+
+    const card = (await app.get('arrival').boundingBox())!;
+    expect((await placeOf(app)).y).toBeGreaterThanOrEqual(card.y + card.height);
 });
 
 test.describe('on a small screen', () => {

@@ -20,7 +20,7 @@ import { useClimbSizes } from './hooks/useClimbSizes';
 import { ArrivalCard } from './news/ArrivalCard';
 import { NEWS_WIDTH } from './news/NewsCard';
 import { PassingNews } from './news/PassingNews';
-import { ClimbScene } from './scene/ClimbScene';
+import { ClimbScene, LEAST_SCENE_HEIGHT } from './scene/ClimbScene';
 
 /**
  * Three bands: sky, scene and ground. Text sits only on the first and last, which are dark at every
@@ -60,11 +60,15 @@ export const ClimbScreen = () => {
             </View>
             <View style={isSideBySide ? [styles.panel, { marginTop: top + space.s }] : styles.land}>
                 <View style={[styles.scene, needsRoom && styles.sceneWithNews]}>
-                    <ClimbScene />
-                    <View style={styles.overScene}>
-                        <View style={styles.news}>
-                            <StorageProblem />
-                            {arrival ? <ArrivalCard arrival={arrival} /> : <PassingNews />}
+                    <View style={styles.fromTheGround}>
+                        <View style={styles.leftOver}>
+                            <ClimbScene />
+                        </View>
+                        <View style={arrival ? styles.aboveScene : styles.overScene}>
+                            <View style={styles.news}>
+                                <StorageProblem />
+                                {arrival ? <ArrivalCard arrival={arrival} /> : <PassingNews />}
+                            </View>
                         </View>
                     </View>
                 </View>
@@ -84,8 +88,12 @@ const styles = StyleSheet.create({
     // The overlaps hide the seams where two bands meet between two pixels.
     land: { flexGrow: 4, marginTop: -1 },
     panel: { flex: 1, margin: space.s, borderRadius: corner.card, overflow: 'hidden' },
-    scene: { flexGrow: 1, minHeight: 84, marginBottom: -1 },
+    scene: { flexGrow: 1, minHeight: LEAST_SCENE_HEIGHT, marginBottom: -1 },
     sceneWithNews: { minHeight: 168 },
+    fromTheGround: { position: 'absolute', inset: 0, flexDirection: 'column-reverse' },
+    leftOver: { flexGrow: 1 },
+    // The arrival stays, so the trail moves out from under it. Passing news moves nothing.
+    aboveScene: { flexShrink: 1 },
     overScene: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
     news: {
         ...centredColumn,

@@ -9,6 +9,9 @@ import { useTimer } from '@src/hooks/useTimer';
 import { useSceneryMeters } from '../ground';
 import { type Frame, TrailScene } from './TrailScene';
 
+/** In a lower parent, the scene reaches up beyond it. */
+export const LEAST_SCENE_HEIGHT = 84;
+
 const MeasuredScene = () => {
     const climbMinutes = useSettings((state) => state.climbMinutes);
     const isPremium = useEntitlement((state) => state.isPremium);
@@ -42,5 +45,12 @@ const MeasuredScene = () => {
 export const ClimbScene = memo(MeasuredScene);
 
 const styles = StyleSheet.create({
-    frame: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    frame: {
+        position: 'absolute',
+        bottom: 0,
+        width: '100%',
+        height: '100%',
+        minHeight: LEAST_SCENE_HEIGHT,
+        pointerEvents: 'none',
+    },
 });
