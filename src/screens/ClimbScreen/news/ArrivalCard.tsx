@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AltitudeText } from '@src/components/ui/AltitudeText';
 import { PillButton } from '@src/components/ui/PillButton';
 import { ThemedText } from '@src/components/ui/ThemedText';
 import { localDayOf } from '@src/core/calendar';
@@ -61,9 +62,9 @@ export const ArrivalCard = ({ arrival }: { arrival: Gains }) => {
                 </ThemedText>
             }
         >
-            <ThemedText kind="note" ink="muted" maxFontSizeMultiplier={1.5}>
+            <AltitudeText kind="note" ink="muted" maxFontSizeMultiplier={1.5}>
                 {`${formatAltitude(toM - meters)} → ${formatAltitude(toM)} · ${ending}`}
-            </ThemedText>
+            </AltitudeText>
             {lead && (
                 // One that had its banner during the climb is only recalled here.
                 <View

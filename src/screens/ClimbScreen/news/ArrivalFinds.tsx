@@ -20,7 +20,7 @@ export const ArrivalFinds = ({ stories, width }: { stories: Story[]; width: numb
     const navigation = useNavigation();
     const finds = tallyFinds(stories);
     const mostColumns = Math.floor(width / (LEAST_CELL * useFontScale()));
-    const columns = Math.max(1, Math.min(mostColumns, Math.max(3, finds.length)));
+    const columns = Math.max(1, Math.min(mostColumns, finds.length));
     const cell = Math.floor((width - space.s * (columns - 1)) / columns);
     if (finds.length === 0) return null;
 
