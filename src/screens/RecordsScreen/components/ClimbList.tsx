@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ReadProblem } from '@src/components/layout/ReadProblem';
 import { ThemedText } from '@src/components/ui/ThemedText';
@@ -60,14 +60,15 @@ export const ClimbList = ({ browsing, header, isEmptyExplained, ...actions }: Cl
             contentContainerStyle={styles.content}
             ListHeaderComponent={<>{header}</>}
             ListEmptyComponent={
-                <>
+                // Not a fragment: the web's list gives this element an `onLayout`.
+                <View>
                     <ReadProblem query={query} />
                     {query.isSuccess && !isEmptyExplained && (
                         <ThemedText ink="muted" isCentred testID="period-empty" style={styles.none}>
                             {t(`records.${kind}.none`)}
                         </ThemedText>
                     )}
-                </>
+                </View>
             }
         />
     );
