@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const MADE_IN_PAGE = [SELF, 'blob:', 'data:'];
 
 export const applyBrowserPolicy = async (server: FastifyInstance, origins?: string[]) => {
-    await server.register(helmet, {
+    // Fastify's own plugin would build these headers again for each request.
+    const setHeaders = helmet({
         contentSecurityPolicy: {
             useDefaults: false,
             directives: {
@@ -27,6 +28,9 @@ export const applyBrowserPolicy = async (server: FastifyInstance, origins?: stri
         crossOriginOpenerPolicy: false,
         originAgentCluster: false,
     });
+    server.addHook('onRequest', (request, reply, done) =>
+        setHeaders(request.raw, reply.raw, () => done()),
+    );
     // Any origin is safe: there are no cookies, so a page can only use a token that it holds.
     await server.register(cors, {
         origin: origins ?? '*',
