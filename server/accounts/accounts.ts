@@ -8,7 +8,7 @@ import type { Orm } from '../database/store';
 import { deletedSecrets, type ProfileRow, profiles, tokens } from '../database/tables';
 import { Refusal } from '../refusal';
 import { glowColumnsOf, glowsWhere } from '../ridge/glows';
-import { addCounts, countsJsonOf } from '../ridge/histogram';
+import { addCounts, countsOf } from '../ridge/histogram';
 import { readScores } from '../ridge/scores';
 import { type Caller, lockAccount, refusalOfSecret } from './access';
 import { drawName } from './names';
@@ -102,5 +102,6 @@ export const eraseAccount = ({ store, now }: ServiceContext, caller: Caller): Pr
         const held = await readScores(orm, id, rankingDayOf(now()));
         await orm.delete(profiles).where(eq(profiles.id, id));
         const moves = held.map((score) => ({ board: score, from: score.meters, to: 0 }));
-        await orm.execute(addCounts(countsJsonOf(id, moves)));
+        const counts = countsOf(id, moves);
+        await orm.execute(addCounts((column) => counts[column]));
     });

@@ -10,29 +10,38 @@ export type Cover = Record<number, number>;
 
 const MAX_DAY_METERS = DAY_MS / MINUTE_MS;
 
+/** What a sync adds to or takes from the steps of each day that it touches. */
+export type Marks = Map<Day, Map<number, number>>;
+
+const addStep = (steps: Map<number, number>, place: number, step: number): void => {
+    const sum = (steps.get(place) ?? 0) + step;
+    if (sum === 0) steps.delete(place);
+    else steps.set(place, sum);
+};
+
 /**
  * Adds the minute that ended at that time to its day, or takes it out. One timer's minutes end at
  * least a minute apart, so they never share a place.
  */
-export const markMinute = (covers: Map<Day, Cover>, endedAt: number, sign: 1 | -1): void => {
+export const markMinute = (marks: Marks, endedAt: number, sign: 1 | -1): void => {
     // A minute that ends on the stroke of midnight was climbed the day before.
     const day = rankingDayOf(endedAt - 1);
     const place = Math.round((endedAt - startOfDay(day, TOKYO_OFFSET_MINUTES)) / MINUTE_MS);
-    const cover = covers.get(day) ?? {};
-    cover[place] = (cover[place] ?? 0) + sign;
-    cover[place + 1] = (cover[place + 1] ?? 0) - sign;
-    covers.set(day, cover);
+    const steps = marks.get(day) ?? new Map<number, number>();
+    addStep(steps, place, sign);
+    addStep(steps, place + 1, -sign);
+    marks.set(day, steps);
 };
 
-/** The metres that a day counts, and its cover without the steps that have cancelled out. */
-export const settleCover = (marked: Cover) => {
-    const steps = Object.entries(marked).filter(([, step]) => step !== 0);
+/** A day's cover with these steps added, and the metres that it counts. */
+export const coverWith = (held: Cover, added: Map<number, number>) => {
+    const steps = new Map(added);
+    for (const [place, step] of Object.entries(held)) addStep(steps, Number(place), step);
     let [minutes, depth, from] = [0, 0, 0];
-    // Integer keys are listed in rising order.
-    for (const [place, step] of steps) {
-        if (depth > 0) minutes += Number(place) - from;
+    for (const [place, step] of [...steps].sort(([left], [right]) => left - right)) {
+        if (depth > 0) minutes += place - from;
         depth += step;
-        from = Number(place);
+        from = place;
     }
     return { meters: Math.min(minutes, MAX_DAY_METERS), cover: Object.fromEntries(steps) };
 };

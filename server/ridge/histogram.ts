@@ -3,6 +3,8 @@
 // Everything above a height is then at most 15 buckets of each width.
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { RANKING_SCOPES } from '@src/core/api';
+
 import { constant } from '../database/statement';
 import type { scoreCounts } from '../database/tables';
 import type { Board } from './boards';
@@ -21,14 +23,21 @@ export interface Move {
 }
 
 type CountRow = typeof scoreCounts.$inferInsert;
+type Counts = Record<keyof CountRow, string>;
 
 const widthAt = (level: number) => FAN_OUT ** level;
 
 const bucketOf = (meters: number, level: number) =>
     meters > 0 ? Math.floor(meters / widthAt(level)) : undefined;
 
-/** What `addCounts` takes. */
-export const countsJsonOf = (profileId: string, moves: Move[]): string => {
+const inLockOrder = (left: CountRow, right: CountRow) =>
+    RANKING_SCOPES.indexOf(left.scope) - RANKING_SCOPES.indexOf(right.scope) ||
+    left.period - right.period ||
+    left.level - right.level ||
+    left.bucket - right.bucket;
+
+/** What `addCounts` takes: an array literal for each column, which costs less to read than JSON. */
+export const countsOf = (profileId: string, moves: Move[]): Counts => {
     const shard = parseInt(profileId.slice(-2), 16) % SHARDS;
     const rows: CountRow[] = [];
     for (const {
@@ -45,18 +54,32 @@ export const countsJsonOf = (profileId: string, moves: Move[]): string => {
                 rows.push({ scope, period, level, bucket: entered, shard, climbers: 1 });
         }
     }
-    return JSON.stringify(rows);
+    rows.sort(inLockOrder);
+    const column = (name: keyof CountRow) => `{${rows.map((row) => row[name]).join()}}`;
+    return {
+        scope: column('scope'),
+        period: column('period'),
+        level: column('level'),
+        bucket: column('bucket'),
+        shard: column('shard'),
+        climbers: column('climbers'),
+    };
 };
 
 /**
  * The only rows that climbers share. Run it once per transaction, after the profile is locked:
  * everyone then takes their locks in one order, which rules out a deadlock.
  */
-export const addCounts = (countsJson: string | SQLWrapper, condition = sql`true`): SQL => sql`
-    insert into score_counts
-    select * from json_populate_recordset(null::score_counts, ${countsJson}::text::json)
+export const addCounts = (
+    given: (column: keyof Counts) => string | SQLWrapper,
+    condition = sql`true`,
+): SQL => sql`
+    insert into score_counts (scope, period, level, bucket, shard, climbers)
+    select * from unnest(
+        ${given('scope')}::text::ranking_scope[], ${given('period')}::text::int[],
+        ${given('level')}::text::smallint[], ${given('bucket')}::text::int[],
+        ${given('shard')}::text::smallint[], ${given('climbers')}::text::int[])
     where ${condition}
-    order by scope, period, level, bucket
     on conflict (scope, period, level, bucket, shard)
         do update set climbers = score_counts.climbers + excluded.climbers`;
 

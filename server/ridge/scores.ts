@@ -5,7 +5,7 @@ import type { Day } from '@src/core/calendar';
 import type { Orm } from '../database/store';
 import { scoreCounts, scores } from '../database/tables';
 import { type Board, boardOn, firstKeptDay } from './boards';
-import { type Cover, settleCover } from './cover';
+import { type Cover, coverWith, type Marks } from './cover';
 
 export interface Score extends Board {
     meters: number;
@@ -13,7 +13,7 @@ export interface Score extends Board {
     cover: Cover | null;
 }
 
-export const scoreOn = (held: Score[], { scope, period }: Board): Score | undefined =>
+const scoreOn = (held: Score[], { scope, period }: Board): Score | undefined =>
     held.find((score) => score.scope === scope && score.period === period);
 
 export const metersOn = (held: Score[], board: Board): number => scoreOn(held, board)?.meters ?? 0;
@@ -28,28 +28,23 @@ export const readScores = (orm: Orm, profileId: string, today: Day): Promise<Sco
         .from(scores)
         .where(and(eq(scores.profileId, profileId), isKeptScore(firstKeptDay(today))));
 
-/** A copy of each day's cover, to mark minutes in. */
-export const coversOf = (held: Score[]): Map<Day, Cover> =>
-    new Map(
-        held.filter(({ scope }) => scope === 'day').map((day) => [day.period, { ...day.cover }]),
-    );
-
-/** Every kept score of a climber at that height whose days are covered so. */
-export const scoresFrom = (height: number, covers: Map<Day, Cover>, today: Day): Score[] => {
-    const scoreOf = ({ scope, period }: Board, meters: number, cover: Cover | null = null) => ({
-        scope,
-        period,
-        meters,
-        cover,
-    });
-    const all = [scoreOf(boardOn('cumulative', today), height)];
-    for (const [day, marked] of covers) {
-        if (day < firstKeptDay(today)) continue;
-        const { meters, cover } = settleCover(marked);
-        all.push(scoreOf(boardOn('day', day), meters, cover));
-        const week = scoreOn(all, boardOn('week', day));
-        if (week) week.meters += meters;
-        else all.push(scoreOf(boardOn('week', day), meters));
+/** A climber's scores at a new height, with these marks. A score that stays is the same object. */
+export const scoresWith = (held: Score[], height: number, marks: Marks, today: Day): Score[] => {
+    let all = held;
+    const put = (score: Score) => {
+        const old = scoreOn(all, score);
+        all = [...all.filter((other) => other !== old), score];
+    };
+    const setMeters = (board: Board, meters: number) => {
+        if (meters !== metersOn(all, board)) put({ ...board, meters, cover: null });
+    };
+    setMeters(boardOn('cumulative', today), height);
+    for (const [date, steps] of marks) {
+        if (date < firstKeptDay(today) || steps.size === 0) continue;
+        const [day, week] = [boardOn('day', date), boardOn('week', date)];
+        const covered = coverWith(scoreOn(all, day)?.cover ?? {}, steps);
+        setMeters(week, metersOn(all, week) + covered.meters - metersOn(all, day));
+        put({ ...day, ...covered });
     }
     return all;
 };

@@ -6,9 +6,9 @@ import { MAX_SESSION_MINUTES, type Session } from '@src/core/sessions/session';
 import { addTotals, type Totals, totalsOf } from '@src/core/sessions/totals';
 
 import { rankingDayOf } from '../context';
-import { markMinute } from '../ridge/cover';
+import { markMinute, type Marks } from '../ridge/cover';
 import type { Glows } from '../ridge/glows';
-import { coversOf, type Score, scoresFrom } from '../ridge/scores';
+import { type Score, scoresWith } from '../ridge/scores';
 import type { Submission } from './submissions';
 
 /** Thirty years of eight hours a day take about 150 MB. */
@@ -50,18 +50,18 @@ export const withEntries = (
     today: Day,
 ): Account => {
     let { totals, storedBytes } = account;
-    const covers = coversOf(account.scores);
+    const marks: Marks = new Map();
     const count = ({ copy, bytes, earlyMinutes }: Entry, sign: 1 | -1) => {
         totals = addTotals(totals, totalsOf([copy]), sign);
         storedBytes += sign * bytes;
         for (const minute of copy.deleted ? [] : minutesOf(copy)) {
-            if (!earlyMinutes.includes(minute))
-                markMinute(covers, timeOfMinute(copy, minute), sign);
+            if (!earlyMinutes.includes(minute)) markMinute(marks, timeOfMinute(copy, minute), sign);
         }
     };
     for (const entry of gone) count(entry, -1);
     for (const entry of come) count(entry, 1);
-    return { ...account, totals, storedBytes, scores: scoresFrom(totals.meters, covers, today) };
+    const scores = scoresWith(account.scores, totals.meters, marks, today);
+    return { ...account, totals, storedBytes, scores };
 };
 
 /** Merges a batch into the entries held for its ids. The same batch again changes nothing. */

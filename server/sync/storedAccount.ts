@@ -1,7 +1,5 @@
 // A sync reads an account in one statement and saves it in another, with no transaction around
 // them. The save does nothing if the account's revision has moved on, and the sync then reads again.
-import { isDeepStrictEqual } from 'node:util';
-
 import { sql } from 'drizzle-orm';
 
 import type { Day } from '@src/core/calendar';
@@ -11,8 +9,8 @@ import { statement } from '../database/statement';
 import type { Store } from '../database/store';
 import { firstKeptDay } from '../ridge/boards';
 import { glowColumnsOf } from '../ridge/glows';
-import { addCounts, countsJsonOf } from '../ridge/histogram';
-import { isKeptScore, metersOn, scoreOn } from '../ridge/scores';
+import { addCounts, countsOf } from '../ridge/histogram';
+import { isKeptScore, metersOn } from '../ridge/scores';
 import { ENTRY_COLUMNS, pageAfter } from './download';
 import type { Account, Entry } from './ledger';
 
@@ -66,9 +64,7 @@ export const readAccount = async (store: Store, wanted: Wanted, today: Day) => {
 };
 
 const valuesToSave = (stored: StoredAccount, account: Account, entries: Entry[]) => {
-    const scores = account.scores.filter(
-        (score) => !isDeepStrictEqual(score, scoreOn(stored.scores, score)),
-    );
+    const scores = account.scores.filter((score) => !stored.scores.includes(score));
     const moves = scores.map((score) => ({
         board: score,
         from: metersOn(stored.scores, score),
@@ -86,7 +82,7 @@ const valuesToSave = (stored: StoredAccount, account: Account, entries: Entry[])
         glows: JSON.stringify(glows),
         entries: JSON.stringify(entries),
         scores: JSON.stringify(scores),
-        counts: countsJsonOf(stored.id, moves),
+        ...countsOf(stored.id, moves),
     };
 };
 
@@ -102,17 +98,17 @@ const writeAccount = statement<ReturnType<typeof valuesToSave>, { id: string }>(
             where id = ${given('id')} and revision = ${given('revision')}
             returning id
         ), counted as (
-            ${addCounts(given('counts'), sql`exists (table saved)`)}
+            ${addCounts(given, sql`exists (table saved)`)}
         ), scored as (
             insert into scores (profile_id, scope, period, meters, cover)
             select saved.id, scope, period, meters, cover
-            from saved, json_populate_recordset(null::scores, ${given('scores')}::text::json)
+            from saved, jsonb_populate_recordset(null::scores, ${given('scores')}::text::jsonb)
             on conflict (profile_id, scope, period)
                 do update set meters = excluded.meters, cover = excluded.cover
         ), filed as (
             insert into sessions (profile_id, id, copy, change, bytes, early_minutes)
             select saved.id, (copy ->> 'id')::uuid, entry.*
-            from saved, json_to_recordset(${given('entries')}::text::json)
+            from saved, jsonb_to_recordset(${given('entries')}::text::jsonb)
                 as entry(copy jsonb, change bigint, bytes int, "earlyMinutes" smallint[])
             on conflict (profile_id, id) do update set copy = excluded.copy,
                 change = excluded.change, bytes = excluded.bytes,

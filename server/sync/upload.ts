@@ -25,7 +25,8 @@ interface Upload {
 
 /** Works out from all its sessions what the first database format did not keep about an account. */
 const countAfresh = async (store: Store, stored: StoredAccount, today: Day) => {
-    let account: Account = { ...stored, totals: NO_TOTALS };
+    const scores = stored.scores.map((score) => ({ ...score, meters: 0, cover: null }));
+    let account: Account = { ...stored, totals: NO_TOTALS, scores };
     for (let after: number | undefined = 0; after !== undefined;) {
         const page = await readPage(store, stored.id, after);
         account = withEntries(account, [], page, today);

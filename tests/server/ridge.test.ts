@@ -8,7 +8,7 @@ import { RANKING_SCOPES } from '@src/core/api';
 import { DAY_MS } from '@src/core/calendar';
 
 import { type Board, boardOn, isOnBoard } from '../../server/ridge/boards';
-import { addCounts, countsJsonOf, type Move, rankOf } from '../../server/ridge/histogram';
+import { addCounts, countsOf, type Move, rankOf } from '../../server/ridge/histogram';
 import { HOUR, idOf, MINUTE, SECOND, sessionOf, T0 } from '../helpers/sessions';
 import { assertRefused, type Climber, times, useBackend } from './support/backend';
 
@@ -16,7 +16,7 @@ describe('rankings', () => {
     const backend = useBackend();
     const joinAll = (heights: number[]) => Promise.all(heights.map((at) => backend.joinAt(at)));
     const count = (climber: number, moves: Move[]) =>
-        backend.store.orm.execute(addCounts(countsJsonOf(idOf(climber), moves)));
+        backend.store.orm.execute(addCounts((column) => countsOf(idOf(climber), moves)[column]));
     const rankAt = async ({ scope, period }: Board, meters: number) => {
         const rank = rankOf(isOnBoard(scope, period), sql`${meters}::bigint`);
         return ((await backend.store.orm.execute(sql`select ${rank} as rank`)) as any).rows[0].rank;
