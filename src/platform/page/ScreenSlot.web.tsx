@@ -10,7 +10,7 @@ const FILL: CSSProperties = {
     outline: 'none',
 };
 
-/** Where the user was in a screen. An element forgets both when it leaves the page. */
+/** Where the user was in a screen. A list forgets its offset only when it leaves the page. */
 interface Place {
     focused: Element | null;
     scrolled: { list: Element; offset: number }[];
@@ -18,15 +18,14 @@ interface Place {
 
 const NOWHERE: Place = { focused: null, scrolled: [] };
 
-const placeIn = (screen: Element): Place => ({
+const placeIn = (screen: Element, isLeavingPage: boolean): Place => ({
     focused: screen.contains(document.activeElement) ? document.activeElement : null,
-    scrolled: [...screen.querySelectorAll('div')]
+    scrolled: (isLeavingPage ? [...screen.querySelectorAll('div')] : [])
         .map((list) => ({ list, offset: list.scrollTop }))
         .filter(({ offset }) => offset > 0),
 });
 
-const returnTo = ({ focused, scrolled }: Place, screen: HTMLElement): void => {
-    for (const { list, offset } of scrolled) list.scrollTop = offset;
+const returnFocus = ({ focused }: Place, screen: HTMLElement): void => {
     const { activeElement } = document;
     if (focused instanceof HTMLElement && focused.isConnected)
         focused.focus({ preventScroll: true });
@@ -49,8 +48,9 @@ export class ScreenSlot extends Component<ScreenSlotProps> {
     }
 
     override getSnapshotBeforeUpdate({ isOnTop: wasOnTop }: ScreenSlotProps) {
-        if (wasOnTop && !this.props.isOnTop && this.screen.current)
-            this.place = placeIn(this.screen.current);
+        const { isOnTop, isDetachable } = this.props;
+        if (wasOnTop && !isOnTop && this.screen.current)
+            this.place = placeIn(this.screen.current, isDetachable);
         return null;
     }
 
@@ -63,10 +63,15 @@ export class ScreenSlot extends Component<ScreenSlotProps> {
         if (!screen) return;
         const { isOnTop, isDetachable } = this.props;
         screen.inert = !isOnTop;
-        if (isOnTop) {
-            if (!screen.isConnected) this.holder.current?.append(screen);
-            returnTo(this.place, screen);
-        } else if (isDetachable) screen.remove();
+        if (!isOnTop) {
+            if (isDetachable) screen.remove();
+            return;
+        }
+        if (!screen.isConnected) {
+            this.holder.current?.append(screen);
+            for (const { list, offset } of this.place.scrolled) list.scrollTop = offset;
+        }
+        returnFocus(this.place, screen);
     }
 
     // React removes only the outer element, so the inner one may be absent.
