@@ -7,7 +7,8 @@ const moduleNameMapper = {
 
 module.exports = {
     watchman: false,
-    testTimeout: 60_000,
+    // Only a guard against a hang. On a cold cache the first screen test compiles React Native.
+    testTimeout: 300_000,
     projects: [
         {
             // Logic that needs no React Native runs without its slow set-up.
